@@ -1,0 +1,33 @@
+import { HttpsError } from "firebase-functions/https";
+import * as logger from "firebase-functions/logger";
+
+import DomainError from "../../domain/DomainError.js";
+
+const CODES_BY_REASON = {
+  signedOut: "unauthenticated",
+  accountNotEnabled: "permission-denied",
+  notAllowed: "permission-denied",
+  invalidInput: "invalid-argument",
+  notFound: "not-found",
+};
+
+const GRPC_ABORTED = 10;
+
+/**
+ * Every error carries `details.reason`. The client SDK reports an unreachable
+ * server as `internal` too, and the missing details are what tells them apart.
+ */
+export default function toHttpsError(error) {
+  if (error instanceof DomainError) {
+    const { reason, values, message } = error;
+    const code = CODES_BY_REASON[reason] ?? "failed-precondition";
+    return new HttpsError(code, message, { reason, values });
+  }
+  if (error.code === GRPC_ABORTED) {
+    return new HttpsError("aborted", error.message, { reason: "contention" });
+  }
+  logger.error(error);
+  return new HttpsError("internal", "Unexpected server error", {
+    reason: "serverError",
+  });
+}
