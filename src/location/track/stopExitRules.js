@@ -1,0 +1,55 @@
+import { MIN_MOVING_SPEED_MPS, STOP_RADIUS_M } from "./findStop.js";
+import {
+  getDistanceM,
+  getDurationS,
+  getImpliedSpeedMps,
+  getLegs,
+} from "./geometry.js";
+
+// Indoor position errors reach this distance while the reported accuracy stays good.
+const MAX_DRIFT_M = 200;
+const EXIT_FIX_COUNT = 3;
+const MIN_TRAVEL_DURATION_S = 20;
+const MIN_IMPLIED_SPEED_MPS = 0.8;
+
+function isMovingLeg([start, end]) {
+  return end.speedMps === null
+    ? getImpliedSpeedMps(start, end) >= MIN_IMPLIED_SPEED_MPS
+    : end.speedMps >= MIN_MOVING_SPEED_MPS;
+}
+
+/** Travel is sustained movement. A position error is a step, and takes one leg. */
+export function hasTraveled(fixes) {
+  const movingDurationS = getLegs(fixes)
+    .filter((leg) => isMovingLeg(leg) && !leg[1].isAfterGap)
+    .reduce((sum, leg) => sum + getDurationS(...leg), 0);
+  return movingDurationS >= MIN_TRAVEL_DURATION_S;
+}
+
+export function isBeyondDrift(stop, point) {
+  return getDistanceM(stop, point) > MAX_DRIFT_M;
+}
+
+/** outsideFixes are the fixes since the last one inside the stop. */
+export function hasLeftStop(stop, outsideFixes) {
+  if (outsideFixes.length < EXIT_FIX_COUNT) return false;
+  const recentFixes = outsideFixes.slice(-EXIT_FIX_COUNT);
+  return (
+    recentFixes.every((fix) => isBeyondDrift(stop, fix)) ||
+    (hasTraveled(outsideFixes) &&
+      recentFixes.every(
+        (fix) =>
+          getDistanceM(stop.center, fix) > 2 * STOP_RADIUS_M + fix.accuracyM,
+      ))
+  );
+}
+
+/** Returns true when a stay at center, reached through approachFixes, continues stop. */
+export function isSameStop(stop, center, approachFixes) {
+  if (isBeyondDrift(stop, center)) return false;
+  const uncertaintyM = stop.center.accuracyM + center.accuracyM;
+  return (
+    getDistanceM(stop.center, center) <= STOP_RADIUS_M + uncertaintyM ||
+    !hasTraveled(approachFixes)
+  );
+}
