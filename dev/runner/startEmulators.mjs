@@ -1,0 +1,56 @@
+import fs from "node:fs";
+import path from "node:path";
+
+import { PORTS, PROJECT_ID } from "../ports.mjs";
+import { ROOT_DIRECTORY } from "./paths.mjs";
+import startProcess from "./startProcess.mjs";
+
+// Generated on each start, because the CLI takes hosts and ports only from a file.
+const CONFIG_FILE_NAME = "firebase.dev.json";
+
+function buildConfig(host) {
+  return {
+    firestore: { rules: "firestore.rules" },
+    functions: { source: "dev/functions" },
+    emulators: {
+      auth: { host, port: PORTS.auth },
+      firestore: {
+        host,
+        port: PORTS.firestore,
+        websocketPort: PORTS.firestoreWebSocket,
+      },
+      functions: { host, port: PORTS.functions },
+      ui: { enabled: false },
+      singleProjectMode: false,
+    },
+  };
+}
+
+/** Starts the Auth, Firestore and Functions emulators. Returns the handle of startProcess. */
+export default function startEmulators({ host }) {
+  fs.writeFileSync(
+    path.join(ROOT_DIRECTORY, CONFIG_FILE_NAME),
+    JSON.stringify(buildConfig(host), null, 2),
+  );
+
+  return startProcess({
+    name: "emulators",
+    command: "firebase",
+    args: [
+      "emulators:start",
+      "--only=auth,firestore,functions",
+      `--project=${PROJECT_ID}`,
+      `--config=${CONFIG_FILE_NAME}`,
+      // Runs all functions, one call at a time, in one process that starts with
+      // the emulator. Otherwise each function and each concurrent call starts its own.
+      `--inspect-functions=${PORTS.functionsInspector}`,
+    ],
+    env: {
+      METADATA_SERVER_DETECTION: "none",
+      FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: "true",
+      FUNCTIONS_DISCOVERY_TIMEOUT: "120",
+    },
+    readyPattern: /All emulators ready/,
+    failurePattern: /Failed to (load function definition|start functions)/,
+  });
+}

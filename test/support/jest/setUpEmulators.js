@@ -1,0 +1,3 @@
+import emulatorEnvironment from "../../../dev/runner/emulatorEnvironment.mjs";
+
+Object.assign(process.env, emulatorEnvironment);
