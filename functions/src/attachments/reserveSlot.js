@@ -1,0 +1,69 @@
+import assertAttachmentCount from "../../domain/attachments/assertAttachmentCount.js";
+import { MAX_ATTACHMENT_COUNT } from "../../domain/attachments/limits.js";
+import DomainError from "../../domain/DomainError.js";
+import listCommittedIds from "./listCommittedIds.js";
+import resolveOwner from "./resolveOwner.js";
+
+/**
+ * Creates the attachment record in `context.transaction`, or returns the one
+ * that an earlier attempt created. `evictedId` names a record that was deleted
+ * to make room, or is null.
+ */
+export default async function reserveSlot(context) {
+  const { firestore, transaction, caller, input } = context;
+  const { attachmentId, kind, fileName, contentType, sizeBytes } = input;
+  const attachments = firestore.collection("attachments");
+  const owner = await resolveOwner(context, input.owner);
+
+  const existing = (
+    await transaction.get(attachments.doc(attachmentId))
+  ).data();
+  if (existing) {
+    if (
+      existing.uploaderId !== caller.id ||
+      existing.ownerPath !== owner.ownerPath
+    ) {
+      throw new DomainError(
+        "notAllowed",
+        `attachment ${attachmentId} has another uploader or owner`,
+      );
+    }
+    return { attachment: existing, evictedId: null };
+  }
+
+  const siblings = await transaction.get(
+    attachments
+      .where("ownerPath", "==", owner.ownerPath)
+      .where("uploaderId", "==", caller.id),
+  );
+  const siblingIds = siblings.docs.map(({ id }) => id);
+  const evictedId = await findOrphanId(context, owner, siblingIds);
+  assertAttachmentCount(siblingIds.length + (evictedId ? 0 : 1));
+
+  const attachment = {
+    ...owner,
+    companyId: caller.companyId,
+    uploaderId: caller.id,
+    kind,
+    fileName,
+    contentType,
+    sizeBytes,
+    uploadState: "uploading",
+    createdAt: Date.now(),
+  };
+  if (evictedId) transaction.delete(attachments.doc(evictedId));
+  transaction.create(attachments.doc(attachmentId), attachment);
+  return { attachment, evictedId };
+}
+
+/**
+ * A draft that was lost with its phone never removes its files. When every
+ * slot is taken, returns a file that neither the caller's current draft
+ * (`input.retainedIds`) nor the stored owner refers to.
+ */
+async function findOrphanId(context, owner, siblingIds) {
+  const { retainedIds } = context.input;
+  if (!retainedIds || siblingIds.length < MAX_ATTACHMENT_COUNT) return null;
+  const usedIds = [...retainedIds, ...(await listCommittedIds(context, owner))];
+  return siblingIds.find((id) => !usedIds.includes(id)) ?? null;
+}
