@@ -1,0 +1,11 @@
+export default function createFakeHaptics() {
+  const playedFeedback = [];
+
+  return {
+    playFeedback(type) {
+      playedFeedback.push(type);
+    },
+
+    getPlayedFeedback: () => [...playedFeedback],
+  };
+}

@@ -1,0 +1,3 @@
+export default function normalizePermission({ status, canAskAgain }) {
+  return { status, canAskAgain };
+}
