@@ -15,8 +15,6 @@ beforeEach(async () => {
   await once(server.listen(0, LOOPBACK_HOST), "listening");
   const { port } = server.address();
   localBucket = createBucket({
-    host: LOOPBACK_HOST,
-    port,
     getNowMs: () => Date.now() + clockOffsetMs,
   });
   const handlersByRoot = new Map(localBucket.handlersByRoot);

@@ -1,16 +1,23 @@
-import { LOOPBACK_HOST, PORTS } from "../ports.mjs";
+import { Storage } from "@google-cloud/storage";
+
+import { LOOPBACK_HOST, PORTS, PROJECT_ID } from "../ports.mjs";
 
 export const BUCKET_NAME = "bucket";
-export const STORAGE_OPTIONS_PATH = "/storage/options";
+export const CREDENTIALS_PATH = "/storage/credentials";
 
 /**
  * Returns the Cloud Storage SDK's client of the local bucket. The signing key
  * changes with every start of the backend, so each call fetches it.
  */
 export default async function getLocalBucket(port = PORTS.backend) {
-  const { Storage } = await import("@google-cloud/storage");
-  const response = await fetch(
-    `http://${LOOPBACK_HOST}:${port}${STORAGE_OPTIONS_PATH}`,
-  );
-  return new Storage(await response.json()).bucket(BUCKET_NAME);
+  // The host is part of a URL's signature, so it must be one that a phone can reach.
+  const apiEndpoint = `http://${process.env.DEV_BACKEND_HOST ?? LOOPBACK_HOST}:${port}`;
+  const response = await fetch(`${apiEndpoint}${CREDENTIALS_PATH}`);
+  const credentials = await response.json();
+  const storage = new Storage({
+    projectId: PROJECT_ID,
+    apiEndpoint,
+    credentials,
+  });
+  return storage.bucket(BUCKET_NAME);
 }
