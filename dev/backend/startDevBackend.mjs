@@ -3,6 +3,7 @@ import { createServer } from "node:http";
 import { promisify } from "node:util";
 
 import { LOOPBACK_HOST, PORTS } from "../ports.mjs";
+import createBucket from "./bucket.mjs";
 import createMailInbox from "./mailInbox.mjs";
 import createPushInbox from "./pushInbox.mjs";
 import sendJson from "./sendJson.mjs";
@@ -23,7 +24,9 @@ export default async function startDevBackend({
   onMail,
 } = {}) {
   const { smtpServer, handleMailRequest } = createMailInbox({ onMail });
+  const bucket = createBucket();
   const handlersByRoot = new Map([
+    ...bucket.handlersByRoot,
     ["mail", handleMailRequest],
     ["pushes", createPushInbox()],
   ]);
@@ -39,6 +42,7 @@ export default async function startDevBackend({
       httpServer.close();
       httpServer.closeAllConnections();
       await promisify(smtpServer.close).call(smtpServer);
+      bucket.removeFiles();
     },
   };
 }

@@ -4,6 +4,7 @@ import { getFirestore } from "firebase-admin/firestore";
 
 import createFunctions from "../../functions/src/createFunctions.js";
 import createSmtpMailer from "../../functions/src/mail/createSmtpMailer.js";
+import gazetteerFile from "../gazetteer/gazetteerFile.mjs";
 import { LOOPBACK_HOST, PORTS } from "../ports.mjs";
 
 // Stops Google's libraries from probing for a metadata server.
@@ -16,6 +17,13 @@ const functionsByName = createFunctions({
   auth: getAuth(),
   secrets: { mailer: [], signInCodeKey: [], pushGateway: [] },
   getSignInCodeKey: () => "dev-sign-in-code-key",
+  minCodeResponseMs: 0,
+  getBucket: async () => {
+    const { default: getLocalBucket } =
+      await import("../backend/bucketClient.mjs");
+    return getLocalBucket();
+  },
+  gazetteerFile,
   mailer: createSmtpMailer(() => ({
     sender: "Crewline <no-reply@crewline.test>",
     transport: { host: LOOPBACK_HOST, port: PORTS.smtp },

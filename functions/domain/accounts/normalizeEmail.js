@@ -1,0 +1,3 @@
+export default function normalizeEmail(email) {
+  return email.trim().toLowerCase();
+}

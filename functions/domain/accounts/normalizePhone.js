@@ -1,0 +1,24 @@
+import { parsePhoneNumberFromString } from "libphonenumber-js";
+
+import DomainError from "../DomainError.js";
+
+/**
+ * Returns `text` in international format, or null when it is blank. A number
+ * without a calling code belongs to `countryCode`.
+ */
+export default function normalizePhone(text, countryCode) {
+  if (!text?.trim()) {
+    return null;
+  }
+  const phoneNumber = parsePhoneNumberFromString(text.trim(), {
+    defaultCountry: countryCode,
+    extract: false,
+  });
+  if (!phoneNumber?.isPossible()) {
+    throw new DomainError(
+      "invalidPhone",
+      `phone "${text}" is not a possible number with countryCode ${countryCode}`,
+    );
+  }
+  return phoneNumber.formatInternational();
+}

@@ -1,0 +1,10 @@
+/** Returns the user of any company with `email`, reading in `transaction`. */
+export default async function findUserByEmail(
+  { firestore, transaction },
+  email,
+) {
+  const { docs } = await transaction.get(
+    firestore.collection("users").where("email", "==", email).limit(1),
+  );
+  return docs[0] ? { ...docs[0].data(), id: docs[0].id } : null;
+}

@@ -1,0 +1,6 @@
+/** Loads libphonenumber-js on first use, which keeps it out of every cold start. */
+export default async function parsePhone({ company }, text) {
+  const { default: normalizePhone } =
+    await import("../../domain/accounts/normalizePhone.js");
+  return normalizePhone(text, company.countryCode);
+}
