@@ -1,5 +1,10 @@
 const expoPreset = require("jest-expo/jest-preset");
 
+const TIME_ZONE = require("./test/support/timeZone");
+
+// Results must not depend on the computer's zone. Workers inherit this variable.
+process.env.TZ = TIME_ZONE;
+
 const SUPPORT = "<rootDir>/test/support/jest";
 
 // Name prefixes of the packages that ship JSX, Flow or only ES modules.

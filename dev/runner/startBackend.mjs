@@ -29,16 +29,18 @@ function resolveGazetteerFile() {
   process.env.GAZETTEER_FILE = filePath;
 }
 
+export async function checkBackendPrerequisites() {
+  checkEmulatorPrograms();
+  resolveGazetteerFile();
+  await checkPortsAreFree(PORT_NAMES);
+}
+
 /** Starts the emulators and the local mail, bucket and push servers. Returns the emulators' handle. */
 export async function startBackend({
   addCleanup,
   host = LOOPBACK_HOST,
   onMail,
 }) {
-  checkEmulatorPrograms();
-  resolveGazetteerFile();
-  await checkPortsAreFree(PORT_NAMES);
-
   const devBackend = await startDevBackend({ host, onMail });
   addCleanup(devBackend.stop);
 
@@ -68,5 +70,6 @@ export async function ensureBackend({ addCleanup }) {
     console.log("Using the emulators that are already running.");
     return;
   }
+  await checkBackendPrerequisites();
   await startBackend({ addCleanup });
 }

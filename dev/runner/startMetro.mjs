@@ -17,7 +17,7 @@ export default function startMetro({ entryName, isLan = false }) {
     ],
     env: {
       EXPO_NO_TELEMETRY: "1",
-      EXPO_NO_DEPENDENCY_VALIDATION: "1",
+      EXPO_OFFLINE: "1",
       EXPO_UNSTABLE_HEADLESS: "1",
     },
     readyPattern: /Waiting on /,
