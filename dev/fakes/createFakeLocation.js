@@ -115,8 +115,8 @@ export default function createFakeLocation({
           "A foreground service cannot start while the app is in the background",
         );
       }
-      if (!isAvailable() || !permissions.isGranted("backgroundLocation")) {
-        throw new Error("Not authorized to use background location services");
+      if (!isAvailable()) {
+        throw new Error("Not authorized to use location services");
       }
       settings.set("backgroundOptions", options);
       settings.set("isBackgroundRunning", true);

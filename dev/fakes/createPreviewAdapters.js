@@ -4,6 +4,7 @@ import openPersistentMap from "./browser/openPersistentMap";
 import createFakeAdapters from "./createFakeAdapters";
 
 const DEVICE_ID_KEY = "crewline-device-id";
+const FIX_INTERVAL_MS = 5000;
 
 // sessionStorage belongs to one tab and survives a reload, so each tab is one phone.
 function getDeviceId() {
@@ -18,6 +19,13 @@ function getBrowserLocale() {
     hour: "numeric",
   }).resolvedOptions();
   return { languageTag: locale, uses24hourClock: !hour12 };
+}
+
+// A receiver keeps reporting fixes while the phone is stationary.
+async function repeatPosition(location) {
+  if (await location.getLastKnownFix()) {
+    await location.setPosition({ ...location.getPosition(), speedMps: 0 });
+  }
 }
 
 /** Resolves to fake adapters for the browser preview. A page reload is a process restart. */
@@ -42,6 +50,7 @@ export default async function createPreviewAdapters(options) {
   window.addEventListener("offline", () =>
     adapters.connectivity.setConnected(false),
   );
+  setInterval(() => repeatPosition(adapters.location), FIX_INTERVAL_MS);
 
   return { ...adapters, VideoPlayer: BrowserVideoPlayer };
 }
