@@ -1,0 +1,15 @@
+import DomainError from "../../domain/DomainError.js";
+import findTaskErrors from "../../domain/tasks/findTaskErrors.js";
+
+/** Throws a DomainError with the reason of the task's first invalid field. */
+export default function assertValidTask(task) {
+  const [firstError] = Object.entries(findTaskErrors(task));
+  if (firstError) {
+    const [field, reason] = firstError;
+    throw new DomainError(
+      reason,
+      `${field} of task ${task.id} is invalid: ${reason}`,
+      { taskId: task.id, field },
+    );
+  }
+}

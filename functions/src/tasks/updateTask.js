@@ -1,0 +1,59 @@
+import DomainError from "../../domain/DomainError.js";
+import applyTaskChanges from "../../domain/tasks/applyTaskChanges.js";
+import resolveTaskConflict from "../../domain/tasks/resolveTaskConflict.js";
+import { TASK_CHANGES_SCHEMA } from "../../domain/tasks/schema.js";
+import { isTaskOpen } from "../../domain/tasks/statuses.js";
+import assertValidTask from "./assertValidTask.js";
+import defineTaskAction from "./defineTaskAction.js";
+import readTaskReferences from "./readTaskReferences.js";
+
+export default defineTaskAction({
+  properties: { changes: TASK_CHANGES_SCHEMA },
+  async planChange(context) {
+    const { task, updatedAt, input } = context;
+    if (task.deletedAt) {
+      throw new DomainError("taskDeleted", `task ${task.id} is deleted`);
+    }
+    const changes = resolveTaskConflict(task, input.changes, updatedAt);
+    assertValidTask({ ...task, ...changes });
+    const assigneesById = await readTaskReferences(context, [changes]);
+    const assignee = assigneesById.get(changes.assigneeId);
+
+    const changedFields = Object.keys(changes).filter(
+      (name) => changes[name] !== task[name],
+    );
+    if (changedFields.includes("assigneeId")) {
+      assertReassignable(task, assignee);
+    }
+    return {
+      patch: applyTaskChanges(task, changes, updatedAt),
+      historyEntries: listHistoryEntries(changedFields, assignee),
+    };
+  },
+});
+
+function assertReassignable(task, assignee) {
+  if (!isTaskOpen(task)) {
+    throw new DomainError(
+      "taskClosed",
+      `task ${task.id} with status ${task.status} cannot be reassigned`,
+    );
+  }
+  if (assignee && !assignee.active) {
+    throw new DomainError(
+      "assigneeInactive",
+      `new assignee of task ${task.id} is not active`,
+    );
+  }
+}
+
+function listHistoryEntries(changedFields, assignee) {
+  const editedFields = changedFields.filter((name) => name !== "assigneeId");
+  return [
+    editedFields.length > 0 && { event: "edited", changedFields: editedFields },
+    changedFields.includes("assigneeId") && {
+      event: "reassigned",
+      assigneeName: assignee?.name,
+    },
+  ].filter(Boolean);
+}
