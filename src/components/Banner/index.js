@@ -1,0 +1,82 @@
+import { View } from "react-native";
+
+import Icon from "~/components/Icon";
+import Text from "~/components/Text";
+import Touchable from "~/components/Touchable";
+import { createStyles, useTheme } from "~/theme";
+
+const DEFAULT_ICONS = {
+  warning: "alert-outline",
+  danger: "alert-circle-outline",
+  success: "check-circle-outline",
+};
+
+export default function Banner({
+  message,
+  tone = "neutral",
+  icon,
+  action,
+  isRounded = false,
+  style,
+  testID,
+}) {
+  const styles = useStyles();
+  const { tones } = useTheme();
+
+  return (
+    <View
+      aria-live="polite"
+      style={[
+        styles.banner,
+        isRounded && styles.rounded,
+        { backgroundColor: tones[tone].container },
+        style,
+      ]}
+      testID={testID}
+    >
+      <Icon
+        name={icon ?? DEFAULT_ICONS[tone] ?? "information-outline"}
+        size={18}
+        color={tone}
+      />
+      <Text variant="caption" color="text" style={styles.message}>
+        {message}
+      </Text>
+      {action ? (
+        <Touchable
+          onPress={action.onPress}
+          style={styles.action}
+          testID={action.testID}
+        >
+          <Text
+            variant="label"
+            color={tone === "neutral" ? "primary" : tone}
+            align="center"
+          >
+            {action.label}
+          </Text>
+        </Touchable>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ radii, sizes, spacing }) => ({
+  banner: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+  },
+  rounded: { paddingHorizontal: spacing.md, borderRadius: radii.field },
+  message: { flex: 1, paddingVertical: 10 },
+  action: {
+    justifyContent: "center",
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    maxWidth: "40%",
+    marginRight: -spacing.sm,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.sm,
+  },
+}));

@@ -1,0 +1,29 @@
+import { Children } from "react";
+import { View } from "react-native";
+
+import { createStyles } from "~/theme";
+
+/** Its children share one row, and wrap when their labels do not fit. */
+export default function ButtonRow({ children, style, ...viewProps }) {
+  const styles = useStyles();
+
+  return (
+    <View style={[styles.row, style]} {...viewProps}>
+      {Children.toArray(children).map((child) => (
+        <View key={child.key} style={styles.cell}>
+          {child}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: spacing.sm,
+  },
+  cell: { flexGrow: 1, maxWidth: "100%" },
+}));

@@ -1,0 +1,34 @@
+import { Snackbar } from "react-native-paper";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { createStyles, useTheme } from "~/theme";
+
+const DURATION_MS = 4000;
+const DURATION_WITH_ACTION_MS = 8000;
+
+export default function Toast({ text, action, onDismiss }) {
+  const styles = useStyles();
+  const { sizes, spacing } = useTheme();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Snackbar
+      visible
+      action={action}
+      duration={action ? DURATION_WITH_ACTION_MS : DURATION_MS}
+      onDismiss={onDismiss}
+      // Stays above a Screen's footer or Fab, which remain usable.
+      wrapperStyle={{
+        paddingBottom: insets.bottom + sizes.mainAction + spacing.xl,
+      }}
+      style={styles.toast}
+      testID="toast"
+    >
+      {text}
+    </Snackbar>
+  );
+}
+
+const useStyles = createStyles(({ radii, spacing }) => ({
+  toast: { marginHorizontal: spacing.lg, borderRadius: radii.field },
+}));

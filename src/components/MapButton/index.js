@@ -1,0 +1,23 @@
+import IconButton from "~/components/IconButton";
+import { createStyles } from "~/theme";
+
+export default function MapButton({ isActive = false, style, ...buttonProps }) {
+  const styles = useStyles();
+
+  return (
+    <IconButton
+      color={isActive ? "primary" : "text"}
+      isSelected={isActive}
+      style={[styles.button, style]}
+      {...buttonProps}
+    />
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, shadows }) => ({
+  button: {
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+  },
+}));

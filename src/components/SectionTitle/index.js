@@ -1,0 +1,26 @@
+import { View } from "react-native";
+
+import Button from "~/components/Button";
+import Text from "~/components/Text";
+import { createStyles } from "~/theme";
+
+export default function SectionTitle({ title, tone, action, style, testID }) {
+  const styles = useStyles();
+
+  return (
+    <View style={[styles.row, style]} testID={testID}>
+      <Text variant="label" role="heading" color={tone} style={styles.title}>
+        {title}
+      </Text>
+      {action ? (
+        <Button variant="text" isCompact style={styles.action} {...action} />
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  title: { flex: 1 },
+  action: { marginVertical: -spacing.md, marginRight: -spacing.sm },
+}));

@@ -1,0 +1,81 @@
+import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import Overlay from "~/components/Overlay";
+import Text from "~/components/Text";
+import { createStyles, useTheme } from "~/theme";
+
+import Backdrop from "./Backdrop";
+
+const TALL_SNAP_POINTS = ["100%"];
+
+/** As high as its content. `isTall` fixes it at full height, for content that changes as the user types. */
+export default function Sheet({
+  isOpen,
+  onClose,
+  title,
+  isTall = false,
+  testID,
+  children,
+}) {
+  const styles = useStyles();
+  const { spacing } = useTheme();
+  const insets = useSafeAreaInsets();
+  if (!isOpen) return null;
+
+  return (
+    <Overlay onClose={onClose}>
+      <BottomSheet
+        // An accessible container hides its children from VoiceOver.
+        accessible={false}
+        enablePanDownToClose
+        enableDynamicSizing={!isTall}
+        snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
+        topInset={insets.top + spacing.xl}
+        onClose={onClose}
+        backdropComponent={Backdrop}
+        backgroundStyle={styles.background}
+        handleIndicatorStyle={styles.handle}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View
+            role="dialog"
+            style={[
+              styles.content,
+              { paddingBottom: insets.bottom + spacing.lg },
+            ]}
+            testID={testID}
+          >
+            {title ? (
+              <Text
+                variant="heading"
+                weight="bold"
+                role="heading"
+                numberOfLines={3}
+              >
+                {title}
+              </Text>
+            ) : null}
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </Overlay>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  background: {
+    borderRadius: 0,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  handle: { width: 40, backgroundColor: colors.outline, opacity: 0.6 },
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+  },
+}));

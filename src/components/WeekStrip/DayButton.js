@@ -1,0 +1,73 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import Text from "~/components/Text";
+import Touchable from "~/components/Touchable";
+import { useFormatters } from "~/lib/format";
+import { createStyles } from "~/theme";
+
+export default function DayButton({
+  dateKey,
+  isSelected,
+  isToday,
+  isMarked,
+  ...touchableProps
+}) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatFullDate, formatWeekday } = useFormatters();
+  const unselectedColor = isToday ? "primary" : undefined;
+  const color = isSelected ? "onPrimary" : unselectedColor;
+  const fullDate = formatFullDate(dateKey);
+
+  return (
+    <Touchable
+      accessibilityLabel={
+        isToday ? `${t("common.today")}, ${fullDate}` : fullDate
+      }
+      aria-selected={isSelected}
+      style={[
+        styles.day,
+        isToday && styles.today,
+        isSelected && styles.selected,
+      ]}
+      testID={`week-day-${dateKey}`}
+      {...touchableProps}
+    >
+      <Text
+        variant="small"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+      >
+        {formatWeekday(dateKey)}
+      </Text>
+      <Text weight="bold" color={color} maxFontSizeMultiplier={1.5}>
+        {Number(dateKey.slice(-2))}
+      </Text>
+      {isMarked && !isSelected ? <View style={styles.mark} /> : null}
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
+  day: {
+    flex: 1,
+    maxWidth: 56,
+    minHeight: sizes.touchTarget,
+    alignItems: "center",
+    justifyContent: "center",
+    paddingVertical: 6,
+    borderRadius: radii.field,
+  },
+  today: { backgroundColor: colors.primaryContainer },
+  selected: { backgroundColor: colors.primary },
+  mark: {
+    position: "absolute",
+    bottom: 3,
+    width: spacing.xs,
+    height: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.primary,
+  },
+}));

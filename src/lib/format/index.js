@@ -1,0 +1,6 @@
+export { default as createFormatters } from "./createFormatters";
+export {
+  default as FormattersProvider,
+  useFormatters,
+} from "./FormattersProvider";
+export { default as matchesSearch } from "./matchesSearch";

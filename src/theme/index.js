@@ -1,0 +1,8 @@
+export { useTheme } from "react-native-paper";
+
+export { default as createNavigationTheme } from "./createNavigationTheme";
+export { default as createStyles } from "./createStyles";
+export { default as FONT_ASSETS } from "./fontAssets";
+export { BRAND_COLORS } from "./palettes";
+export { default as resolveColor } from "./resolveColor";
+export { default as ThemeProvider } from "./ThemeProvider";
