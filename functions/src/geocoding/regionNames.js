@@ -1,0 +1,40 @@
+const US_STATE_NAMES = new Map(
+  `AL Alabama, AK Alaska, AZ Arizona, AR Arkansas, CA California, CO Colorado,
+  CT Connecticut, DE Delaware, DC District of Columbia, FL Florida, GA Georgia,
+  HI Hawaii, ID Idaho, IL Illinois, IN Indiana, IA Iowa, KS Kansas, KY Kentucky,
+  LA Louisiana, ME Maine, MD Maryland, MA Massachusetts, MI Michigan,
+  MN Minnesota, MS Mississippi, MO Missouri, MT Montana, NE Nebraska, NV Nevada,
+  NH New Hampshire, NJ New Jersey, NM New Mexico, NY New York,
+  NC North Carolina, ND North Dakota, OH Ohio, OK Oklahoma, OR Oregon,
+  PA Pennsylvania, RI Rhode Island, SC South Carolina, SD South Dakota,
+  TN Tennessee, TX Texas, UT Utah, VT Vermont, VA Virginia, WA Washington,
+  WV West Virginia, WI Wisconsin, WY Wyoming`
+    .split(/,\s+/)
+    .map((entry) => [entry.slice(0, 2), entry.slice(3)]),
+);
+
+const COUNTRY_ALIASES = { US: "USA of America", GB: "UK Great Britain" };
+
+const countryNames = new Intl.DisplayNames("en", { type: "region" });
+
+export function getCountryName(countryCode) {
+  return countryCode ? countryNames.of(countryCode) : "";
+}
+
+/** OpenAddresses files have no country column, so a US state code stands for one. */
+export function inferCountryCode(region) {
+  return US_STATE_NAMES.has(region) ? "US" : "";
+}
+
+/** Every word by which a query may name `region` and `countryCode`. */
+export function listRegionNames(region, countryCode) {
+  return [
+    region,
+    countryCode === "US" && US_STATE_NAMES.get(region),
+    countryCode,
+    getCountryName(countryCode),
+    COUNTRY_ALIASES[countryCode],
+  ]
+    .filter(Boolean)
+    .join(" ");
+}
