@@ -1,0 +1,12 @@
+/** `Map.groupBy`, which Hermes and Node 20 lack. */
+export default function groupBy(items, getKey) {
+  const itemsByKey = new Map();
+  for (const item of items) {
+    const key = getKey(item);
+    if (!itemsByKey.has(key)) {
+      itemsByKey.set(key, []);
+    }
+    itemsByKey.get(key).push(item);
+  }
+  return itemsByKey;
+}
