@@ -2,8 +2,8 @@ import { randomUUID } from "node:crypto";
 
 import getLocalBucket from "../../dev/backend/bucketClient.mjs";
 import createAttachmentFunctions from "../../functions/src/attachments/index";
-import callFunction from "../support/callFunction";
-import seedCompany, { adminFirestore } from "../support/seedCompany";
+import { callFunction } from "../support/callFunction";
+import { adminFirestore, seedCompany } from "../support/seedCompany";
 
 const CONTENT = "0123456789";
 
