@@ -1,4 +1,4 @@
-import parseTaskCsv from "./parseTaskCsv.js";
+import { parseTaskCsv } from "./parseTaskCsv.js";
 
 const HEADER =
   "title,description,assignee,address,date,start,end,contact name,contact phone";

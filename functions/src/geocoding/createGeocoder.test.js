@@ -1,6 +1,6 @@
 import { readFileSync } from "node:fs";
 
-import createGeocoder from "./createGeocoder.js";
+import { createGeocoder } from "./createGeocoder.js";
 
 const HEADER = "LON,LAT,NUMBER,STREET,UNIT,CITY,DISTRICT,REGION,POSTCODE";
 const GAZETTEER = `${HEADER}
