@@ -1,0 +1,23 @@
+import { matchesSearch } from "~/lib/format";
+
+/**
+ * Looks `text` (an e-mail address or a name) up among active `users`. Returns
+ * `{ user, candidates }`: `user` is set only when exactly one has that address
+ * or that whole name, in any case, accents and word order.
+ */
+export default function findAssignee(text, users) {
+  const activeUsers = users.filter((user) => user.active);
+  const email = /[^\s<:]+@[^\s>]+/.exec(text)?.[0].toLowerCase();
+  const name = text.replace(/[,.]/g, " ");
+
+  const candidates = activeUsers.filter((user) =>
+    email ? user.email === email : matchesSearch(user.name, name),
+  );
+  const exactMatches = candidates.filter(
+    (user) => email || matchesSearch(name, user.name.replace(/[,.]/g, " ")),
+  );
+  return {
+    user: exactMatches.length === 1 ? exactMatches[0] : null,
+    candidates,
+  };
+}
