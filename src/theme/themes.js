@@ -8,6 +8,8 @@ import createGoogleMapStyle from "./createGoogleMapStyle";
 import { DARK_PALETTE, LIGHT_PALETTE } from "./palettes";
 import { FONT_FAMILIES, TYPOGRAPHY } from "./typography";
 
+const BORDER_ALPHA_HEX = "24";
+
 function createPaperColors({ colors, tones }) {
   const { primary, danger, neutral } = tones;
   const { surface } = colors;
@@ -50,6 +52,15 @@ function createPaperColors({ colors, tones }) {
   };
 }
 
+// A container is almost as light as the screen's background, so `border` outlines it there.
+function createTones(tones) {
+  const entries = Object.entries(tones).map(([name, tone]) => [
+    name,
+    { ...tone, border: `${tone.text}${BORDER_ALPHA_HEX}` },
+  ]);
+  return Object.fromEntries(entries);
+}
+
 function createPaperFonts() {
   const entries = Object.entries(configureFonts()).map(([variant, font]) => [
     variant,
@@ -71,7 +82,7 @@ function createTheme(paperTheme, palette) {
     ...paperTheme,
     colors: { ...createPaperColors(palette), ...palette.colors },
     fonts: createPaperFonts(),
-    tones: palette.tones,
+    tones: createTones(palette.tones),
     map: { ...palette.map, googleStyle: createGoogleMapStyle(palette) },
     fontFamilies: FONT_FAMILIES,
     typography: TYPOGRAPHY,

@@ -29,7 +29,10 @@ export default function Banner({
       style={[
         styles.banner,
         isRounded && styles.rounded,
-        { backgroundColor: tones[tone].container },
+        {
+          backgroundColor: tones[tone].container,
+          borderColor: tones[tone].border,
+        },
         style,
       ]}
       testID={testID}
@@ -68,7 +71,11 @@ const useStyles = createStyles(({ radii, sizes, spacing }) => ({
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
   },
-  rounded: { paddingHorizontal: spacing.md, borderRadius: radii.field },
+  rounded: {
+    borderWidth: 1,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.field,
+  },
   message: { flex: 1, paddingVertical: 10 },
   action: {
     justifyContent: "center",

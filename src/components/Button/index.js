@@ -45,6 +45,7 @@ export default function Button({
         isSolid && styles.solid,
         isCompact && styles.compact,
         { backgroundColor: tones[tone][fill] },
+        fill === "container" && { borderColor: tones[tone].border },
         style,
       ]}
       {...touchableProps}
@@ -52,7 +53,7 @@ export default function Button({
       {isBusy ? <ActivityIndicator aria-hidden color={color} /> : null}
       {icon && !isBusy ? <Icon name={icon} size={20} color={color} /> : null}
       <Text
-        variant={isSolid ? "title" : "secondary"}
+        variant={isSolid && !isCompact ? "title" : "secondary"}
         weight="semiBold"
         color={color}
         align="center"
@@ -74,6 +75,8 @@ const useStyles = createStyles(({ radii, sizes, spacing }) => ({
     minWidth: sizes.touchTarget,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
+    borderWidth: 1,
+    borderColor: "transparent",
     borderRadius: radii.card,
   },
   solid: { minHeight: sizes.mainAction },

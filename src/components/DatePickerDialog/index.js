@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { Calendar } from "react-native-paper-dates";
 
 import Button from "~/components/Button";
@@ -9,6 +9,9 @@ import { getDayRange, toDateKey } from "~/lib/time";
 import { createStyles } from "~/theme";
 
 const SUNDAY = 1;
+// Calendar's day cells have a fixed size, so a window narrower than MIN_WINDOW_WIDTH scales it down.
+const CALENDAR_WIDTH = 336;
+const MIN_WINDOW_WIDTH = 384;
 
 function toDate(dateKey) {
   return dateKey ? new Date(getDayRange(dateKey).startMs) : undefined;
@@ -28,6 +31,7 @@ export default function DatePickerDialog({
   const { t } = useTranslation();
   const styles = useStyles();
   const { languageTag, firstWeekday } = usePickerLocale();
+  const scale = Math.min(1, useWindowDimensions().width / MIN_WINDOW_WIDTH);
 
   function handleChange({ date }) {
     onClose();
@@ -44,7 +48,7 @@ export default function DatePickerDialog({
       }
       testID={testID}
     >
-      <View style={styles.calendar}>
+      <View style={[styles.calendar, { transform: [{ scale }] }]}>
         <Calendar
           mode="single"
           locale={languageTag}
@@ -61,8 +65,10 @@ export default function DatePickerDialog({
 const useStyles = createStyles(({ spacing }) => ({
   // Calendar fills its parent. This height fits its header and a six-week month.
   calendar: {
-    height: 400,
-    marginHorizontal: -spacing.xl,
+    width: CALENDAR_WIDTH,
+    height: 420,
+    alignSelf: "center",
+
     marginTop: -spacing.sm,
     marginBottom: -spacing.xl,
   },

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import Button from "~/components/Button";
 import IconCircle from "~/components/IconCircle";
 import Text from "~/components/Text";
-import { createStyles } from "~/theme";
+import { createStyles, useTheme } from "~/theme";
 
 export default function EmptyState({
   icon,
@@ -17,6 +17,7 @@ export default function EmptyState({
   children,
 }) {
   const styles = useStyles();
+  const { tones } = useTheme();
 
   return (
     <View
@@ -28,7 +29,7 @@ export default function EmptyState({
           icon={icon}
           tone={tone}
           size={isCompact ? 56 : 96}
-          style={styles.icon}
+          style={[styles.icon, { borderColor: tones[tone].border }]}
         />
       ) : null}
       <Text
@@ -63,7 +64,7 @@ const useStyles = createStyles(({ spacing }) => ({
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.xxl,
   },
-  icon: { marginBottom: spacing.sm },
+  icon: { marginBottom: spacing.sm, borderWidth: 1 },
   message: { maxWidth: 300 },
   action: { marginTop: spacing.sm, paddingHorizontal: spacing.xl },
 }));

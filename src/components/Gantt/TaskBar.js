@@ -27,9 +27,8 @@ export default function TaskBar({
   const { tone, icon } = TASK_STATUS_APPEARANCE[task.status];
   const isCancelled = task.status === "cancelled";
   const color = isCancelled ? tones[tone].text : tones[tone].onSolid;
-  const text = [label, width >= MIN_WIDTH_FOR_TITLE && task.title]
-    .filter(Boolean)
-    .join("  ");
+  const hasTitle = width >= MIN_WIDTH_FOR_TITLE;
+  const text = [label, hasTitle && task.title].filter(Boolean).join("  ");
   const slopX = Math.max(0, (sizes.touchTarget - width) / 2);
   const slopY = (sizes.touchTarget - BAR_HEIGHT) / 2;
 
@@ -55,6 +54,7 @@ export default function TaskBar({
             ? tones[tone].container
             : tones[tone].text,
         },
+        hasTitle && styles.wide,
         bar.isClippedStart && styles.clippedStart,
         bar.isClippedEnd && styles.clippedEnd,
         isSelected && styles.selected,
@@ -91,6 +91,7 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     paddingHorizontal: spacing.xs,
     borderRadius: radii.sm,
   },
+  wide: { justifyContent: "flex-start", paddingHorizontal: spacing.sm },
   clippedStart: { borderTopLeftRadius: 0, borderBottomLeftRadius: 0 },
   clippedEnd: { borderTopRightRadius: 0, borderBottomRightRadius: 0 },
   selected: {

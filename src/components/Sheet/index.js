@@ -20,7 +20,7 @@ export default function Sheet({
   children,
 }) {
   const styles = useStyles();
-  const { spacing } = useTheme();
+  const { sizes, spacing } = useTheme();
   const insets = useSafeAreaInsets();
   if (!isOpen) return null;
 
@@ -32,7 +32,7 @@ export default function Sheet({
         enablePanDownToClose
         enableDynamicSizing={!isTall}
         snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
-        topInset={insets.top + spacing.xl}
+        topInset={insets.top + sizes.touchTarget}
         onClose={onClose}
         backdropComponent={Backdrop}
         backgroundStyle={styles.background}

@@ -1,0 +1,79 @@
+import { fireEvent, render, screen } from "@testing-library/react-native";
+import { createInstance } from "i18next";
+import { I18nextProvider } from "react-i18next";
+
+import common from "~/i18n/locales/en/common.json";
+import { ThemeProvider } from "~/theme";
+
+import Button from "./Button";
+import FeedbackProvider, { useConfirm } from "./FeedbackProvider";
+import OptionSheet from "./OptionSheet";
+
+const i18n = createInstance();
+i18n.init({ lng: "en", resources: { en: { translation: { common } } } });
+
+function renderWithProviders(element) {
+  render(
+    <I18nextProvider i18n={i18n}>
+      <ThemeProvider>
+        <FeedbackProvider>{element}</FeedbackProvider>
+      </ThemeProvider>
+    </I18nextProvider>,
+  );
+}
+
+function DeleteButton({ onAnswer }) {
+  const confirm = useConfirm();
+  const askToDelete = async () =>
+    onAnswer(
+      await confirm({ title: "Delete this task?", confirmLabel: "Delete" }),
+    );
+
+  return <Button label="Remove task" onPress={askToDelete} />;
+}
+
+test.each([
+  ["Delete", true],
+  ["Cancel", false],
+])("pressing %s resolves confirm to %s", async (name, isConfirmed) => {
+  const onAnswer = jest.fn();
+  renderWithProviders(<DeleteButton onAnswer={onAnswer} />);
+
+  fireEvent.press(screen.getByRole("button", { name: "Remove task" }));
+  fireEvent.press(await screen.findByRole("button", { name }));
+  await screen.findByRole("button", { name: "Remove task", busy: false });
+
+  expect(onAnswer).toHaveBeenCalledWith(isConfirmed);
+});
+
+describe("OptionSheet", () => {
+  const options = [
+    { value: "maya", label: "Maya Reyes" },
+    { value: "tom", label: "Tom Berg" },
+  ];
+
+  test("renders no option while closed", () => {
+    renderWithProviders(<OptionSheet isOpen={false} options={options} />);
+    expect(screen.queryByRole("radio")).toBeNull();
+  });
+
+  test("lists only the options that match the search", async () => {
+    renderWithProviders(<OptionSheet isOpen isSearchable options={options} />);
+    fireEvent.changeText(await screen.findByLabelText("Search"), "berg");
+    expect(screen.getByRole("radio")).toHaveAccessibleName("Tom Berg");
+  });
+
+  test("passes the pressed option's value to onSelect", async () => {
+    const onSelect = jest.fn();
+    renderWithProviders(
+      <OptionSheet
+        isOpen
+        options={options}
+        onSelect={onSelect}
+        onClose={jest.fn()}
+      />,
+    );
+    fireEvent.press(await screen.findByRole("radio", { name: "Tom Berg" }));
+    expect(onSelect).toHaveBeenCalledWith("tom");
+  });
+});
