@@ -6,11 +6,12 @@ import Button from "~/components/Button";
 import Dialog from "~/components/Dialog";
 import usePickerLocale from "~/components/usePickerLocale";
 import { getDayRange, toDateKey } from "~/lib/time";
-import { createStyles } from "~/theme";
+import { createStyles, useTheme } from "~/theme";
 
 const SUNDAY = 1;
 // Calendar's day cells have a fixed size, so a window narrower than MIN_WINDOW_WIDTH scales it down.
 const CALENDAR_WIDTH = 336;
+const CALENDAR_HEIGHT = 440;
 const MIN_WINDOW_WIDTH = 384;
 
 function toDate(dateKey) {
@@ -30,6 +31,7 @@ export default function DatePickerDialog({
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { spacing } = useTheme();
   const { languageTag, firstWeekday } = usePickerLocale();
   const scale = Math.min(1, useWindowDimensions().width / MIN_WINDOW_WIDTH);
 
@@ -48,7 +50,15 @@ export default function DatePickerDialog({
       }
       testID={testID}
     >
-      <View style={[styles.calendar, { transform: [{ scale }] }]}>
+      <View
+        style={[
+          styles.calendar,
+          {
+            transform: [{ scale }],
+            marginVertical: (CALENDAR_HEIGHT * (scale - 1)) / 2 - spacing.md,
+          },
+        ]}
+      >
         <Calendar
           mode="single"
           locale={languageTag}
@@ -62,14 +72,11 @@ export default function DatePickerDialog({
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createStyles(() => ({
   // Calendar fills its parent. This height fits its header and a six-week month.
   calendar: {
     width: CALENDAR_WIDTH,
-    height: 420,
+    height: CALENDAR_HEIGHT,
     alignSelf: "center",
-
-    marginTop: -spacing.sm,
-    marginBottom: -spacing.xl,
   },
 }));
