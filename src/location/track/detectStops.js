@@ -7,6 +7,7 @@ import {
   MAX_TRANSIT_MS,
 } from "./findStop.js";
 import {
+  endsBeyondDrift,
   hasLeftStop,
   hasTraveled,
   isBeyondDrift,
@@ -18,6 +19,7 @@ const MAX_PENDING_FIX_COUNT = 90;
 /**
  * pendingFixes are not yet classified as travel or as part of a stop. While
  * openStop is set, they are the fixes since the last one inside it.
+ * openStop.lat and openStop.lng are fixed, and openStop.center follows drift.
  */
 export function createStopDetectorState() {
   return { openStop: null, pendingFixes: [], stopCount: 0 };
@@ -43,13 +45,14 @@ function closeStop(state, output) {
   state.openStop = null;
 }
 
-// Returns the longest suffix of fixes that starts inside the stop radius of its own center.
+// Returns the longest suffix of fixes that can still become a stop, and its
+// span once it is one. A suffix of one fix always qualifies.
 function findCandidate(fixes) {
   for (let startIndex = 0; ; startIndex++) {
-    const candidateFixes = fixes.slice(startIndex);
-    const center = getCenter(candidateFixes);
-    if (isInsideStop(center, candidateFixes[0])) {
-      return { startIndex, center, span: findStop(center, candidateFixes) };
+    const suffix = fixes.slice(startIndex);
+    const center = getCenter(suffix);
+    if (isInsideStop(center, suffix[0]) && !endsBeyondDrift(center, suffix)) {
+      return { startIndex, center, span: findStop(center, suffix) };
     }
   }
 }
@@ -57,20 +60,19 @@ function findCandidate(fixes) {
 // Opens a stop at center, or moves the center of the open stop when its position has drifted.
 function enterStop(state, { center, span }, output) {
   const { openStop, pendingFixes } = state;
-  const approachFixes = pendingFixes.filter((fix) => fix.at < span.from);
+  const firstIndex = pendingFixes.findIndex((fix) => fix.at === span.from);
   const lastIndex = pendingFixes.findLastIndex((fix) =>
     isInsideStop(center, fix),
   );
+  const approachFixes = pendingFixes.slice(0, firstIndex);
   const stay = {
     center,
     stationaryUntil: span.to,
     lastFix: pendingFixes[lastIndex],
   };
   state.pendingFixes = pendingFixes.slice(lastIndex + 1);
-  if (
-    openStop &&
-    isSameStop(openStop, center, [openStop.lastFix, ...approachFixes])
-  ) {
+
+  if (openStop && isSameStop(openStop, center, approachFixes)) {
     Object.assign(openStop, stay);
     return;
   }
@@ -82,7 +84,7 @@ function enterStop(state, { center, span }, output) {
     ...stay,
   };
   state.stopCount++;
-  const { isAfterGap } = pendingFixes[approachFixes.length];
+  const { isAfterGap } = pendingFixes[firstIndex];
   output.points.push(
     ...approachFixes,
     createStopPoint(state.openStop, span.from, isAfterGap),

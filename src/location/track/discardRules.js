@@ -2,7 +2,7 @@ import { getDistanceM, getDurationS, getImpliedSpeedMps } from "./geometry.js";
 
 export const MAX_ACCURACY_M = 50;
 const MAX_SPEED_MPS = 60;
-const SAMPLE_INTERVAL_S = 10;
+export const SAMPLE_INTERVAL_S = 10;
 const SAMPLE_DISTANCE_M = 20;
 
 export function isMalformed({ at, lat, lng }) {

@@ -1,5 +1,5 @@
 import { MAX_ACCURACY_M } from "./discardRules.js";
-import { getDistanceM } from "./geometry.js";
+import { getAccuracyM, getDistanceM } from "./geometry.js";
 
 export const STOP_RADIUS_M = 50;
 export const MIN_MOVING_SPEED_MPS = 0.4;
@@ -15,11 +15,16 @@ export function isInsideStop(center, fix) {
   return getDistanceM(center, fix) <= STOP_RADIUS_M;
 }
 
-/** Decides by the reported speed, or by the distance from center when speedMps is null. */
+/**
+ * A stationary fix is close to center. A low reported speed allows for
+ * center.accuracyM more, and a higher one excludes the fix.
+ */
 export function isStationary(center, fix) {
+  const offsetM = getDistanceM(center, fix);
   return fix.speedMps === null
-    ? getDistanceM(center, fix) <= STATIONARY_RADIUS_M
-    : fix.speedMps < MIN_MOVING_SPEED_MPS;
+    ? offsetM <= STATIONARY_RADIUS_M
+    : fix.speedMps < MIN_MOVING_SPEED_MPS &&
+        offsetM <= STATIONARY_RADIUS_M + center.accuracyM;
 }
 
 /**
@@ -56,7 +61,7 @@ export function getCenter(fixes) {
   return {
     lat: getTimeWeightedMedian(fixes, (fix) => fix.lat),
     lng: getTimeWeightedMedian(fixes, (fix) => fix.lng),
-    accuracyM: getTimeWeightedMedian(fixes, (fix) => fix.accuracyM),
+    accuracyM: getTimeWeightedMedian(fixes, getAccuracyM),
   };
 }
 

@@ -2,6 +2,11 @@ import { getDistance, getDistanceFromLine } from "geolib";
 
 // geolib rounds to whole meters unless its accuracy parameter is 0.
 const NO_ROUNDING = 0;
+const DEFAULT_ACCURACY_M = 10;
+
+export function getAccuracyM(fix) {
+  return fix.accuracyM ?? DEFAULT_ACCURACY_M;
+}
 
 export function getDistanceM(start, end) {
   return getDistance(start, end, NO_ROUNDING);

@@ -1,9 +1,11 @@
 import { isJump } from "./discardRules.js";
-import { getDistanceM, getDurationS } from "./geometry.js";
+import { getDistanceM, getDurationS, getImpliedSpeedMps } from "./geometry.js";
 
 const MIN_GAP_S = 60;
 const CONFIRMATION_FIX_COUNT = 3;
 const MAX_UNCONFIRMED_DISTANCE_M = 200;
+const MAX_ACQUISITION_S = 120;
+const MAX_SPEED_DROP_MPS = 20;
 
 export function createJumpFilterState() {
   return { lastFix: null, unconfirmedFixes: [] };
@@ -19,6 +21,16 @@ function needsConfirmation(previous, fix) {
     !previous ||
     (isGap(previous, fix) &&
       getDistanceM(previous, fix) > MAX_UNCONFIRMED_DISTANCE_M)
+  );
+}
+
+// A cached first position passes the speed limit when GPS acquisition is slow.
+function isFirstFixDisplaced([first, second, third]) {
+  const speedDropMps =
+    getImpliedSpeedMps(first, second) - getImpliedSpeedMps(second, third);
+  return (
+    getDurationS(first, second) <= MAX_ACQUISITION_S &&
+    speedDropMps > MAX_SPEED_DROP_MPS
   );
 }
 
@@ -45,6 +57,10 @@ export function rejectJumps(state, fix) {
     state.unconfirmedFixes = [];
   }
   state.unconfirmedFixes.push(fix);
+  const isComplete = state.unconfirmedFixes.length === CONFIRMATION_FIX_COUNT;
+  if (!lastFix && isComplete && isFirstFixDisplaced(state.unconfirmedFixes)) {
+    state.unconfirmedFixes.shift();
+  }
   const isPending =
     state.unconfirmedFixes.length < CONFIRMATION_FIX_COUNT &&
     needsConfirmation(lastFix, state.unconfirmedFixes[0]);

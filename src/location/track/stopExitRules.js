@@ -1,5 +1,6 @@
 import { MIN_MOVING_SPEED_MPS, STOP_RADIUS_M } from "./findStop.js";
 import {
+  getAccuracyM,
   getDistanceM,
   getDurationS,
   getImpliedSpeedMps,
@@ -30,17 +31,25 @@ export function isBeyondDrift(stop, point) {
   return getDistanceM(stop, point) > MAX_DRIFT_M;
 }
 
-/** outsideFixes are the fixes since the last one inside the stop. */
-export function hasLeftStop(stop, outsideFixes) {
-  if (outsideFixes.length < EXIT_FIX_COUNT) return false;
-  const recentFixes = outsideFixes.slice(-EXIT_FIX_COUNT);
+// A single outlier does not end a stop, so each exit rule tests EXIT_FIX_COUNT fixes.
+function endsWith(fixes, predicate) {
   return (
-    recentFixes.every((fix) => isBeyondDrift(stop, fix)) ||
-    (hasTraveled(outsideFixes) &&
-      recentFixes.every(
-        (fix) =>
-          getDistanceM(stop.center, fix) > 2 * STOP_RADIUS_M + fix.accuracyM,
-      ))
+    fixes.length >= EXIT_FIX_COUNT &&
+    fixes.slice(-EXIT_FIX_COUNT).every(predicate)
+  );
+}
+
+export function endsBeyondDrift(center, fixes) {
+  return endsWith(fixes, (fix) => isBeyondDrift(center, fix));
+}
+
+/** outsideFixes are the fixes since the last one inside stop. */
+export function hasLeftStop(stop, outsideFixes) {
+  const isClearOfStop = (fix) =>
+    getDistanceM(stop.center, fix) > 2 * STOP_RADIUS_M + getAccuracyM(fix);
+  return (
+    endsBeyondDrift(stop, outsideFixes) ||
+    (endsWith(outsideFixes, isClearOfStop) && hasTraveled(outsideFixes))
   );
 }
 
@@ -50,6 +59,6 @@ export function isSameStop(stop, center, approachFixes) {
   const uncertaintyM = stop.center.accuracyM + center.accuracyM;
   return (
     getDistanceM(stop.center, center) <= STOP_RADIUS_M + uncertaintyM ||
-    !hasTraveled(approachFixes)
+    !hasTraveled([stop.lastFix, ...approachFixes])
   );
 }

@@ -1,0 +1,33 @@
+import { buildFix } from "../../../test/support/builders/trackFixes";
+import {
+  getDistanceFromSegmentM,
+  getDistanceM,
+  getImpliedSpeedMps,
+  getPathLengthM,
+} from "./geometry";
+
+test("getDistanceM does not round", () => {
+  expect(getDistanceM(buildFix(0, 0), buildFix(10, 0.4))).toBeCloseTo(0.4);
+});
+
+test.each([
+  ["beside the segment", buildFix(5, 50, { northM: 20 }), 20],
+  ["beyond its end", buildFix(5, 130), 30],
+])("getDistanceFromSegmentM measures a point %s", (_, point, expectedM) => {
+  expect(
+    getDistanceFromSegmentM(point, buildFix(0, 0), buildFix(10, 100)),
+  ).toBeCloseTo(expectedM, 0);
+});
+
+test("getImpliedSpeedMps divides distance by duration", () => {
+  expect(getImpliedSpeedMps(buildFix(0, 0), buildFix(10, 25))).toBeCloseTo(
+    2.5,
+    1,
+  );
+});
+
+test("getPathLengthM sums the legs", () => {
+  expect(
+    getPathLengthM([buildFix(0, 0), buildFix(10, 30), buildFix(20, 10)]),
+  ).toBeCloseTo(50, 0);
+});
