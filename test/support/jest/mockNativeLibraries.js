@@ -28,3 +28,10 @@ jest.mock("react-native-worklets", () =>
 jest.mock("firebase/auth", () =>
   require("../../../node_modules/@firebase/auth/dist/rn/index.js"),
 );
+
+// react-native-drawer-layout triggers this deprecation warning on import, in every test file.
+const printWarning = console.warn;
+console.warn = (message, ...args) => {
+  if (!/^InteractionManager has been deprecated/.test(message))
+    printWarning(message, ...args);
+};

@@ -1,0 +1,27 @@
+import { connectAuthEmulator } from "firebase/auth";
+import { connectFirestoreEmulator } from "firebase/firestore";
+import { connectFunctionsEmulator } from "firebase/functions";
+
+import createFirebaseClient from "~/network/createFirebaseClient";
+
+import { LOOPBACK_HOST, PORTS, PROJECT_ID } from "./ports.mjs";
+
+/** The app's Firebase client, connected to the emulators on `host`. */
+export default function createEmulatorClient({
+  host = LOOPBACK_HOST,
+  persistence,
+  appName,
+}) {
+  const firebase = createFirebaseClient({
+    options: { projectId: PROJECT_ID, apiKey: "emulator-api-key" },
+    region: "us-central1",
+    persistence,
+    appName,
+  });
+  connectAuthEmulator(firebase.auth, `http://${host}:${PORTS.auth}`, {
+    disableWarnings: true,
+  });
+  connectFirestoreEmulator(firebase.firestore, host, PORTS.firestore);
+  connectFunctionsEmulator(firebase.functions, host, PORTS.functions);
+  return firebase;
+}

@@ -1,0 +1,77 @@
+import { randomUUID } from "node:crypto";
+
+import { deleteApp } from "firebase/app";
+
+import createServices from "~/app/createServices";
+import createAuthPersistence from "~/network/createAuthPersistence";
+
+import createEmulatorClient from "../../dev/createEmulatorClient";
+import createFakeAdapters from "../../dev/fakes/createFakeAdapters";
+import { unmountPhone, unmountTree } from "./phoneTree";
+import waitUntil from "./waitUntil";
+
+const phones = [];
+
+afterEach(async () => {
+  unmountTree();
+  await Promise.all(phones.splice(0).map((phone) => phone.kill()));
+});
+
+/** Does what an entry file does. Auth keys its stored session by `appName`. */
+function startApp({ adapters, appName }) {
+  const firebase = createEmulatorClient({
+    persistence: createAuthPersistence(adapters.keyValueStorage),
+    appName,
+  });
+  const services = createServices({ adapters, firebase });
+  adapters.location.setBackgroundHandler(services.handleLocationFixes);
+  return { adapters, firebase, services, isRunning: true };
+}
+
+/**
+ * Starts the app's services, without its UI, on a fake device connected to the
+ * emulators. `deviceOptions` are those of createFakeAdapters. `adapters`,
+ * `firebase` and `services` are replaced by a restart. The phone ends with the test.
+ */
+export default function createPhone(deviceOptions) {
+  const id = `phone-${randomUUID()}`;
+
+  const phone = {
+    id,
+    ...startApp({ adapters: createFakeAdapters(deviceOptions), appName: id }),
+
+    /** Resolves to the user scope: `{ stores, queue, offlineCopy }`. */
+    waitForUserScope: () => waitUntil(() => phone.services.getUserScope()),
+
+    async signIn({ email, password }) {
+      await phone.services.session
+        .getState()
+        .signInWithPassword(email, password);
+      return phone.waitForUserScope();
+    },
+
+    setOnline: (isOnline) => phone.adapters.connectivity.setConnected(isOnline),
+
+    /** Ends the process as the OS would: nothing more reaches storage. */
+    async kill() {
+      if (!phone.isRunning) return;
+      phone.isRunning = false;
+      phone.adapters.killProcess();
+      unmountPhone(id);
+      phone.services.dispose();
+      await deleteApp(phone.firebase.app);
+    },
+
+    /** Kills the process and starts a new one on the same device. */
+    async restart({ isReboot = false } = {}) {
+      await phone.kill();
+      const adapters = isReboot
+        ? phone.adapters.rebootDevice()
+        : phone.adapters.restartProcess();
+      Object.assign(phone, startApp({ adapters, appName: id }));
+    },
+  };
+
+  phones.push(phone);
+  return phone;
+}
