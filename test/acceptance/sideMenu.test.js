@@ -1,7 +1,7 @@
 import openApp from "../support/openApp";
 import createSideMenuPage from "../support/pages/createSideMenuPage";
 import renderApp from "../support/renderApp";
-import seedCompany from "../support/seedCompany";
+import { seedCompany } from "../support/seedCompany";
 
 test("shows the name of the user who signed in", async () => {
   const { dispatcher } = await seedCompany();

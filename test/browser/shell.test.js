@@ -1,4 +1,4 @@
-import seedCompany from "../support/seedCompany";
+import { seedCompany } from "../support/seedCompany";
 import setUpBrowser from "./support/setUpBrowser";
 
 const openPhone = setUpBrowser();
