@@ -2,7 +2,7 @@ import { PEOPLE } from "./people.mjs";
 
 // prettier-ignore
 const MESSAGES = [
-  { employee: "maya", sender: "maya", day: -1, time: "14:05", text: "The pump at Sidney St needs a different flange. I reported it on the task." },
+  { employee: "maya", sender: "maya", day: -1, time: "12:05", text: "The pump at Sidney St needs a different flange. I reported it on the task." },
   { employee: "maya", sender: "dana", time: "10:05", text: "The building manager has the roof key. Call (617) 555-0142 when you arrive." },
   { employee: "maya", sender: "maya", time: "10:22", text: "Will do. Traffic is slow on Broadway." },
   { employee: "maya", sender: "dana", time: "10:39", text: "Gas smell reported at 18 Magazine St. Go there first.", urgent: true },

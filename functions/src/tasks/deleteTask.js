@@ -1,7 +1,7 @@
 import defineTaskAction from "./defineTaskAction.js";
 
 export default defineTaskAction({
-  planChange: ({ task, updatedAt }) => ({
-    patch: { deletedAt: task.deletedAt ?? updatedAt },
+  planChange: ({ task }) => ({
+    patch: { deletedAt: task.deletedAt ?? Date.now() },
   }),
 });
