@@ -17,6 +17,7 @@ const functionsByName = createFunctions({
   auth: getAuth(),
   secrets: { mailer: [], signInCodeKey: [], pushGateway: [] },
   getSignInCodeKey: () => "dev-sign-in-code-key",
+  getNow: Date.now,
   minCodeResponseMs: 0,
   getBucket: async () => {
     const { default: getLocalBucket } =

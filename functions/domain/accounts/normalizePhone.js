@@ -10,7 +10,11 @@ export default function normalizePhone(text, countryCode) {
   if (!text?.trim()) {
     return null;
   }
-  const phoneNumber = parsePhoneNumberFromString(text.trim(), {
+  // A number copied from the Contacts app carries invisible direction marks.
+  const visibleText = text
+    .replace(/[\u200e\u200f\u202a-\u202e\u2066-\u2069]/g, "")
+    .trim();
+  const phoneNumber = parsePhoneNumberFromString(visibleText, {
     defaultCountry: countryCode,
     extract: false,
   });

@@ -1,0 +1,49 @@
+import createAccountFunctions from "../../functions/src/accounts/index";
+import createAdminFunctions from "../../functions/src/admin/index";
+import { adminAuth, adminFirestore } from "./seedCompany";
+
+/**
+ * Runs the account and admin callables in this process, on the Firestore and
+ * Auth emulators. The Functions emulator serializes calls, so only these can
+ * overlap, and only these use the clock `getNow`.
+ */
+export default function createLocalFunctions({ getNow = Date.now } = {}) {
+  const sentMail = [];
+  const dependencies = {
+    firestore: adminFirestore,
+    auth: adminAuth,
+    secrets: { mailer: [], signInCodeKey: [] },
+    getSignInCodeKey: () => "test-sign-in-code-key",
+    getNow,
+    minCodeResponseMs: 0,
+    mailer: { sendMail: async (message) => sentMail.push(message) },
+  };
+  const functionsByName = {
+    ...createAccountFunctions(dependencies),
+    ...createAdminFunctions(dependencies),
+  };
+
+  function callLocalFunction(user, name, data) {
+    return functionsByName[name].run({ auth: user && { uid: user.id }, data });
+  }
+
+  /** Starts all `calls` of `[user, name, input]` at once; resolves to their sorted outcomes. */
+  async function callConcurrently(calls) {
+    const outcomes = await Promise.all(
+      calls.map((call) =>
+        callLocalFunction(...call).then(
+          () => "success",
+          (error) => error.details.reason,
+        ),
+      ),
+    );
+    return outcomes.sort();
+  }
+
+  async function requestCode(email) {
+    await callLocalFunction(null, "requestSignInCode", { email });
+    return sentMail.at(-1).subject.slice(0, 6);
+  }
+
+  return { callLocalFunction, callConcurrently, requestCode, sentMail };
+}
