@@ -1,0 +1,26 @@
+import { useState } from "react";
+
+import NoticeDialog from "~/containers/NoticeDialog";
+import MainNavigator from "~/navigation/MainNavigator";
+
+import useCaptureRecovery from "./useCaptureRecovery";
+import useNotificationRouting from "./useNotificationRouting";
+
+/** Effects that navigate, mounted once the navigator can. */
+function NavigationEffects() {
+  useNotificationRouting();
+  useCaptureRecovery();
+  return null;
+}
+
+export default function SignedInApp() {
+  const [isNavigatorReady, setIsNavigatorReady] = useState(false);
+
+  return (
+    <>
+      <MainNavigator onReady={() => setIsNavigatorReady(true)} />
+      <NoticeDialog />
+      {isNavigatorReady ? <NavigationEffects /> : null}
+    </>
+  );
+}

@@ -1,0 +1,72 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import Button from "~/components/Button";
+import Icon from "~/components/Icon";
+import ProgressBar from "~/components/ProgressBar";
+import Text from "~/components/Text";
+import useActions from "~/hooks/useActions";
+import useUploadState from "~/hooks/useUploadState";
+import { useFormatters } from "~/lib/format";
+import { createStyles } from "~/theme";
+
+const APPEARANCE_BY_PHASE = {
+  queued: { icon: "clock-outline", color: "secondary" },
+  uploading: { color: "secondary" },
+  failed: { icon: "alert-circle", color: "danger" },
+  remote: { icon: "cloud-upload-outline", color: "warning" },
+  done: { icon: "check", color: "secondary" },
+  unknown: { color: "secondary" },
+};
+
+/** The state of a file's upload, with its progress or Retry. `isQuiet` shows nothing for a finished one. */
+export default function AttachmentStatus({
+  attachment,
+  isQuiet = false,
+  style,
+}) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatBytes } = useFormatters();
+  const { retryUpload } = useActions("attachments");
+  const { phase, progress = 0 } = useUploadState(attachment);
+  if (isQuiet && (phase === "done" || phase === "unknown")) return null;
+
+  const { fileName, sizeBytes } = attachment;
+  const { icon, color } = APPEARANCE_BY_PHASE[phase];
+  const label = t(`attachments.upload.${phase}`, {
+    size: formatBytes(sizeBytes),
+    sentSize: formatBytes(Math.round(sizeBytes * progress)),
+  });
+
+  return (
+    <View style={[styles.status, style]}>
+      <View style={styles.line}>
+        {icon ? <Icon name={icon} size={15} color={color} /> : null}
+        <Text variant="caption" color={color} style={styles.label}>
+          {label}
+        </Text>
+      </View>
+      {phase === "uploading" ? (
+        <ProgressBar progress={progress} accessibilityLabel={label} />
+      ) : null}
+      {phase === "failed" ? (
+        <Button
+          variant="dangerTonal"
+          icon="refresh"
+          label={t("common.retry")}
+          accessibilityLabel={t("attachments.upload.retry", { fileName })}
+          onPress={() => retryUpload(attachment)}
+          style={styles.retry}
+        />
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  status: { gap: spacing.xs },
+  line: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  label: { flexShrink: 1 },
+  retry: { alignSelf: "flex-start" },
+}));

@@ -1,0 +1,5 @@
+import useServices from "./useServices";
+
+export default function useAdapters() {
+  return useServices().adapters;
+}

@@ -1,0 +1,12 @@
+export default function createEmitter() {
+  const listeners = new Set();
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    emit(...values) {
+      listeners.forEach((listener) => listener(...values));
+    },
+  };
+}

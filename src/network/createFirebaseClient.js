@@ -1,0 +1,19 @@
+import { initializeApp } from "firebase/app";
+import { initializeAuth } from "firebase/auth";
+import { getFirestore } from "firebase/firestore";
+import { getFunctions } from "firebase/functions";
+
+export default function createFirebaseClient({
+  options,
+  region,
+  persistence,
+  appName,
+}) {
+  const app = initializeApp(options, appName);
+  return {
+    app,
+    auth: initializeAuth(app, { persistence }),
+    firestore: getFirestore(app),
+    functions: getFunctions(app, region),
+  };
+}

@@ -1,0 +1,5 @@
+import FormField from "~/containers/FormField";
+
+export default function NfcField({ task, ...fieldProps }) {
+  return <FormField {...fieldProps} />;
+}

@@ -1,0 +1,5 @@
+import { createStore } from "zustand/vanilla";
+
+export default function createCacheStore() {
+  return createStore(() => ({}));
+}
