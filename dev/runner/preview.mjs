@@ -16,16 +16,20 @@ export async function buildPreviewBundle() {
     );
   }
 
-  // Metro sends no header until the build ends, unless it may stream progress.
-  const response = await fetch(PREVIEW_URL + bundlePath, {
-    headers: { accept: "multipart/mixed" },
-  });
-  const body = await response.text();
-  if (!/^X-Http-Status: 200/m.test(body) && /^X-Http-Status: /m.test(body)) {
+  // A multipart response streams progress, so a cold build cannot exceed fetch's header timeout.
+  const bundleUrl = PREVIEW_URL + bundlePath;
+  await (
+    await fetch(bundleUrl, { headers: { accept: "multipart/mixed" } })
+  ).arrayBuffer();
+
+  const response = await fetch(bundleUrl);
+  if (!response.ok) {
+    const { message } = await response.json();
     throw new CommandError(
-      "The preview does not compile. See .cache/logs/preview.log",
+      `The preview does not compile: ${message.split("\n")[0]}`,
     );
   }
+  await response.arrayBuffer();
 }
 
 /** Uses the preview of a running `npm run dev`, or else starts one. */

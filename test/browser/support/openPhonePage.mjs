@@ -25,12 +25,7 @@ function collectErrors(page) {
   return errors;
 }
 
-function createPhoneControls(page) {
-  const waitForApp = () =>
-    page.waitForFunction(() => globalThis.crewline, null, {
-      timeout: LOAD_TIMEOUT_MS,
-    });
-
+function createPhoneControls(page, errors) {
   /** Calls a method of a fake, such as `callAdapter("nfc", "presentTag", uid)`. */
   const callAdapter = (adapterName, methodName, ...args) =>
     page.evaluate(
@@ -48,8 +43,13 @@ function createPhoneControls(page) {
 
     /** Loads the preview. A second call restarts the app on the same device. */
     async loadApp() {
+      const startErrorCount = errors.length;
       await page.goto(PREVIEW_URL, { timeout: LOAD_TIMEOUT_MS });
-      await waitForApp();
+      // Reports a compile or import error now, instead of as a timeout.
+      if (errors.length > startErrorCount) {
+        throw new Error(`The preview failed to load:\n${errors.join("\n")}`);
+      }
+      await page.waitForFunction(() => globalThis.crewline);
     },
 
     async signIn({ email, password }) {
@@ -100,11 +100,12 @@ export default async function openPhonePage(
   await context.routeWebSocket(METRO_SOCKET_PATTERN, () => {});
 
   const page = await context.newPage();
+  const errors = collectErrors(page);
   const phone = {
     page,
-    errors: collectErrors(page),
+    errors,
     close: () => context.close(),
-    ...createPhoneControls(page),
+    ...createPhoneControls(page, errors),
   };
   await phone.loadApp();
   if (user) await phone.signIn(user);
