@@ -1,7 +1,7 @@
-import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 
 import useRunAction from "~/hooks/useRunAction";
+import useServices from "~/hooks/useServices";
 import useUserScope from "~/hooks/useUserScope";
 
 /**
@@ -9,7 +9,7 @@ import useUserScope from "~/hooks/useUserScope";
  * launched it, and passes the file to `attachFile(target, file)` of its store.
  */
 export default function useCaptureRecovery() {
-  const navigation = useNavigation();
+  const { navigationRef } = useServices();
   const { stores } = useUserScope();
   const runAction = useRunAction();
 
@@ -18,8 +18,9 @@ export default function useCaptureRecovery() {
       const capture = await stores.attachments.getState().recoverCapture();
       if (!capture) return;
       const { target, file } = capture;
-      navigation.navigate(target.route.name, target.route.params);
-      if (file) await stores[target.storeName].getState().attachFile(target, file);
+      navigationRef.navigate(target.route.name, target.route.params);
+      if (file)
+        await stores[target.storeName].getState().attachFile(target, file);
     });
-  }, [navigation, runAction, stores]);
+  }, [navigationRef, runAction, stores]);
 }

@@ -185,6 +185,14 @@ describe("createUploadUrl", () => {
     expect(await company.readDocument(`attachments/${orphanId}`)).toBeNull();
   });
 
+  test("reuses the slot of a file that the submitted form lacks", async () => {
+    const [orphanId, ...keptIds] = await fillSlots();
+    const upload = buildUpload();
+    await submitResponse([...keptIds, upload.attachmentId]);
+    await callFunction(employee, "createUploadUrl", upload);
+    expect(await company.readDocument(`attachments/${orphanId}`)).toBeNull();
+  });
+
   test("never reuses the slots of a submitted form", async () => {
     await submitResponse(await fillSlots());
     expect(

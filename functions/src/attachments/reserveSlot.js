@@ -57,13 +57,15 @@ export default async function reserveSlot(context) {
 }
 
 /**
- * A draft that was lost with its phone never removes its files. When every
- * slot is taken, returns a file that neither the caller's current draft
- * (`input.retainedIds`) nor the stored owner refers to.
+ * A file can outlive its draft, for example when the app is reinstalled. When
+ * every slot is taken, returns a file that the stored owner does not refer to,
+ * or, before the owner is stored, the caller's draft (`input.retainedIds`).
  */
 async function findOrphanId(context, owner, siblingIds) {
-  const { retainedIds } = context.input;
-  if (!retainedIds || siblingIds.length < MAX_ATTACHMENT_COUNT) return null;
-  const usedIds = [...retainedIds, ...(await listCommittedIds(context, owner))];
+  if (siblingIds.length < MAX_ATTACHMENT_COUNT) return null;
+  const committedIds = await listCommittedIds(context, owner);
+  const usedIds =
+    committedIds.length > 0 ? committedIds : context.input.retainedIds;
+  if (!usedIds) return null;
   return siblingIds.find((id) => !usedIds.includes(id)) ?? null;
 }

@@ -1,4 +1,7 @@
-import { isAnswered, listFormAttachments } from "@crewline/functions/domain/forms/answers";
+import {
+  isAnswered,
+  listFormAttachments,
+} from "@crewline/functions/domain/forms/answers";
 import { isMediaField } from "@crewline/functions/domain/forms/fieldTypes";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -18,7 +21,14 @@ export default function FormAnswers({ response }) {
   return (
     <View style={styles.list} testID="form-answers">
       {fields.map((field, index) => (
-        <View key={field.key} style={[styles.answer, isMediaField(field) && styles.media, index > 0 && styles.divided]}>
+        <View
+          key={field.key}
+          style={[
+            styles.answer,
+            isMediaField(field) && styles.media,
+            index > 0 && styles.divided,
+          ]}
+        >
           <Text variant="caption">{field.label}</Text>
           <Answer field={field} value={values[field.key]} gallery={gallery} />
         </View>
@@ -31,10 +41,17 @@ function Answer({ field, value, gallery }) {
   const { t } = useTranslation();
   const { formatDecimalInput } = useFormatters();
 
-  if (!isAnswered(value)) return <Text color="secondary">{t("forms.notAnswered")}</Text>;
+  if (!isAnswered(value))
+    return <Text color="secondary">{t("forms.notAnswered")}</Text>;
   if (field.type === "nfc") return <ScannedTag scan={value} />;
   if (isMediaField(field)) {
-    return value.map((attachment) => <AttachmentRow key={attachment.id} attachment={attachment} gallery={gallery} />);
+    return value.map((attachment) => (
+      <AttachmentRow
+        key={attachment.id}
+        attachment={attachment}
+        gallery={gallery}
+      />
+    ));
   }
 
   let text = value;
@@ -51,5 +68,9 @@ const useStyles = createStyles(({ colors, spacing }) => ({
   list: { gap: spacing.md },
   answer: { gap: 2 },
   media: { gap: spacing.sm },
-  divided: { paddingTop: spacing.md, borderTopWidth: 1, borderTopColor: colors.divider },
+  divided: {
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
 }));

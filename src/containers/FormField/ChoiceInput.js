@@ -2,7 +2,12 @@ import { useTranslation } from "react-i18next";
 
 import ChoiceButtons from "~/components/ChoiceButtons";
 
-export default function ChoiceInput({ field, value, onChange, accessibilityLabel }) {
+export default function ChoiceInput({
+  field,
+  value,
+  onChange,
+  accessibilityLabel,
+}) {
   const { t } = useTranslation();
   const isYesOrNo = field.type === "bool";
   const options = isYesOrNo
@@ -13,6 +18,12 @@ export default function ChoiceInput({ field, value, onChange, accessibilityLabel
     : field.options.map((option) => ({ value: option, label: option }));
 
   return (
-    <ChoiceButtons variant={isYesOrNo ? "buttons" : "chips"} options={options} value={value} onChange={onChange} accessibilityLabel={accessibilityLabel} />
+    <ChoiceButtons
+      variant={isYesOrNo ? "buttons" : "chips"}
+      options={options}
+      value={value}
+      onChange={onChange}
+      accessibilityLabel={accessibilityLabel}
+    />
   );
 }

@@ -21,17 +21,30 @@ const SOURCES_BY_TYPE = {
   ],
 };
 
-export default function MediaInput({ field, value, isAtLimit, onAddFile, onRemoveFile }) {
+export default function MediaInput({
+  field,
+  value,
+  isAtLimit,
+  onAddFile,
+  onRemoveFile,
+}) {
   const { t } = useTranslation();
   const attachments = value ?? [];
 
   return (
     <>
       {attachments.map((attachment) => (
-        <AttachmentRow key={attachment.id} attachment={attachment} gallery={attachments} onRemove={onRemoveFile} />
+        <AttachmentRow
+          key={attachment.id}
+          attachment={attachment}
+          gallery={attachments}
+          onRemove={onRemoveFile}
+        />
       ))}
       {isAtLimit ? (
-        <Text variant="caption">{t("forms.attachmentLimit", { maxCount: MAX_ATTACHMENT_COUNT })}</Text>
+        <Text variant="caption">
+          {t("forms.attachmentLimit", { maxCount: MAX_ATTACHMENT_COUNT })}
+        </Text>
       ) : (
         <ButtonRow>
           {SOURCES_BY_TYPE[field.type].map(({ source, icon }) => (

@@ -10,7 +10,13 @@ export default function NfcInput({ value, onScan }) {
   return (
     <>
       {value ? <ScannedTag scan={value} /> : null}
-      <Button variant="tonal" icon="nfc" label={t(value ? "forms.nfc.scanAgain" : "forms.nfc.scan")} isDisabled={!onScan} onPress={onScan} />
+      <Button
+        variant="tonal"
+        icon="nfc"
+        label={t(value ? "forms.nfc.scanAgain" : "forms.nfc.scan")}
+        isDisabled={!onScan}
+        onPress={onScan}
+      />
     </>
   );
 }

@@ -20,7 +20,13 @@ export default function NumberInput({ value, onChange, accessibilityLabel }) {
       accessibilityLabel={accessibilityLabel}
       value={text}
       onChangeText={onChange}
-      trailing={<IconButton icon="plus-minus-variant" accessibilityLabel={t("forms.changeSign")} onPress={() => onChange(toggleSign(text))} />}
+      trailing={
+        <IconButton
+          icon="plus-minus-variant"
+          accessibilityLabel={t("forms.changeSign")}
+          onPress={() => onChange(toggleSign(text))}
+        />
+      }
     />
   );
 }

@@ -32,18 +32,32 @@ const CLEARABLE_TYPES = ["bool", "choice", "nfc"];
  * One question with the input of its type. Media inputs also take `onAddFile(source)`,
  * `onRemoveFile(attachment)` and `isAtLimit`; the NFC input takes `onScan`.
  */
-export default function FormField({ field, error, onLayout, ...inputProps }) {
+export default function FormField({ field, error, cardRef, ...inputProps }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { key, label, type, required } = field;
   const Input = INPUTS_BY_TYPE[type];
-  const accessibilityLabel = required ? t("forms.requiredLabel", { label }) : label;
-  const canClear = !required && CLEARABLE_TYPES.includes(type) && isAnswered(inputProps.value);
+  const accessibilityLabel = required
+    ? t("forms.requiredLabel", { label })
+    : label;
+  const canClear =
+    !required && CLEARABLE_TYPES.includes(type) && isAnswered(inputProps.value);
 
   return (
-    <Card hasError={Boolean(error)} onLayout={onLayout} style={styles.card} testID={`form-field-${key}`}>
+    <Card
+      hasError={Boolean(error)}
+      ref={cardRef}
+      style={styles.card}
+      testID={`form-field-${key}`}
+    >
       <View style={styles.heading}>
-        <Text variant="secondary" color="text" weight="bold" aria-label={accessibilityLabel} style={styles.label}>
+        <Text
+          variant="secondary"
+          color="text"
+          weight="bold"
+          aria-label={accessibilityLabel}
+          style={styles.label}
+        >
           {required ? `${label}\u00a0*` : label}
         </Text>
         {canClear ? (
@@ -55,7 +69,11 @@ export default function FormField({ field, error, onLayout, ...inputProps }) {
           />
         ) : null}
       </View>
-      <Input field={field} accessibilityLabel={accessibilityLabel} {...inputProps} />
+      <Input
+        field={field}
+        accessibilityLabel={accessibilityLabel}
+        {...inputProps}
+      />
       <FieldError message={error} />
     </Card>
   );

@@ -3,7 +3,10 @@ import { ROLES } from "@crewline/functions/domain/roles";
 import FormFill from "~/scenes/FormFill";
 import MediaViewer from "~/scenes/MediaViewer";
 
-const FULL_SCREEN_OPTIONS = { isDismissable: true, animation: "slide_from_bottom" };
+const FULL_SCREEN_OPTIONS = {
+  isDismissable: true,
+  animation: "slide_from_bottom",
+};
 
 export default [
   {
@@ -14,5 +17,11 @@ export default [
     options: FULL_SCREEN_OPTIONS,
     getId: ({ params }) => params.taskId,
   },
-  { name: "MediaViewer", component: MediaViewer, roles: ROLES, titleKey: "attachments.kind.photo", options: FULL_SCREEN_OPTIONS },
+  {
+    name: "MediaViewer",
+    component: MediaViewer,
+    roles: ROLES,
+    titleKey: "attachments.kind.photo",
+    options: FULL_SCREEN_OPTIONS,
+  },
 ];

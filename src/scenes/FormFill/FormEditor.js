@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import { useCallback, useRef } from "react";
+import { useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, Keyboard } from "react-native";
+import { AccessibilityInfo, Keyboard, View } from "react-native";
 
 import Banner from "~/components/Banner";
 import Button from "~/components/Button";
@@ -10,7 +10,7 @@ import Screen from "~/components/Screen";
 import useActions from "~/hooks/useActions";
 import useAdapters from "~/hooks/useAdapters";
 import useRunAction from "~/hooks/useRunAction";
-import { useTheme } from "~/theme";
+import { createStyles } from "~/theme";
 
 import DraftField from "./DraftField";
 import ProgressHeader from "./ProgressHeader";
@@ -19,7 +19,7 @@ import useDraftForm from "./useDraftForm";
 /** `task` is null when it is no longer the user's open task. */
 export default function FormEditor({ form, task, hasTaskChanged, hasDraft }) {
   const { t } = useTranslation();
-  const { spacing } = useTheme();
+  const styles = useStyles();
   const navigation = useNavigation();
   const { haptics } = useAdapters();
   const { submitForm } = useActions("forms");
@@ -27,7 +27,8 @@ export default function FormEditor({ form, task, hasTaskChanged, hasDraft }) {
   const showToast = useToast();
   const { control, handleSubmit } = useDraftForm(form);
   const scrollRef = useRef(null);
-  const offsetsByKey = useRef(new Map());
+  const listRef = useRef(null);
+  const cardsByKey = useRef(new Map());
 
   async function submitAnswers(values) {
     if (await runAction(() => submitForm(form, values))) {
@@ -39,10 +40,15 @@ export default function FormEditor({ form, task, hasTaskChanged, hasDraft }) {
 
   function showFirstError(errors) {
     const invalidFields = form.fields.filter(({ key }) => errors[key]);
-    const y = offsetsByKey.current.get(invalidFields[0].key) ?? 0;
-    scrollRef.current?.scrollTo({ y: y - spacing.lg, animated: true });
+    cardsByKey.current
+      .get(invalidFields[0].key)
+      .measureLayout(listRef.current, (_x, y) =>
+        scrollRef.current.scrollTo({ y, animated: true }),
+      );
     haptics.playFeedback("error");
-    AccessibilityInfo.announceForAccessibility(t("forms.fixErrors", { count: invalidFields.length }));
+    AccessibilityInfo.announceForAccessibility(
+      t("forms.fixErrors", { count: invalidFields.length }),
+    );
   }
 
   function handleSubmitPress() {
@@ -50,20 +56,46 @@ export default function FormEditor({ form, task, hasTaskChanged, hasDraft }) {
     return handleSubmit(submitAnswers, showFirstError)();
   }
 
-  const recordOffset = useCallback((key, y) => offsetsByKey.current.set(key, y), []);
-
   return (
     <Screen
       isScrollable
       scrollRef={scrollRef}
       header={<ProgressHeader form={form} hasDraft={hasDraft} />}
-      footer={<Button label={t("forms.submit")} onPress={handleSubmitPress} testID="submit-form" />}
+      footer={
+        <Button
+          label={t("forms.submit")}
+          onPress={handleSubmitPress}
+          testID="submit-form"
+        />
+      }
       testID="form-fill"
     >
-      {hasTaskChanged ? <Banner isRounded tone="warning" icon="alert-outline" message={t("forms.taskChanged")} /> : null}
-      {form.fields.map((field) => (
-        <DraftField key={field.key} form={form} field={field} task={task} control={control} onOffsetChange={recordOffset} />
-      ))}
+      <View ref={listRef} collapsable={false} style={styles.list}>
+        {hasTaskChanged ? (
+          <Banner
+            isRounded
+            tone="warning"
+            icon="alert-outline"
+            message={t("forms.taskChanged")}
+          />
+        ) : null}
+        {form.fields.map((field) => (
+          <DraftField
+            key={field.key}
+            form={form}
+            field={field}
+            task={task}
+            control={control}
+            cardRef={(card) => {
+              cardsByKey.current.set(field.key, card);
+            }}
+          />
+        ))}
+      </View>
     </Screen>
   );
 }
+
+const useStyles = createStyles(({ spacing }) => ({
+  list: { gap: spacing.md },
+}));

@@ -25,9 +25,16 @@ export default function MediaField({ form, field, error, ...fieldProps }) {
   const { taskId } = form;
   const isAtLimit = useUserStore(
     "forms",
-    ({ draftsByTaskId }) => listFormAttachments(form.fields, draftsByTaskId[taskId]?.values ?? {}).length >= MAX_ATTACHMENT_COUNT,
+    ({ draftsByTaskId }) =>
+      listFormAttachments(form.fields, draftsByTaskId[taskId]?.values ?? {})
+        .length >= MAX_ATTACHMENT_COUNT,
   );
-  const target = { storeName: "forms", route: { name: "FormFill", params: { taskId } }, form, key: field.key };
+  const target = {
+    storeName: "forms",
+    route: { name: "FormFill", params: { taskId } },
+    form,
+    key: field.key,
+  };
 
   const addFile = (file) => attachFile(target, file).catch(setFileError);
 
@@ -62,7 +69,11 @@ export default function MediaField({ form, field, error, ...fieldProps }) {
         onAddFile={requestFile}
         onRemoveFile={requestRemoval}
       />
-      <AudioRecorderSheet isOpen={isRecorderOpen} onClose={() => setIsRecorderOpen(false)} onRecorded={addFile} />
+      <AudioRecorderSheet
+        isOpen={isRecorderOpen}
+        onClose={() => setIsRecorderOpen(false)}
+        onRecorded={addFile}
+      />
     </>
   );
 }

@@ -14,8 +14,13 @@ export default function ProgressHeader({ form, hasDraft }) {
   const styles = useStyles();
   const { saveDraft } = useActions("forms");
   const { answeredCount, requiredCount } = useFormProgress(form);
-  const hasSaveFailed = useUserStore("forms", ({ saveFailuresByTaskId }) => Boolean(saveFailuresByTaskId[form.taskId]));
-  const progressText = requiredCount > 0 ? t("forms.progress", { answeredCount, requiredCount }) : t("forms.nothingRequired");
+  const hasSaveFailed = useUserStore("forms", ({ saveFailuresByTaskId }) =>
+    Boolean(saveFailuresByTaskId[form.taskId]),
+  );
+  const progressText =
+    requiredCount > 0
+      ? t("forms.progress", { answeredCount, requiredCount })
+      : t("forms.nothingRequired");
   const isComplete = answeredCount === requiredCount;
 
   return (
@@ -28,7 +33,9 @@ export default function ProgressHeader({ form, hasDraft }) {
           style={styles.bar}
         />
         <Text variant="small" style={styles.text}>
-          {hasDraft && !hasSaveFailed ? `${progressText} · ${t("forms.draftSaved")}` : progressText}
+          {hasDraft && !hasSaveFailed
+            ? `${progressText} · ${t("forms.draftSaved")}`
+            : progressText}
         </Text>
       </View>
       {hasDraft && hasSaveFailed ? (
@@ -36,7 +43,10 @@ export default function ProgressHeader({ form, hasDraft }) {
           tone="danger"
           icon="alert-circle"
           message={t("forms.draftNotSaved")}
-          action={{ label: t("common.retry"), onPress: () => saveDraft(form.taskId) }}
+          action={{
+            label: t("common.retry"),
+            onPress: () => saveDraft(form.taskId),
+          }}
         />
       ) : null}
     </>

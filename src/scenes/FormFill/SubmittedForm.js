@@ -15,14 +15,27 @@ export default function SubmittedForm({ response }) {
   const nowMs = useNow();
 
   const bannersBySyncState = {
-    pending: { tone: "neutral", icon: "clock-outline", message: t("forms.waitingToSend") },
+    pending: {
+      tone: "neutral",
+      icon: "clock-outline",
+      message: t("forms.waitingToSend"),
+    },
     failed: {
       tone: "danger",
       icon: "alert-circle",
       message: t("forms.sendFailed"),
-      action: { label: t("common.retry"), onPress: () => sender.retryItem(response.queueItemId) },
+      action: {
+        label: t("common.retry"),
+        onPress: () => sender.retryItem(response.queueItemId),
+      },
     },
-    sent: { tone: "success", icon: "check-circle", message: t("forms.submittedAt", { time: formatDateTime(response.submittedAt, nowMs) }) },
+    sent: {
+      tone: "success",
+      icon: "check-circle",
+      message: t("forms.submittedAt", {
+        time: formatDateTime(response.submittedAt, nowMs),
+      }),
+    },
   };
 
   return (

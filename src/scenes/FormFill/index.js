@@ -26,30 +26,60 @@ export default function FormFill({ navigation, route }) {
   const { taskId } = route.params;
   const { refreshData } = useUserScope();
   const userId = useCurrentUser().id;
-  const { document: task, ...taskState } = useDocument({ collection: "tasks", id: taskId });
-  const { form, hasDraft, response, templateState } = useFormDefinition(taskId, task, userId);
+  const { document: task, ...taskState } = useDocument({
+    collection: "tasks",
+    id: taskId,
+  });
+  const { form, hasDraft, response, templateState } = useFormDefinition(
+    taskId,
+    task,
+    userId,
+  );
   const deleteDraft = useDeleteDraft(form);
   const isAssignee = task?.assigneeId === userId;
   const isActive = isAssignee && isTaskOpen(task);
 
   useHeaderOptions({
     title: (response ?? form)?.templateName ?? t("forms.title"),
-    actions: [hasDraft && !response && { icon: "trash-can-outline", label: t("forms.deleteDraft.action"), onPress: deleteDraft }],
+    actions: [
+      hasDraft &&
+        !response && {
+          icon: "trash-can-outline",
+          label: t("forms.deleteDraft.action"),
+          onPress: deleteDraft,
+        },
+    ],
   });
 
   if (response) return <SubmittedForm response={response} />;
   // A draft stays editable after its task was closed or reassigned; the server keeps it as late work.
   if (form && (isActive || hasDraft)) {
-    return <FormEditor form={form} task={isActive ? task : null} hasTaskChanged={!isActive && !taskState.isLoading} hasDraft={hasDraft} />;
+    return (
+      <FormEditor
+        form={form}
+        task={isActive ? task : null}
+        hasTaskChanged={!isActive && !taskState.isLoading}
+        hasDraft={hasDraft}
+      />
+    );
   }
 
   function renderState() {
     if (taskState.isLoading || templateState.isLoading) return <SkeletonList />;
-    if (taskState.hasError || templateState.hasError) return <ErrorState message={t("common.errorMessage")} onRetry={refreshData} />;
-    const reason = getUnavailableReason({ task, isAssignee, isOffline: taskState.isUnavailable || templateState.isUnavailable });
+    if (taskState.hasError || templateState.hasError)
+      return (
+        <ErrorState message={t("common.errorMessage")} onRetry={refreshData} />
+      );
+    const reason = getUnavailableReason({
+      task,
+      isAssignee,
+      isOffline: taskState.isUnavailable || templateState.isUnavailable,
+    });
     return (
       <EmptyState
-        icon={reason === "notLoaded" ? "cloud-off-outline" : "clipboard-off-outline"}
+        icon={
+          reason === "notLoaded" ? "cloud-off-outline" : "clipboard-off-outline"
+        }
         title={t("forms.unavailable.title")}
         message={t(`forms.unavailable.${reason}`)}
         action={{ label: t("common.back"), onPress: () => navigation.goBack() }}

@@ -13,11 +13,21 @@ export default function resolveAnswers(draftValues, { fields, parseDecimal }) {
   const values = {};
   const parseReasons = {};
   for (const field of fields) {
-    const { value = null, error } = convertAnswer(field, draftValues[field.key], parseDecimal);
+    const { value = null, error } = convertAnswer(
+      field,
+      draftValues[field.key],
+      parseDecimal,
+    );
     values[field.key] = value;
     if (error) parseReasons[field.key] = error;
   }
 
-  const reasons = Object.entries({ ...validateFormValues(fields, values), ...parseReasons });
-  return { values, errors: Object.fromEntries(reasons.map(([key, type]) => [key, { type }])) };
+  const reasons = Object.entries({
+    ...validateFormValues(fields, values),
+    ...parseReasons,
+  });
+  return {
+    values,
+    errors: Object.fromEntries(reasons.map(([key, type]) => [key, { type }])),
+  };
 }

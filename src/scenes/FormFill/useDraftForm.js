@@ -13,12 +13,14 @@ import resolveAnswers from "./resolveAnswers";
 export default function useDraftForm({ taskId, fields }) {
   const { forms: store } = useUserScope().stores;
   const { parseDecimal } = useFormatters();
-  const { control, getFieldState, getValues, handleSubmit, setValue } = useForm({
-    defaultValues: store.getState().draftsByTaskId[taskId]?.values,
-    resolver: resolveAnswers,
-    context: { fields, parseDecimal },
-    shouldFocusError: false,
-  });
+  const { control, getFieldState, getValues, handleSubmit, setValue } = useForm(
+    {
+      defaultValues: store.getState().draftsByTaskId[taskId]?.values,
+      resolver: resolveAnswers,
+      context: { fields, parseDecimal },
+      shouldFocusError: false,
+    },
+  );
 
   useEffect(() => {
     function copyChangedAnswers({ draftsByTaskId }) {

@@ -8,7 +8,22 @@ export default function buildSubmission({ form, values, user, fix, at }) {
   return {
     taskId,
     taskTitle,
-    entry: buildHistoryEntry({ ...fix, ...ids, userName: user.name, event: "form", at }),
-    response: { ...ids, templateId, templateName, fields, values, submitted: true, submittedAt: at, revision: 1 },
+    entry: buildHistoryEntry({
+      ...fix,
+      ...ids,
+      userName: user.name,
+      event: "form",
+      at,
+    }),
+    response: {
+      ...ids,
+      templateId,
+      templateName,
+      fields,
+      values,
+      submitted: true,
+      submittedAt: at,
+      revision: 1,
+    },
   };
 }

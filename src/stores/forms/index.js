@@ -1,6 +1,10 @@
 import assertAttachmentCount from "@crewline/functions/domain/attachments/assertAttachmentCount";
 import DomainError from "@crewline/functions/domain/DomainError";
-import { getFormResponseId, listFormAttachments } from "@crewline/functions/domain/forms/answers";
+import {
+  getFormResponseId,
+  listFormAttachments,
+} from "@crewline/functions/domain/forms/answers";
+import { isMediaField } from "@crewline/functions/domain/forms/fieldTypes";
 import validateFormValues from "@crewline/functions/domain/forms/validateFormValues";
 import { createStore } from "zustand/vanilla";
 
@@ -15,7 +19,19 @@ import createDraftStorage from "./createDraftStorage";
 
 const OFFLINE_RESPONSE_AGE_MS = 14 * DAY_MS;
 
-const listDraftAttachments = (draft) => (draft ? listFormAttachments(draft.fields, draft.values) : []);
+const listDraftAttachments = (draft) =>
+  draft ? listFormAttachments(draft.fields, draft.values) : [];
+
+function getMediaAnswers({ fields }, draft) {
+  return Object.fromEntries(
+    fields
+      .filter(isMediaField)
+      .map(({ key }) => [
+        key,
+        draft?.values[key]?.length ? draft.values[key] : null,
+      ]),
+  );
+}
 
 /**
  * Form drafts, which stay on the phone until they are submitted. A `form` is
@@ -33,7 +49,13 @@ export default function createFormsStore(scope) {
     const draftStorage = createDraftStorage({
       storage,
       getDraft,
-      onResult: (taskId, hasFailed) => set({ saveFailuresByTaskId: { ...get().saveFailuresByTaskId, [taskId]: hasFailed } }),
+      onResult: (taskId, hasFailed) =>
+        set({
+          saveFailuresByTaskId: {
+            ...get().saveFailuresByTaskId,
+            [taskId]: hasFailed,
+          },
+        }),
     });
 
     function setDraft(taskId, draft) {
@@ -43,21 +65,36 @@ export default function createFormsStore(scope) {
 
     function setAnswer(form, key, value) {
       const draft = getDraft(form.taskId) ?? { ...form, values: {} };
-      return setDraft(form.taskId, { ...draft, values: { ...draft.values, [key]: value } });
+      return setDraft(form.taskId, {
+        ...draft,
+        values: { ...draft.values, [key]: value },
+      });
     }
 
     function dropAttachment(taskId, { id }) {
       const draft = getDraft(taskId);
-      const field = draft?.fields.find((candidate) => listFormAttachments([candidate], draft.values).some((file) => file.id === id));
+      const field = draft?.fields.find((candidate) =>
+        listFormAttachments([candidate], draft.values).some(
+          (file) => file.id === id,
+        ),
+      );
       if (!field) return undefined;
-      return setAnswer(draft, field.key, draft.values[field.key].filter((file) => file.id !== id));
+      return setAnswer(
+        draft,
+        field.key,
+        draft.values[field.key].filter((file) => file.id !== id),
+      );
     }
 
     /** An upload discarded on the Sync screen leaves the queue while its file is still staged. */
     function dropDiscardedAttachments() {
       for (const [taskId, draft] of Object.entries(get().draftsByTaskId)) {
         listDraftAttachments(draft)
-          .filter((attachment) => !queue.getItem(attachment.id) && findStagedUri(adapters.files, attachment))
+          .filter(
+            (attachment) =>
+              !queue.getItem(attachment.id) &&
+              findStagedUri(adapters.files, attachment),
+          )
           .forEach((attachment) => dropAttachment(taskId, attachment));
       }
     }
@@ -71,7 +108,10 @@ export default function createFormsStore(scope) {
       async loadState() {
         set({ draftsByTaskId: await draftStorage.readDrafts() });
         scope.addCleanup(
-          queue.state.subscribe(({ itemCount }, previous) => itemCount < previous.itemCount && dropDiscardedAttachments()),
+          queue.state.subscribe(
+            ({ itemCount }, previous) =>
+              itemCount < previous.itemCount && dropDiscardedAttachments(),
+          ),
         );
       },
 
@@ -80,21 +120,34 @@ export default function createFormsStore(scope) {
         const { companyId, id, role } = getUser();
         if (role !== "employee") return;
         const sinceMs = adapters.clock.getNow() - OFFLINE_RESPONSE_AGE_MS;
-        scope.addCleanup(scope.liveQueries.watchQuery(getRecentFormResponsesQuery(companyId, id, sinceMs)));
+        scope.addCleanup(
+          scope.liveQueries.watchQuery(
+            getRecentFormResponsesQuery(companyId, id, sinceMs),
+          ),
+        );
       },
 
       /** Stages a picked or recorded file, queues its upload, and adds it to the answer `key`. */
       attachFile: ({ form, key }, file) =>
         runSerially(async () => {
           const { taskId } = form;
-          const { stageFile, queueUpload, discardStagedFile } = getAttachmentActions();
-          assertAttachmentCount(listDraftAttachments(getDraft(taskId)).length + 1);
+          const { stageFile, queueUpload, discardStagedFile } =
+            getAttachmentActions();
+          assertAttachmentCount(
+            listDraftAttachments(getDraft(taskId)).length + 1,
+          );
           const stagedFile = await stageFile(file);
-          const attachment = await queueUpload({ type: "form", taskId }, stagedFile).catch((error) => {
+          const attachment = await queueUpload(
+            { type: "form", taskId },
+            stagedFile,
+          ).catch((error) => {
             discardStagedFile(stagedFile);
             throw error;
           });
-          await setAnswer(form, key, [...(getDraft(taskId)?.values[key] ?? []), attachment]);
+          await setAnswer(form, key, [
+            ...(getDraft(taskId)?.values[key] ?? []),
+            attachment,
+          ]);
         }),
 
       async detachFile(taskId, attachment) {
@@ -110,14 +163,29 @@ export default function createFormsStore(scope) {
         }
       },
 
-      /** Queues the response and its history entry. `values` are final: numbers are parsed. */
-      submitForm: (form, values) =>
+      /** Queues the response and its history entry. In `answers`, numbers are parsed. */
+      submitForm: (form, answers) =>
         runSerially(async () => {
           const user = getUser();
-          if (view.getDocument(`formResponses/${getFormResponseId(form.taskId, user.id)}`)?.submitted) return;
-          const invalidKeys = Object.keys(validateFormValues(form.fields, values));
+          if (
+            view.getDocument(
+              `formResponses/${getFormResponseId(form.taskId, user.id)}`,
+            )?.submitted
+          )
+            return;
+          // A file that was still being staged when Submit was pressed is only in the draft.
+          const values = {
+            ...answers,
+            ...getMediaAnswers(form, getDraft(form.taskId)),
+          };
+          const invalidKeys = Object.keys(
+            validateFormValues(form.fields, values),
+          );
           if (invalidKeys.length > 0) {
-            throw new DomainError("formIncomplete", `values of ${invalidKeys.join(", ")} are invalid`);
+            throw new DomainError(
+              "formIncomplete",
+              `values of ${invalidKeys.join(", ")} are invalid`,
+            );
           }
           const submission = buildSubmission({
             form,
@@ -126,7 +194,10 @@ export default function createFormsStore(scope) {
             fix: stores.position.getState().getBestFix(),
             at: adapters.clock.getNow(),
           });
-          await queue.enqueueWrite("submitForm", { ...submission, historyId: createId() });
+          await queue.enqueueWrite("submitForm", {
+            ...submission,
+            historyId: createId(),
+          });
           await setDraft(form.taskId, undefined);
         }),
     };
