@@ -1,11 +1,10 @@
 // Usage: npm run dev [-- --lan]
 import { parseArgs } from "node:util";
 
-import { lanNetwork } from "lan-network";
-
 import { LOOPBACK_HOST, PORTS } from "../ports.mjs";
 import seedDemoCompany from "../seed/seedDemoCompany.mjs";
 import emulatorEnvironment from "./emulatorEnvironment.mjs";
+import findLanAddress from "./findLanAddress.mjs";
 import { checkPortsAreFree } from "./prerequisites.mjs";
 import { buildPreviewBundle, PREVIEW_URL } from "./preview.mjs";
 import reportProgress from "./reportProgress.mjs";
@@ -43,7 +42,7 @@ Mail is printed here. Logs are in .cache/logs. Ctrl-C stops everything.`);
 
 await runCommand(async ({ addCleanup }) => {
   const isLan = parseArgs({ options: { lan: { type: "boolean" } } }).values.lan;
-  const phoneHost = isLan ? (await lanNetwork()).address : LOOPBACK_HOST;
+  const phoneHost = isLan ? findLanAddress() : LOOPBACK_HOST;
   Object.assign(process.env, emulatorEnvironment, {
     DEV_BACKEND_HOST: phoneHost,
   });
@@ -51,7 +50,7 @@ await runCommand(async ({ addCleanup }) => {
   await checkBackendPrerequisites();
   await checkPortsAreFree(["phone", "preview"]);
 
-  const phone = startMetro({ entryName: "phone", isLan });
+  const phone = startMetro({ entryName: "phone", host: phoneHost });
   const preview = startMetro({ entryName: "preview" });
   addCleanup(() => Promise.all([phone.stop(), preview.stop()]));
 

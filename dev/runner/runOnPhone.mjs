@@ -3,6 +3,7 @@
 import { spawnSync } from "node:child_process";
 
 import { LOOPBACK_HOST, PORTS } from "../ports.mjs";
+import findLanAddress from "./findLanAddress.mjs";
 import { ROOT_DIRECTORY } from "./paths.mjs";
 import { isPortInUse } from "./prerequisites.mjs";
 import runCommand, { CommandError } from "./runCommand.mjs";
@@ -50,7 +51,9 @@ await runCommand(async () => {
       stdio: "inherit",
       env: {
         ...process.env,
-        ...(!isLan && { REACT_NATIVE_PACKAGER_HOSTNAME: LOOPBACK_HOST }),
+        REACT_NATIVE_PACKAGER_HOSTNAME: isLan
+          ? findLanAddress()
+          : LOOPBACK_HOST,
       },
     },
   );

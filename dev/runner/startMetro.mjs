@@ -1,8 +1,8 @@
-import { PORTS } from "../ports.mjs";
+import { LOOPBACK_HOST, PORTS } from "../ports.mjs";
 import startProcess from "./startProcess.mjs";
 
 /** Serves the entry in `dev/<entryName>` ("phone" or "preview"). Returns the handle of startProcess. */
-export default function startMetro({ entryName, isLan = false }) {
+export default function startMetro({ entryName, host = LOOPBACK_HOST }) {
   return startProcess({
     name: entryName,
     command: process.execPath,
@@ -12,10 +12,11 @@ export default function startMetro({ entryName, isLan = false }) {
       `dev/${entryName}`,
       "--port",
       String(PORTS[entryName]),
-      isLan ? "--lan" : "--localhost",
+      host === LOOPBACK_HOST ? "--localhost" : "--lan",
       ...(entryName === "phone" ? ["--dev-client"] : []),
     ],
     env: {
+      REACT_NATIVE_PACKAGER_HOSTNAME: host,
       EXPO_NO_TELEMETRY: "1",
       EXPO_OFFLINE: "1",
       EXPO_UNSTABLE_HEADLESS: "1",
