@@ -5,6 +5,7 @@ import MainNavigator from "~/navigation/MainNavigator";
 
 import useCaptureRecovery from "./useCaptureRecovery";
 import useNotificationRouting from "./useNotificationRouting";
+import useSyncAnnouncements from "./useSyncAnnouncements";
 
 /** Effects that navigate, mounted once the navigator can. */
 function NavigationEffects() {
@@ -15,6 +16,7 @@ function NavigationEffects() {
 
 export default function SignedInApp() {
   const [isNavigatorReady, setIsNavigatorReady] = useState(false);
+  useSyncAnnouncements();
 
   return (
     <>

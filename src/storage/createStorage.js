@@ -124,6 +124,17 @@ export default function createStorage(keyValueStorage, owner) {
       return ids.length > 0 ? readEntries(section, ids, isValid) : new Map();
     },
 
+    /** Resolves to the UTF-8 size of the section's values. */
+    async measureSectionBytes(section) {
+      const keys = (await listIds(section)).map((id) => getKey(section, id));
+      const pairs = keys.length > 0 ? await keyValueStorage.multiGet(keys) : [];
+      const encoder = new TextEncoder();
+      return pairs.reduce(
+        (sum, [, text]) => sum + encoder.encode(text ?? "").length,
+        0,
+      );
+    },
+
     async clearSection(section) {
       await removeValues(section, await listIds(section));
     },

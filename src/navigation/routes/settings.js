@@ -1,6 +1,7 @@
 import { ROLES } from "@crewline/functions/domain/roles";
 
 import Settings from "~/scenes/Settings";
+import Sync from "~/scenes/Sync";
 
 export default [
   {
@@ -10,4 +11,5 @@ export default [
     titleKey: "settings.title",
     menu: { icon: "cog-outline" },
   },
+  { name: "Sync", component: Sync, roles: ROLES, titleKey: "sync.title" },
 ];

@@ -1,0 +1,96 @@
+import { FlashList } from "@shopify/flash-list";
+import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
+
+import Button from "~/components/Button";
+import Card from "~/components/Card";
+import EmptyState from "~/components/EmptyState";
+import Screen from "~/components/Screen";
+import SectionTitle from "~/components/SectionTitle";
+import SyncIndicator from "~/containers/SyncIndicator";
+import useIsOffline from "~/hooks/useIsOffline";
+import useNow from "~/hooks/useNow";
+import useRefreshControl from "~/hooks/useRefreshControl";
+import useUserScope from "~/hooks/useUserScope";
+import { hasItemFailed } from "~/sync/queue/createSyncQueue";
+import { createStyles } from "~/theme";
+
+import QueueItemCard from "./QueueItemCard";
+
+function buildSection(titleKey, items) {
+  return items.length > 0 ? [{ id: titleKey, titleKey }, ...items] : [];
+}
+
+export default function Sync() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const nowMs = useNow();
+  const isOffline = useIsOffline();
+  const refreshControl = useRefreshControl();
+  const { queue, sender, refreshData } = useUserScope();
+  useStore(queue.state, ({ revision }) => revision);
+
+  const items = queue.getItems();
+  const failedItems = items.filter(hasItemFailed);
+  const rows = [
+    ...buildSection("sync.failedTitle", failedItems),
+    ...buildSection(
+      "sync.pendingTitle",
+      items.filter((item) => !hasItemFailed(item)),
+    ),
+  ];
+
+  async function syncNow() {
+    await Promise.all(failedItems.map(({ id }) => sender.retryItem(id)));
+    await refreshData();
+  }
+
+  const footer = (
+    <Button
+      icon="sync"
+      label={t(failedItems.length > 0 ? "sync.retryAll" : "sync.syncNow")}
+      onPress={syncNow}
+      testID="sync-now"
+    />
+  );
+
+  return (
+    <Screen footer={footer} testID="sync-screen">
+      <FlashList
+        data={rows}
+        keyExtractor={({ id }) => id}
+        getItemType={({ titleKey }) => (titleKey ? "title" : "item")}
+        renderItem={({ item }) =>
+          item.titleKey ? (
+            <SectionTitle title={t(item.titleKey)} style={styles.row} />
+          ) : (
+            <QueueItemCard item={item} nowMs={nowMs} style={styles.row} />
+          )
+        }
+        ListHeaderComponent={
+          <Card>
+            <SyncIndicator testID="sync-summary" />
+          </Card>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon="cloud-check-outline"
+            tone="success"
+            title={t("sync.empty.title")}
+            message={t(
+              isOffline ? "sync.empty.offlineMessage" : "sync.empty.message",
+            )}
+          />
+        }
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={refreshControl}
+        contentContainerStyle={styles.list}
+      />
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  list: { padding: spacing.lg },
+  row: { marginTop: spacing.md },
+}));
