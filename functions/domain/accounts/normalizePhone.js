@@ -1,4 +1,7 @@
-import { parsePhoneNumberFromString } from "libphonenumber-js";
+import {
+  getCountryCallingCode,
+  parsePhoneNumberFromString,
+} from "libphonenumber-js";
 
 import DomainError from "../DomainError.js";
 
@@ -25,4 +28,8 @@ export default function normalizePhone(text, countryCode) {
     );
   }
   return phoneNumber.formatInternational();
+}
+
+export function getCallingCode(countryCode) {
+  return `+${getCountryCallingCode(countryCode)}`;
 }

@@ -1,18 +1,11 @@
 import assertUniqueTagUid from "../../domain/company/assertUniqueTagUid.js";
+import parseTagUid from "../../domain/company/parseTagUid.js";
 import DomainError from "../../domain/DomainError.js";
-import {
-  findTagUidError,
-  normalizeTagUid,
-} from "../../domain/nfc/normalizeTagUid.js";
 import saveCompanyDocument from "./saveCompanyDocument.js";
 
 export default async function saveNfcTag(context) {
   const { tagId, label, lat, lng, archived } = context.input;
-  const uid = normalizeTagUid(context.input.uid);
-  const uidReason = findTagUidError(uid);
-  if (uidReason) {
-    throw new DomainError(uidReason, `uid "${uid}" cannot identify a tag`);
-  }
+  const uid = parseTagUid(context.input.uid);
   if ((lat === null) !== (lng === null)) {
     throw new DomainError(
       "invalidInput",

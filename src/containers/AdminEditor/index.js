@@ -1,0 +1,32 @@
+import Button from "~/components/Button";
+import FieldError from "~/components/FieldError";
+import Screen from "~/components/Screen";
+
+/** A scrolling screen for a useSchemaForm `form`, with its error and submit button in the footer. */
+export default function AdminEditor({
+  form,
+  submitLabel,
+  error = form.formError,
+  isDisabled,
+  children,
+  ...screenProps
+}) {
+  const footer = (
+    <>
+      <FieldError message={error} />
+      <Button
+        label={submitLabel}
+        onPress={form.submitForm}
+        isLoading={form.isSubmitting}
+        isDisabled={isDisabled}
+        testID="admin-submit"
+      />
+    </>
+  );
+
+  return (
+    <Screen isScrollable footer={footer} {...screenProps}>
+      {children}
+    </Screen>
+  );
+}

@@ -1,0 +1,27 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { useToast } from "~/components/FeedbackProvider";
+import useLeaveGuard from "~/hooks/useLeaveGuard";
+import useSchemaForm from "~/hooks/useSchemaForm";
+
+/**
+ * A useSchemaForm form that guards unsaved changes. `onSave` resolves to a
+ * message; the screen then closes and a toast shows it.
+ */
+export default function useEditorForm({ onSave, ...formOptions }) {
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const form = useSchemaForm({
+    ...formOptions,
+    onSubmit: async (values) => closeEditor(await onSave(values)),
+  });
+  const allowLeaving = useLeaveGuard(form.isDirty);
+
+  function closeEditor(message) {
+    allowLeaving();
+    navigation.goBack();
+    showToast(message);
+  }
+
+  return { ...form, closeEditor };
+}
