@@ -1,4 +1,3 @@
-// eslint-disable-next-line import/named -- exported only by the SDK's React Native build
 import { getReactNativePersistence } from "firebase/auth";
 
 export default function createAuthPersistence(keyValueStorage) {
