@@ -65,7 +65,11 @@ await runCommand(async ({ addCleanup }) => {
   ]);
   const [logins] = await reportProgress(
     "Seeding the demo company and building the browser preview",
-    Promise.all([seedDemoCompany(), buildPreviewBundle()]),
+    Promise.all([
+      seedDemoCompany(),
+      // Metro keeps watching, so a compile error can be fixed without a restart.
+      buildPreviewBundle().catch((error) => console.error(error.message)),
+    ]),
   );
   addCleanup(watchFunctions());
 
