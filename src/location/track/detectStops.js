@@ -84,9 +84,13 @@ function enterStop(state, { center, span }, output) {
     ...stay,
   };
   state.stopCount++;
+  // Fixes inside the radius add no distance, but the end of a gap must be kept.
+  const travelFixes = approachFixes.filter(
+    (fix) => fix.isAfterGap || !isInsideStop(center, fix),
+  );
   const { isAfterGap } = pendingFixes[firstIndex];
   output.points.push(
-    ...approachFixes,
+    ...travelFixes,
     createStopPoint(state.openStop, span.from, isAfterGap),
   );
 }

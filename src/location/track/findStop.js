@@ -6,6 +6,7 @@ export const MIN_MOVING_SPEED_MPS = 0.4;
 // Upper bound on the time that walking into and out of the stop radius takes.
 export const MAX_TRANSIT_MS = 120_000;
 const MIN_STOP_DURATION_MS = 180_000;
+const MIN_INSIDE_RATIO = 0.9;
 const STATIONARY_RADIUS_M = 15;
 const WALKING_SPEED_MPS = 1;
 // Both ends of a gap can be off by MAX_ACCURACY_M.
@@ -74,6 +75,16 @@ function getStationaryTimestamps(center, fixes) {
   });
 }
 
+// A walk that loops has fixes outside the radius. A slow walk crosses the
+// diameter, so its latest fix is too far from its first ones.
+function getStayTimestamps(center, fixes) {
+  const insideFixes = fixes.filter((fix) => isInsideStop(center, fix));
+  if (insideFixes.length < MIN_INSIDE_RATIO * fixes.length) return [];
+  return insideFixes
+    .filter((fix) => isInsideStop(insideFixes.at(-1), fix))
+    .map((fix) => fix.at);
+}
+
 function getTimeSpan(timestamps, minDurationMs) {
   const span = { from: timestamps[0], to: timestamps.at(-1) };
   return span.to - span.from >= minDurationMs ? span : null;
@@ -85,11 +96,11 @@ function getTimeSpan(timestamps, minDurationMs) {
  * longer by MAX_TRANSIT_MS.
  */
 export function findStop(center, fixes) {
-  const insideTimestamps = fixes
-    .filter((fix) => isInsideStop(center, fix))
-    .map((fix) => fix.at);
   return (
     getTimeSpan(getStationaryTimestamps(center, fixes), MIN_STOP_DURATION_MS) ??
-    getTimeSpan(insideTimestamps, MIN_STOP_DURATION_MS + MAX_TRANSIT_MS)
+    getTimeSpan(
+      getStayTimestamps(center, fixes),
+      MIN_STOP_DURATION_MS + MAX_TRANSIT_MS,
+    )
   );
 }

@@ -95,4 +95,17 @@ describe("findStop", () => {
       to: getTimestamp(300),
     });
   });
+
+  test.each([
+    ["a slow walk across the diameter", (index) => -45 + 3 * index],
+    [
+      "a walk that leaves the radius and returns",
+      (index) => 90 - 6 * Math.abs(index - 15),
+    ],
+  ])("finds no stop in %s", (_, getEastM) => {
+    const fixes = Array.from({ length: 31 }, (__, index) =>
+      buildFix(index * 10, getEastM(index)),
+    );
+    expect(findStop(CENTER, fixes)).toBeNull();
+  });
 });

@@ -28,7 +28,3 @@ export function getImpliedSpeedMps(start, end) {
 export function getLegs(points) {
   return points.slice(1).map((end, index) => [points[index], end]);
 }
-
-export function getPathLengthM(points) {
-  return getLegs(points).reduce((sum, leg) => sum + getDistanceM(...leg), 0);
-}

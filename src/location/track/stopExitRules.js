@@ -13,18 +13,27 @@ const EXIT_FIX_COUNT = 3;
 const MIN_TRAVEL_DURATION_S = 20;
 const MIN_IMPLIED_SPEED_MPS = 0.8;
 
-function isMovingLeg([start, end]) {
+function isMovingLeg(start, end) {
   return end.speedMps === null
     ? getImpliedSpeedMps(start, end) >= MIN_IMPLIED_SPEED_MPS
     : end.speedMps >= MIN_MOVING_SPEED_MPS;
 }
 
-/** Travel is sustained movement. A position error is a step, and takes one leg. */
+/**
+ * Travel is sustained movement, or reported speeds that cover STOP_RADIUS_M.
+ * A position error is neither: it is a step that takes one leg.
+ */
 export function hasTraveled(fixes) {
-  const movingDurationS = getLegs(fixes)
-    .filter((leg) => isMovingLeg(leg) && !leg[1].isAfterGap)
-    .reduce((sum, leg) => sum + getDurationS(...leg), 0);
-  return movingDurationS >= MIN_TRAVEL_DURATION_S;
+  let durationS = 0;
+  let reportedDistanceM = 0;
+  for (const [start, end] of getLegs(fixes)) {
+    if (end.isAfterGap || !isMovingLeg(start, end)) continue;
+    durationS += getDurationS(start, end);
+    reportedDistanceM += getDurationS(start, end) * (end.speedMps ?? 0);
+  }
+  return (
+    durationS >= MIN_TRAVEL_DURATION_S || reportedDistanceM >= STOP_RADIUS_M
+  );
 }
 
 export function isBeyondDrift(stop, point) {
@@ -49,7 +58,8 @@ export function hasLeftStop(stop, outsideFixes) {
     getDistanceM(stop.center, fix) > 2 * STOP_RADIUS_M + getAccuracyM(fix);
   return (
     endsBeyondDrift(stop, outsideFixes) ||
-    (endsWith(outsideFixes, isClearOfStop) && hasTraveled(outsideFixes))
+    (endsWith(outsideFixes, isClearOfStop) &&
+      hasTraveled(outsideFixes.slice(-EXIT_FIX_COUNT - 1)))
   );
 }
 

@@ -1,5 +1,5 @@
 import { buildFix } from "../../../test/support/builders/trackFixes";
-import { hasLeftStop, isSameStop } from "./stopExitRules";
+import { hasLeftStop, hasTraveled, isSameStop } from "./stopExitRules";
 
 const ORIGIN_FIX = buildFix(0, 0, { speedMps: 0 });
 const STOP = { ...ORIGIN_FIX, center: ORIGIN_FIX, lastFix: ORIGIN_FIX };
@@ -30,4 +30,21 @@ test.each([
   expect(
     isSameStop(STOP, buildFix(60, eastM), buildFixes(approachOffsetsM, 1.4)),
   ).toBe(expected);
+});
+
+test.each([
+  [
+    "20 s of walking",
+    [buildFix(0, 0), buildFix(10, 14), buildFix(20, 28)],
+    true,
+  ],
+  [
+    "60 m of driving",
+    [buildFix(0, 0), buildFix(10, 60, { speedMps: 6 })],
+    true,
+  ],
+  ["a 60 m step without speeds", buildFixes([0, 60, 61], null), false],
+  ["a gap", [buildFix(0, 0), buildFix(600, 60, { isAfterGap: true })], false],
+])("hasTraveled for %s", (_, fixes, expected) => {
+  expect(hasTraveled(fixes)).toBe(expected);
 });

@@ -39,8 +39,7 @@ function createUpdate(state) {
 }
 
 function keepPoints({ state, keptPoints }, points) {
-  for (const { at, lat, lng, accuracyM, speedMps, isAfterGap } of points) {
-    const point = { at, lat, lng, accuracyM, speedMps, isAfterGap };
+  for (const { isStop, ...point } of points) {
     state.distanceM += getDistanceM(state.lastKeptPoint ?? point, point);
     state.lastKeptPoint = point;
     keptPoints.push(point);

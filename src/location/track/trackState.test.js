@@ -5,7 +5,7 @@ import {
   buildRoute,
   getTimestamp,
 } from "../../../test/support/builders/trackFixes";
-import { getPathLengthM } from "./geometry";
+import { getDistanceM, getLegs } from "./geometry";
 import { summarizeTrack } from "./summarizeTrack";
 import {
   addFixes,
@@ -70,7 +70,11 @@ test("gives the result of summarizeTrack for any batch size", () => {
 
 test("reports distanceM as the length of the kept points", () => {
   assertForAllRoutes(({ distanceM, points }) => {
-    expect(distanceM).toBeCloseTo(getPathLengthM(points), 6);
+    const lengthM = getLegs(points).reduce(
+      (sum, leg) => sum + getDistanceM(...leg),
+      0,
+    );
+    expect(distanceM).toBeCloseTo(lengthM, 6);
   });
 });
 
