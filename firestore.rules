@@ -293,9 +293,10 @@ service cloud.firestore {
 
       function isValidMarkedPoint(point) {
         let wasDeleted = resource != null && resource.data.deletedAt != null;
-        return isOwnerWrite('userId', ['userId', 'lat', 'lng', 'label', 'note', 'createdAt', 'deletedAt'])
+        return isOwnerWrite('userId', ['userId', 'lat', 'lng', 'label', 'note', 'createdAt', 'deletedAt', 'revision'])
           && isNonNegative(point.createdAt)
-          && (isBlanked(point) || (hasContent(point) && !wasDeleted));
+          && isCount(point.revision)
+          && (isBlanked(point) || (hasContent(point) && !wasDeleted && isNotDecreased('revision')));
       }
 
       allow get: if canGetMissingDocument();

@@ -32,6 +32,7 @@ export default function buildMarkedPoints({ timeline, toId }) {
         userId: toId(owner),
         createdAt,
         deletedAt: null,
+        revision: 1,
         receivedAt: new Date(createdAt),
       },
     };

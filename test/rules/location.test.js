@@ -78,6 +78,24 @@ describe("marked points", () => {
     ).toBe("allowed");
   });
 
+  test("allows blanking a point that another phone edited", async () => {
+    await rules.store({ [POINT_PATH]: buildMarkedPoint({ revision: 5 }) });
+
+    expect(
+      await rules.set("owner", POINT_PATH, buildMarkedPoint(BLANKED_FIELDS)),
+    ).toBe("allowed");
+  });
+
+  test("denies a late create of an edited point", async () => {
+    await rules.store({
+      [POINT_PATH]: buildMarkedPoint({ label: "Side gate", revision: 2 }),
+    });
+
+    expect(await rules.set("owner", POINT_PATH, buildMarkedPoint())).toBe(
+      "denied",
+    );
+  });
+
   test("denies a deletion that keeps the content", async () => {
     expect(
       await rules.set("owner", POINT_PATH, buildMarkedPoint({ deletedAt: AT })),

@@ -97,6 +97,7 @@ export function buildMarkedPoint(overrides) {
     note: "",
     createdAt: AT,
     deletedAt: null,
+    revision: 1,
     ...overrides,
   });
 }
