@@ -84,6 +84,10 @@ export default async function captureForms({ openPhone }) {
   await pressButton("Cancel");
 
   await phone.setOnline(false);
+  await pressButton("Scan tag");
+  await callAdapter("nfc", "presentTag", "04FFEEDDCCBBAA");
+  await page.getByText("Not this task’s tag").waitFor();
+  await page.getByTestId("nfc-close").click();
   await page
     .getByRole("textbox", { name: "Remarks" })
     .fill("The belt squeals at start-up. Replace it on the next visit.");

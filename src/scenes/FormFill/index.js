@@ -6,8 +6,8 @@ import ErrorState from "~/components/ErrorState";
 import Screen from "~/components/Screen";
 import SkeletonList from "~/components/SkeletonList";
 import useCurrentUser from "~/hooks/useCurrentUser";
-import useDocument from "~/hooks/useDocument";
 import useHeaderOptions from "~/hooks/useHeaderOptions";
+import useTask from "~/hooks/useTask";
 import { useFormDefinition } from "~/hooks/useTaskForm";
 import useUserScope from "~/hooks/useUserScope";
 
@@ -26,10 +26,7 @@ export default function FormFill({ navigation, route }) {
   const { taskId } = route.params;
   const { refreshData } = useUserScope();
   const userId = useCurrentUser().id;
-  const { document: task, ...taskState } = useDocument({
-    collection: "tasks",
-    id: taskId,
-  });
+  const { task, ...taskState } = useTask(taskId);
   const { form, hasDraft, response, templateState } = useFormDefinition(
     taskId,
     task,
