@@ -2,7 +2,6 @@ import DomainError from "@crewline/functions/domain/DomainError";
 import assessArrival from "@crewline/functions/domain/tasks/assessArrival";
 import buildHistoryEntry from "@crewline/functions/domain/tasks/buildHistoryEntry";
 import getStatusBlocker from "@crewline/functions/domain/tasks/getStatusBlocker";
-import { MAX_NOTE_LENGTH } from "@crewline/functions/domain/tasks/history";
 import { isTaskOpen } from "@crewline/functions/domain/tasks/statuses";
 
 import createSerialRunner from "~/lib/async/createSerialRunner";
@@ -121,12 +120,6 @@ export default function createWorkActions(scope) {
       }),
 
     async reportProblem(taskId, { problemKind, note = "" }) {
-      if (note.length > MAX_NOTE_LENGTH) {
-        throw new DomainError(
-          "noteTooLong",
-          `note length ${note.length} exceeds MAX_NOTE_LENGTH ${MAX_NOTE_LENGTH}`,
-        );
-      }
       await enqueueEntry("reportProblem", getOpenTask(taskId), {
         event: "note",
         problemKind,

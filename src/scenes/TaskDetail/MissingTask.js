@@ -1,0 +1,54 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import EmptyState from "~/components/EmptyState";
+import ErrorState from "~/components/ErrorState";
+import Screen from "~/components/Screen";
+import SkeletonList from "~/components/SkeletonList";
+import useHeaderOptions from "~/hooks/useHeaderOptions";
+import useUserScope from "~/hooks/useUserScope";
+
+const ICONS = {
+  deleted: "trash-can-outline",
+  reassigned: "account-arrow-right-outline",
+  unavailable: "cloud-off-outline",
+  notFound: "clipboard-remove-outline",
+};
+
+function getReason({ isDeleted, isDenied, isUnavailable }) {
+  if (isDeleted) return "deleted";
+  if (isDenied) return "reassigned";
+  return isUnavailable ? "unavailable" : "notFound";
+}
+
+/** Takes the states of `useTask`. */
+export default function MissingTask({ isLoading, hasError, ...taskState }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { refreshData } = useUserScope();
+  const reason = getReason(taskState);
+  useHeaderOptions({ actions: [] });
+
+  if (isLoading) {
+    return (
+      <Screen>
+        <SkeletonList rowCount={3} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen isScrollable testID="missing-task">
+      {hasError ? (
+        <ErrorState title={t("taskDetail.loadError")} onRetry={refreshData} />
+      ) : (
+        <EmptyState
+          icon={ICONS[reason]}
+          tone="neutral"
+          title={t(`taskDetail.missing.${reason}.title`)}
+          message={t(`taskDetail.missing.${reason}.message`)}
+          action={{ label: t("common.back"), onPress: navigation.goBack }}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,111 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import Button from "~/components/Button";
+import ButtonRow from "~/components/ButtonRow";
+import Card from "~/components/Card";
+import { useToast } from "~/components/FeedbackProvider";
+import Text from "~/components/Text";
+import useAdapters from "~/hooks/useAdapters";
+import useRunAction from "~/hooks/useRunAction";
+import { useFormatters } from "~/lib/format";
+import { hasPin } from "~/lib/tasks/dayRules";
+import { createStyles } from "~/theme";
+
+import MapPreview from "./MapPreview";
+
+/** Where the task is, whom to ask for, and what to do there. */
+export default function SiteCard({ task, number, distanceM, onOpenChat }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { formatDistanceKm } = useFormatters();
+  const { links } = useAdapters();
+  const showToast = useToast();
+  const runAction = useRunAction();
+  const { address, contactName, contactPhone, description } = task;
+  const contact = [contactName, contactPhone].filter(Boolean).join(" · ");
+
+  const openDirections = () =>
+    runAction(() =>
+      links.openDirections({
+        lat: task.lat,
+        lng: task.lng,
+        dialogTitle: t("taskDetail.navigate"),
+        dialogMessage: t("taskDetail.chooseNavigationApp"),
+        cancelText: t("common.cancel"),
+      }),
+    );
+
+  async function callContact() {
+    if (!(await links.dialNumber(contactPhone))) {
+      showToast(t("taskDetail.noDialler", { phone: contactPhone }));
+    }
+  }
+
+  const buttons = [
+    hasPin(task) && {
+      id: "navigate",
+      icon: "directions",
+      onPress: openDirections,
+    },
+    contactPhone && { id: "call", icon: "phone", onPress: callContact },
+    onOpenChat && {
+      id: "chat",
+      icon: "message-text-outline",
+      onPress: onOpenChat,
+    },
+  ].filter(Boolean);
+
+  return (
+    <Card isFlush>
+      {hasPin(task) ? <MapPreview task={task} number={number} /> : null}
+      <View style={styles.body}>
+        <View>
+          <View style={styles.addressLine}>
+            <Text
+              variant="title"
+              color={address ? "text" : "secondary"}
+              selectable
+              style={styles.address}
+            >
+              {address ?? t("tasks.card.noAddress")}
+            </Text>
+            {Number.isFinite(distanceM) ? (
+              <Text variant="secondary">{formatDistanceKm(distanceM)}</Text>
+            ) : null}
+          </View>
+          {contact ? (
+            <Text variant="caption" selectable>
+              {contact}
+            </Text>
+          ) : null}
+        </View>
+        {description ? <Text selectable>{description}</Text> : null}
+        {buttons.length > 0 ? (
+          <ButtonRow>
+            {buttons.map(({ id, ...button }) => (
+              <Button
+                key={id}
+                variant="tonal"
+                isCompact
+                label={t(`taskDetail.${id}`)}
+                testID={`task-${id}`}
+                {...button}
+              />
+            ))}
+          </ButtonRow>
+        ) : null}
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  body: { gap: spacing.md, padding: 14 },
+  addressLine: {
+    flexDirection: "row",
+    alignItems: "baseline",
+    gap: spacing.sm,
+  },
+  address: { flex: 1 },
+}));

@@ -1,0 +1,126 @@
+import { useNavigation } from "@react-navigation/native";
+import { FlashList } from "@shopify/flash-list";
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from "react";
+import { useTranslation } from "react-i18next";
+
+import SectionTitle from "~/components/SectionTitle";
+import TaskCard from "~/containers/TaskCard";
+import useRefreshControl from "~/hooks/useRefreshControl";
+import { useFormatters } from "~/lib/format";
+import getDistanceToTaskM from "~/lib/tasks/getDistanceToTaskM";
+import { createStyles } from "~/theme";
+
+import buildRows from "./buildRows";
+import useOwnPosition from "~/hooks/useOwnPosition";
+
+// FlashList would otherwise hide a section that arrives above the first row.
+const KEEP_SCROLL_OFFSET = { disabled: true };
+
+/** Scrolls to `selection.taskId` each time `selection` is a new object. */
+export default function TaskList({
+  day,
+  tasks,
+  overdueTasks,
+  statusFilter,
+  selection,
+  highlightedTaskId,
+  nowMs,
+  renderEmptyDay,
+}) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { formatDay } = useFormatters();
+  const navigation = useNavigation();
+  const refreshControl = useRefreshControl();
+  const position = useOwnPosition();
+  const listRef = useRef(null);
+  const [isOverdueExpanded, setIsOverdueExpanded] = useState(false);
+  const rows = buildRows({
+    tasks,
+    overdueTasks,
+    statusFilter,
+    isOverdueExpanded,
+  });
+
+  const openTask = useCallback(
+    (task) => navigation.navigate("TaskDetail", { taskId: task.id }),
+    [navigation],
+  );
+
+  const scrollToTask = useEffectEvent((taskId) => {
+    const index = rows.findIndex(({ key }) => key === taskId);
+    if (index >= 0) {
+      listRef.current.scrollToIndex({ index, animated: true });
+    }
+  });
+  useEffect(() => {
+    scrollToTask(selection?.taskId);
+  }, [selection]);
+
+  function renderRow({ item: { type, task, number, count, canExpand } }) {
+    if (type === "empty") {
+      return renderEmptyDay({ isCompact: true });
+    }
+    if (type === "todayTitle") {
+      return <SectionTitle title={t("common.today")} style={styles.title} />;
+    }
+    if (type === "overdueTitle") {
+      return (
+        <SectionTitle
+          title={t("tasks.overdue", { count })}
+          tone="danger"
+          style={styles.title}
+          action={
+            canExpand && {
+              label: t(isOverdueExpanded ? "tasks.showFewer" : "tasks.showAll"),
+              onPress: () => setIsOverdueExpanded(!isOverdueExpanded),
+            }
+          }
+        />
+      );
+    }
+    const isOverdue = type === "overdueTask";
+    return (
+      <TaskCard
+        task={task}
+        number={number}
+        day={isOverdue ? task.scheduledDate : day}
+        caption={isOverdue ? formatDay(task.scheduledDate, nowMs) : null}
+        nowMs={nowMs}
+        distanceM={getDistanceToTaskM(task, position)}
+        isHighlighted={task.id === highlightedTaskId}
+        onPress={openTask}
+        style={styles.card}
+      />
+    );
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={({ key }) => key}
+      getItemType={({ type }) => type}
+      maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+      ListEmptyComponent={renderEmptyDay({ isCompact: false })}
+      refreshControl={refreshControl}
+      testID="task-list"
+    />
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  card: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
+  title: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
+}));

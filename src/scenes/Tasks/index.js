@@ -1,0 +1,134 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import DatePickerDialog from "~/components/DatePickerDialog";
+import GanttStrip from "~/components/GanttStrip";
+import Screen from "~/components/Screen";
+import WeekStrip from "~/components/WeekStrip";
+import useHeaderOptions from "~/hooks/useHeaderOptions";
+import useNow from "~/hooks/useNow";
+import useOverdueTasks from "~/hooks/useOverdueTasks";
+import useTasksOfDay from "~/hooks/useTasksOfDay";
+import useTodayKey from "~/hooks/useTodayKey";
+import { useFormatters } from "~/lib/format";
+import { countTasks, findCurrentTask } from "~/lib/tasks/dayRules";
+import { createStyles } from "~/theme";
+
+import BottomBar from "./BottomBar";
+import EmptyDay from "./EmptyDay";
+import StatusFilter from "./StatusFilter";
+import TaskList from "./TaskList";
+import useDaysWithTasks from "./useDaysWithTasks";
+
+export default function Tasks() {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { formatFullDate } = useFormatters();
+  const nowMs = useNow();
+  const todayKey = useTodayKey();
+  // Null follows today across midnight.
+  const [chosenDay, setChosenDay] = useState(null);
+  const [statusFilter, setStatusFilter] = useState(null);
+  const [selection, setSelection] = useState(null);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const day = chosenDay ?? todayKey;
+  const isToday = day === todayKey;
+
+  const dayState = useTasksOfDay({ day });
+  const { tasks } = dayState;
+  const { tasks: overdueTasks } = useOverdueTasks({ isEnabled: isToday });
+  const daysWithTasks = useDaysWithTasks(day);
+
+  function changeDay(dateKey) {
+    setChosenDay(dateKey === todayKey ? null : dateKey);
+    setStatusFilter(null);
+    setSelection(null);
+  }
+
+  function selectTask(task) {
+    if (task.status !== statusFilter) {
+      setStatusFilter(null);
+    }
+    setSelection({ taskId: task.id });
+  }
+
+  useHeaderOptions({
+    title: dayState.isLoading
+      ? t("tasks.title")
+      : t("tasks.counter", { count: countTasks(tasks).totalCount }),
+    subtitle: isToday ? null : formatFullDate(day),
+    actions: [
+      !isToday && {
+        icon: "calendar-today",
+        label: t("common.backToToday"),
+        onPress: () => changeDay(todayKey),
+        testID: "back-to-today",
+      },
+      {
+        icon: "calendar-month",
+        label: t("common.chooseDate"),
+        onPress: () => setIsPickerOpen(true),
+        testID: "choose-date",
+      },
+    ],
+  });
+
+  return (
+    <Screen footer={<BottomBar />} testID="tasks-screen">
+      <WeekStrip
+        value={day}
+        todayKey={todayKey}
+        markedDateKeys={daysWithTasks}
+        onChange={changeDay}
+      />
+      <GanttStrip
+        dateKey={day}
+        tasks={tasks}
+        nowMs={nowMs}
+        selectedTaskId={selection?.taskId}
+        onPressTask={selectTask}
+      />
+      {tasks.length > 0 ? (
+        <StatusFilter
+          tasks={tasks}
+          value={statusFilter}
+          onChange={setStatusFilter}
+        />
+      ) : (
+        <View style={styles.spacer} />
+      )}
+      <TaskList
+        key={day}
+        day={day}
+        tasks={tasks}
+        overdueTasks={overdueTasks}
+        statusFilter={tasks.length > 0 ? statusFilter : null}
+        selection={selection}
+        highlightedTaskId={
+          selection?.taskId ?? (isToday ? findCurrentTask(tasks)?.id : null)
+        }
+        nowMs={nowMs}
+        renderEmptyDay={({ isCompact }) => (
+          <EmptyDay
+            dayState={dayState}
+            statusFilter={statusFilter}
+            isCompact={isCompact}
+            onClearFilter={() => setStatusFilter(null)}
+            onBackToToday={isToday ? null : () => changeDay(todayKey)}
+          />
+        )}
+      />
+      <DatePickerDialog
+        isOpen={isPickerOpen}
+        value={day}
+        onConfirm={changeDay}
+        onClose={() => setIsPickerOpen(false)}
+      />
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  spacer: { height: spacing.md },
+}));
