@@ -14,10 +14,21 @@ export default function findAssignee(text, users) {
     email ? user.email === email : matchesSearch(user.name, name),
   );
   const exactMatches = candidates.filter(
-    (user) => email || matchesSearch(name, user.name.replace(/[,.]/g, " ")),
+    (user) => email || getNameKey(user.name) === getNameKey(text),
   );
   return {
     user: exactMatches.length === 1 ? exactMatches[0] : null,
     candidates,
   };
+}
+
+function getNameKey(name) {
+  return name
+    .normalize("NFD")
+    .replace(/[\u0300-\u036f]/g, "")
+    .toLowerCase()
+    .split(/[\s,.]+/)
+    .filter(Boolean)
+    .sort()
+    .join(" ");
 }

@@ -1,0 +1,6 @@
+export default function splitIntoBatches(items, batchSize) {
+  return Array.from(
+    { length: Math.ceil(items.length / batchSize) },
+    (_, index) => items.slice(index * batchSize, (index + 1) * batchSize),
+  );
+}
