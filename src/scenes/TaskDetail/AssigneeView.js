@@ -5,12 +5,13 @@ import { useTranslation } from "react-i18next";
 
 import Button from "~/components/Button";
 import Screen from "~/components/Screen";
+import LocationBanner from "~/containers/LocationBanner";
 import useHeaderOptions from "~/hooks/useHeaderOptions";
-import useOwnPosition from "~/hooks/useOwnPosition";
+import usePosition from "~/hooks/usePosition";
 import useTaskForm from "~/hooks/useTaskForm";
 import useTasksOfDay from "~/hooks/useTasksOfDay";
 import useTodayKey from "~/hooks/useTodayKey";
-import { findCurrentTask } from "~/lib/tasks/dayRules";
+import { findCurrentTask, hasPin } from "~/lib/tasks/dayRules";
 import getDistanceToTaskM from "~/lib/tasks/getDistanceToTaskM";
 
 import AnswersCard from "./AnswersCard";
@@ -29,7 +30,7 @@ import useTaskHistory from "./useTaskHistory";
 export default function AssigneeView({ task }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const position = useOwnPosition();
+  const position = usePosition();
   const history = useTaskHistory(task);
   const form = useTaskForm(task);
   const { tasks: todayTasks } = useTasksOfDay({ day: useTodayKey() });
@@ -82,6 +83,7 @@ export default function AssigneeView({ task }) {
   return (
     <Screen isScrollable footer={footer} testID="task-detail">
       <Summary task={task} />
+      {isOpen && hasPin(task) ? <LocationBanner isRounded /> : null}
       <SiteCard
         task={task}
         number={todayTasks.findIndex(({ id }) => id === task.id) + 1}

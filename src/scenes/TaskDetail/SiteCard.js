@@ -71,7 +71,9 @@ export default function SiteCard({ task, number, distanceM, onOpenChat }) {
               {address ?? t("tasks.card.noAddress")}
             </Text>
             {Number.isFinite(distanceM) ? (
-              <Text variant="secondary">{formatDistanceKm(distanceM)}</Text>
+              <Text variant="secondary" testID="task-distance">
+                {formatDistanceKm(distanceM)}
+              </Text>
             ) : null}
           </View>
           {contact ? (

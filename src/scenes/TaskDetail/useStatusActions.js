@@ -17,24 +17,27 @@ export default function useStatusActions(task, { onScanRequired }) {
   const showToast = useToast();
   const runAction = useRunAction();
   const tasks = useActions("tasks");
+  const { requestAccess } = useActions("permissions");
 
-  function announceStatus(status) {
+  function handleStatusSaved(status) {
     haptics.playFeedback(status === "done" ? "success" : "impact");
     AccessibilityInfo.announceForAccessibility(
       t("tasks.queue.status", { status: t(`common.taskStatus.${status}`) }),
     );
+    // Asked after the write and not awaited, because no action waits for location.
+    requestAccess("location");
   }
 
   const changeStatus = (status) =>
     runAction(async () => {
       await tasks.changeStatus(task.id, status);
-      announceStatus(status);
+      handleStatusSaved(status);
     });
 
   const startWork = () =>
     runAction(async () => {
       const { verdict, distanceM } = await tasks.startWork(task.id);
-      announceStatus("in_progress");
+      handleStatusSaved("in_progress");
       if (verdict === "offSite") {
         showToast(
           t("taskDetail.arrival.startedOffSite", {

@@ -17,7 +17,7 @@ import getDistanceToTaskM from "~/lib/tasks/getDistanceToTaskM";
 import { createStyles } from "~/theme";
 
 import buildRows from "./buildRows";
-import useOwnPosition from "~/hooks/useOwnPosition";
+import usePosition from "~/hooks/usePosition";
 
 // FlashList would otherwise hide a section that arrives above the first row.
 const KEEP_SCROLL_OFFSET = { disabled: true };
@@ -38,7 +38,7 @@ export default function TaskList({
   const { formatDay } = useFormatters();
   const navigation = useNavigation();
   const refreshControl = useRefreshControl();
-  const position = useOwnPosition();
+  const position = usePosition();
   const listRef = useRef(null);
   const [isOverdueExpanded, setIsOverdueExpanded] = useState(false);
   const rows = buildRows({
