@@ -1,0 +1,42 @@
+import { useTranslation } from "react-i18next";
+
+import Button from "~/components/Button";
+import ListRow from "~/components/ListRow";
+import SyncMark from "~/components/SyncMark";
+import Text from "~/components/Text";
+import { useFormatters } from "~/lib/format";
+import { hasTimeWindow } from "~/lib/tasks/dayRules";
+
+export default function UnassignedRow({ task, onPress, onAssign }) {
+  const { t } = useTranslation();
+  const { formatTimeRange } = useFormatters();
+  const time = hasTimeWindow(task)
+    ? formatTimeRange(task.plannedStart, task.plannedEnd)
+    : t("board.anyTime");
+
+  return (
+    <ListRow
+      title={task.title}
+      subtitle={
+        <Text variant="caption" numberOfLines={2}>
+          {[time, task.address].filter(Boolean).join(" · ")}
+        </Text>
+      }
+      trailing={<SyncMark syncState={task.syncState} />}
+      action={
+        <Button
+          variant="tonal"
+          isCompact
+          label={t("board.actions.assign")}
+          accessibilityLabel={t("board.actions.assignTitle", {
+            title: task.title,
+          })}
+          onPress={() => onAssign(task)}
+          testID={`assign-${task.id}`}
+        />
+      }
+      onPress={() => onPress(task)}
+      testID={`unassigned-${task.id}`}
+    />
+  );
+}

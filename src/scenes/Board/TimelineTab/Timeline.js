@@ -1,0 +1,108 @@
+import { useNavigation } from "@react-navigation/native";
+import { FlashList } from "@shopify/flash-list";
+import { useMemo, useRef } from "react";
+import { View } from "react-native";
+import Animated, {
+  useAnimatedScrollHandler,
+  useSharedValue,
+} from "react-native-reanimated";
+
+import HourAxis from "~/components/Gantt/HourAxis";
+import useNow from "~/hooks/useNow";
+import { createScale, getInitialScrollX, layoutBars } from "~/lib/gantt";
+import { getDayRange } from "~/lib/time";
+import { createStyles } from "~/theme";
+
+import { useBoard } from "../BoardContext";
+import useBoardNavigation from "../useBoardNavigation";
+import NameColumn, { NAME_COLUMN_WIDTH } from "./NameColumn";
+import TimelineRow from "./TimelineRow";
+
+/** A virtualized list of rows inside one horizontal scroll view, so all rows pan together. */
+export default function Timeline() {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { day, dayState, team } = useBoard();
+  const nowMs = useNow();
+  const boardNavigation = useBoardNavigation(day);
+  const scrollRef = useRef(null);
+  const hasScrolledRef = useRef(false);
+  const scrollX = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler(({ contentOffset }) =>
+    scrollX.set(contentOffset.x),
+  );
+  const scale = useMemo(() => createScale(getDayRange(day)), [day]);
+  const handlers = useMemo(
+    () => ({
+      ...boardNavigation,
+      openTeamTab: () => navigation.navigate("BoardTeam"),
+    }),
+    [boardNavigation, navigation],
+  );
+  const rows =
+    team.unassignedTasks.length > 0
+      ? [{ member: null, tasks: team.unassignedTasks }, ...team.rows]
+      : team.rows;
+
+  function scrollToInitialHour() {
+    if (!hasScrolledRef.current) {
+      hasScrolledRef.current = true;
+      const { bars } = layoutBars(dayState.tasks, scale);
+      scrollRef.current.scrollTo({
+        x: getInitialScrollX(scale, bars, nowMs),
+        animated: false,
+      });
+    }
+  }
+
+  return (
+    <Animated.ScrollView
+      ref={scrollRef}
+      horizontal
+      bounces={false}
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={16}
+      onScroll={handleScroll}
+      onContentSizeChange={scrollToInitialHour}
+      style={styles.timeline}
+    >
+      <View style={{ width: NAME_COLUMN_WIDTH + scale.width }}>
+        <View style={styles.axis}>
+          <NameColumn scrollX={scrollX} />
+          <HourAxis scale={scale} style={styles.hours} />
+        </View>
+        <FlashList
+          data={rows}
+          keyExtractor={({ member }) => member?.id ?? "unassigned"}
+          renderItem={({ item }) => (
+            <TimelineRow
+              member={item.member}
+              tasks={item.tasks}
+              highlightedTasks={
+                item.isNameMatch ? undefined : item.matchingTasks
+              }
+              scale={scale}
+              scrollX={scrollX}
+              nowMs={nowMs}
+              handlers={handlers}
+            />
+          )}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={styles.rows}
+        />
+      </View>
+    </Animated.ScrollView>
+  );
+}
+
+const useStyles = createStyles(({ colors, sizes }) => ({
+  timeline: { backgroundColor: colors.surface },
+  axis: {
+    flexDirection: "row",
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
+  hours: { height: 32 },
+  rows: { paddingBottom: sizes.fabClearance },
+}));

@@ -1,0 +1,104 @@
+import { useController, useFormState, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
+
+import Banner from "~/components/Banner";
+import ChoiceButtons from "~/components/ChoiceButtons";
+import FormTextField from "~/components/FormTextField";
+import useAdapters from "~/hooks/useAdapters";
+import { isPinUnconfirmed } from "~/lib/dispatch/taskForm";
+
+import AddressMatches from "./AddressMatches";
+import PinField from "./PinField";
+
+const SUBTYPE_ICONS = { address: "map-marker", general: "clipboard-outline" };
+
+function AddressFields({ form }) {
+  const { t } = useTranslation();
+  const { haptics } = useAdapters();
+  const { control } = form;
+  const address = useWatch({ control, name: "address" });
+  const pin = useWatch({ control, name: "pin" });
+  const { errors, isSubmitted } = useFormState({ control, name: "pin" });
+
+  function setLocation({ lat, lng }, newAddress) {
+    const options = {
+      shouldDirty: true,
+      shouldValidate: isSubmitted,
+    };
+    haptics.playFeedback("selection");
+    Keyboard.dismiss();
+    form.setValue("address", newAddress, options);
+    form.setValue("pin", { lat, lng, address: newAddress }, options);
+  }
+
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="address"
+        label={t("editor.address.label")}
+        placeholder={t("editor.address.placeholder")}
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="search"
+        testID="task-address"
+      />
+      <AddressMatches
+        text={address === pin?.address ? "" : address}
+        onSelect={(match) => setLocation(match, match.label)}
+      />
+      <PinField
+        pin={pin}
+        isUnconfirmed={isPinUnconfirmed({ subtype: "address", address, pin })}
+        error={errors.pin?.message}
+        onChange={(position) => setLocation(position, address)}
+      />
+    </>
+  );
+}
+
+export default function LocationSection({ form, initialValues }) {
+  const { t } = useTranslation();
+  const { value: subtype, onChange } = useController({
+    control: form.control,
+    name: "subtype",
+  }).field;
+  const hasAddressWithoutPin =
+    initialValues.subtype === "general" &&
+    Boolean(initialValues.address) &&
+    !initialValues.pin;
+
+  return (
+    <>
+      <ChoiceButtons
+        variant="chips"
+        accessibilityLabel={t("editor.subtype.label")}
+        options={Object.entries(SUBTYPE_ICONS).map(([value, icon]) => ({
+          value,
+          icon,
+          label: t(`editor.subtype.${value}`),
+          testID: `task-subtype-${value}`,
+        }))}
+        value={subtype}
+        onChange={onChange}
+      />
+      {subtype === "address" ? <AddressFields form={form} /> : null}
+      {subtype === "general" && hasAddressWithoutPin ? (
+        <Banner
+          isRounded
+          tone="warning"
+          icon="map-marker-question-outline"
+          message={t("editor.address.withoutPin", {
+            address: initialValues.address,
+          })}
+          action={{
+            label: t("editor.address.find"),
+            onPress: () => onChange("address"),
+            testID: "find-address",
+          }}
+        />
+      ) : null}
+    </>
+  );
+}

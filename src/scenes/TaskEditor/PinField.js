@@ -1,0 +1,104 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import Banner from "~/components/Banner";
+import Button from "~/components/Button";
+import FieldError from "~/components/FieldError";
+import Text from "~/components/Text";
+import Touchable from "~/components/Touchable";
+import useAdapters from "~/hooks/useAdapters";
+import { createStyles, useTheme } from "~/theme";
+
+import { buildPinMarker, getPinRegion } from "./pinMap";
+import PinPicker from "./PinPicker";
+
+export default function PinField({ pin, isUnconfirmed, error, onChange }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { dark } = useTheme();
+  const { MapView } = useAdapters();
+  const [isPicking, setIsPicking] = useState(false);
+  const openPicker = () => setIsPicking(true);
+
+  const preview = pin && (
+    <View>
+      <Touchable
+        accessibilityLabel={t("editor.pin.preview")}
+        onPress={openPicker}
+        style={styles.frame}
+        testID="pin-preview"
+      >
+        <MapView
+          key={`${pin.lat},${pin.lng}`}
+          isInteractive={false}
+          isDark={dark}
+          initialRegion={getPinRegion(pin)}
+          markers={[buildPinMarker(pin)]}
+          style={styles.map}
+        />
+      </Touchable>
+      <View style={styles.caption}>
+        <Text variant="caption" style={styles.hint}>
+          {t("editor.pin.check")}
+        </Text>
+        <Button
+          variant="text"
+          isCompact
+          label={t("editor.pin.move")}
+          onPress={openPicker}
+          testID="move-pin"
+        />
+      </View>
+    </View>
+  );
+
+  return (
+    <>
+      {isUnconfirmed ? (
+        <Banner
+          isRounded
+          tone={error ? "danger" : "warning"}
+          message={t("editor.errors.pinUnconfirmed")}
+          action={{
+            label: t("editor.pin.keep"),
+            onPress: () => onChange(pin),
+            testID: "keep-pin",
+          }}
+        />
+      ) : null}
+      {preview ?? (
+        <View style={styles.missing}>
+          <Button
+            variant="tonal"
+            icon="map-marker-plus-outline"
+            label={t("editor.pin.set")}
+            onPress={openPicker}
+            testID="set-pin"
+          />
+          <FieldError message={error} />
+        </View>
+      )}
+      {isPicking ? (
+        <PinPicker
+          initialPin={pin}
+          onConfirm={onChange}
+          onClose={() => setIsPicking(false)}
+        />
+      ) : null}
+    </>
+  );
+}
+
+const useStyles = createStyles(({ radii, spacing }) => ({
+  frame: { borderRadius: radii.field, overflow: "hidden" },
+  map: { height: 132 },
+  caption: {
+    flexDirection: "row",
+    alignItems: "center",
+    marginRight: -spacing.sm,
+    marginBottom: -spacing.sm,
+  },
+  hint: { flex: 1 },
+  missing: { gap: spacing.xs },
+}));

@@ -1,0 +1,105 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import Button from "~/components/Button";
+import IconButton from "~/components/IconButton";
+import Overlay from "~/components/Overlay";
+import Screen from "~/components/Screen";
+import Text from "~/components/Text";
+import useAdapters from "~/hooks/useAdapters";
+import useTasksOfDay from "~/hooks/useTasksOfDay";
+import useTodayKey from "~/hooks/useTodayKey";
+import useUserStore from "~/hooks/useUserStore";
+import { getLastPosition } from "~/lib/dispatch/presence";
+import { hasPin } from "~/lib/tasks/dayRules";
+import { createStyles, useTheme } from "~/theme";
+
+import { buildPinMarker, getPinRegion } from "./pinMap";
+
+/** Where the company works: today's tasks, else its people's last positions. */
+function useWorkArea() {
+  const { tasks } = useTasksOfDay({ day: useTodayKey() });
+  const users = useUserStore("dispatch", (state) => state.users);
+  const pins = tasks.filter(hasPin);
+  return pins.length > 0 ? pins : users.map(getLastPosition).filter(Boolean);
+}
+
+/** A full-screen map. Mount it to open it. */
+export default function PinPicker({ initialPin, onConfirm, onClose }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { dark } = useTheme();
+  const { MapView } = useAdapters();
+  const workArea = useWorkArea();
+  const [pin, setPin] = useState(initialPin);
+
+  function confirmPin() {
+    onClose();
+    onConfirm(pin);
+  }
+
+  const header = (
+    <View style={[styles.header, { paddingTop: insets.top }]}>
+      <IconButton
+        variant="header"
+        icon="close"
+        accessibilityLabel={t("common.close")}
+        onPress={onClose}
+      />
+      <View style={styles.titles}>
+        <Text variant="title" color="onHeader" role="heading">
+          {t("editor.pin.pickerTitle")}
+        </Text>
+        <Text variant="small" color="onHeader">
+          {t(pin ? "editor.pin.moveHint" : "editor.pin.setHint")}
+        </Text>
+      </View>
+    </View>
+  );
+  const footer = (
+    <Button
+      label={t("editor.pin.confirm")}
+      isDisabled={!pin}
+      onPress={confirmPin}
+      testID="confirm-pin"
+    />
+  );
+  const markerProps = {
+    accessibilityLabel: t("editor.pin.marker"),
+    isDraggable: true,
+    onDragEnd: setPin,
+  };
+
+  return (
+    <Overlay onClose={onClose}>
+      <Screen header={header} footer={footer}>
+        <MapView
+          isDark={dark}
+          accessibilityLabel={t("editor.pin.pickerLabel")}
+          initialRegion={initialPin ? getPinRegion(initialPin) : undefined}
+          initialCoordinates={initialPin ? undefined : workArea}
+          markers={pin ? [buildPinMarker(pin, markerProps)] : []}
+          onPress={setPin}
+          onLongPress={setPin}
+          style={styles.map}
+          testID="pin-map"
+        />
+      </Screen>
+    </Overlay>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing }) => ({
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xs,
+    backgroundColor: colors.header,
+  },
+  titles: { flex: 1, justifyContent: "center", minHeight: 56 },
+  map: { flex: 1 },
+}));

@@ -1,0 +1,103 @@
+import { useRef } from "react";
+import { useTranslation } from "react-i18next";
+
+import Card from "~/components/Card";
+import FormTextField from "~/components/FormTextField";
+import Screen from "~/components/Screen";
+import { createStyles, useTheme } from "~/theme";
+
+import AssigneeSection from "./AssigneeSection";
+import DetailsSection from "./DetailsSection";
+import LocationSection from "./LocationSection";
+import ProofSection from "./ProofSection";
+import RepeatSection from "./RepeatSection";
+import SaveBar from "./SaveBar";
+import ScheduleSection from "./ScheduleSection";
+import useEditorForm from "./useEditorForm";
+import useInitialValues from "./useInitialValues";
+
+// In the order of the cards.
+const FIELDS_BY_SECTION = {
+  where: ["title", "address", "pin"],
+  when: ["schedule", "repeat"],
+  details: ["description", "contactName", "contactPhone"],
+};
+
+export default function TaskForm({ mode, sourceTask, params }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { spacing } = useTheme();
+  const scrollRef = useRef(null);
+  const sectionYsRef = useRef({});
+  const editedTask = mode === "edit" ? sourceTask : null;
+  const initialValues = useInitialValues({ mode, sourceTask, params });
+
+  function scrollToFirstError(errors) {
+    const section = Object.keys(FIELDS_BY_SECTION).find((name) =>
+      FIELDS_BY_SECTION[name].some((field) => field in errors),
+    );
+    scrollRef.current?.scrollTo({
+      y: sectionYsRef.current[section] - spacing.lg,
+    });
+  }
+
+  function handleSectionLayout(section, { nativeEvent }) {
+    sectionYsRef.current[section] = nativeEvent.layout.y;
+  }
+
+  const form = useEditorForm({
+    editedTask,
+    initialValues,
+    onInvalid: scrollToFirstError,
+  });
+  const { control } = form;
+
+  return (
+    <Screen
+      isScrollable
+      scrollRef={scrollRef}
+      footer={<SaveBar form={form} isEditing={Boolean(editedTask)} />}
+      testID="task-editor"
+    >
+      <Card
+        onLayout={(event) => handleSectionLayout("where", event)}
+        style={styles.card}
+      >
+        <FormTextField
+          control={control}
+          name="title"
+          label={t("editor.title")}
+          placeholder={t("editor.titlePlaceholder")}
+          autoFocus={mode === "new"}
+          returnKeyType="next"
+          onSubmitEditing={() => form.setFocus("address")}
+          testID="task-title"
+        />
+        <LocationSection form={form} initialValues={initialValues} />
+      </Card>
+      <Card
+        onLayout={(event) => handleSectionLayout("when", event)}
+        style={styles.card}
+      >
+        <ScheduleSection control={control} />
+        {editedTask ? null : <RepeatSection control={control} />}
+      </Card>
+      <Card style={styles.card}>
+        <AssigneeSection control={control} editedTask={editedTask} />
+      </Card>
+      <Card
+        onLayout={(event) => handleSectionLayout("details", event)}
+        style={styles.card}
+      >
+        <DetailsSection form={form} />
+      </Card>
+      <Card style={styles.card}>
+        <ProofSection control={control} />
+      </Card>
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  card: { gap: spacing.md },
+}));
