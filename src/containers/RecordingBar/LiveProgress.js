@@ -1,0 +1,34 @@
+import { useTranslation } from "react-i18next";
+
+import Icon from "~/components/Icon";
+import Text from "~/components/Text";
+import useLiveTrack from "~/hooks/useLiveTrack";
+import { useFormatters } from "~/lib/format";
+import { SECOND_MS } from "~/lib/time";
+
+export default function LiveProgress({ recording, style }) {
+  const { t } = useTranslation();
+  const { formatDistanceKm, formatElapsed } = useFormatters();
+  const { durationS, distanceM, stopCount } = useLiveTrack(recording);
+
+  return (
+    <>
+      <Icon
+        name="record-circle"
+        size={16}
+        color="danger"
+        accessibilityLabel={t("tracks.phase.recording")}
+      />
+      <Text
+        variant="caption"
+        numberOfLines={1}
+        style={[style, { fontVariant: ["tabular-nums"] }]}
+      >
+        <Text variant="label" color="text">
+          {formatElapsed(durationS * SECOND_MS)}
+        </Text>
+        {` · ${formatDistanceKm(distanceM)} · ${t("tracks.stopCount", { count: stopCount })}`}
+      </Text>
+    </>
+  );
+}

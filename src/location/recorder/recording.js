@@ -1,0 +1,108 @@
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from "~/lib/time";
+import {
+  addFixes,
+  createTrackState,
+  finishTrack,
+  getTrackProgress,
+} from "~/location/track/trackState";
+
+export const MAX_DURATION_MS = 12 * HOUR_MS;
+const PUBLISH_INTERVAL_MS = 2 * MINUTE_MS;
+// A fix's time can come from the satellites, and differ from the phone's clock.
+const MAX_CLOCK_SKEW_MS = 30 * SECOND_MS;
+
+/**
+ * A recording is JSON of bounded size. `points` and `stops` are final but not yet
+ * published, and `activeUntil` is the last time at which the recorder ran.
+ */
+export function createRecording(trackId, nowMs) {
+  return {
+    trackId,
+    startedAt: nowMs,
+    activeUntil: nowMs,
+    endedAt: null,
+    isInterrupted: false,
+    trackState: createTrackState(),
+    points: [],
+    stops: [],
+    published: {
+      at: nowMs,
+      hasFix: false,
+      revision: 0,
+      chunkCount: 0,
+      stopCount: 0,
+    },
+  };
+}
+
+function getDeadline({ startedAt }) {
+  return startedAt + MAX_DURATION_MS;
+}
+
+export function hasExpired(recording, nowMs) {
+  return nowMs >= getDeadline(recording);
+}
+
+function applyTrackOutput(recording, { state, keptPoints, closedStops }) {
+  return {
+    ...recording,
+    trackState: state,
+    points: [...recording.points, ...keptPoints],
+    stops: [...recording.stops, ...closedStops],
+  };
+}
+
+/** Moves `activeUntil` to `nowMs`, but never back and never past MAX_DURATION_MS. */
+function markActive(recording, nowMs) {
+  const activeUntil = Math.min(
+    Math.max(recording.activeUntil, nowMs),
+    getDeadline(recording),
+  );
+  return { ...recording, activeUntil };
+}
+
+/** Drops the fixes dated before the start, in the future or after MAX_DURATION_MS. */
+export function appendFixes(recording, fixes, nowMs) {
+  const latestAt = Math.min(nowMs + MAX_CLOCK_SKEW_MS, getDeadline(recording));
+  const validFixes = fixes.filter(
+    ({ at }) => at >= recording.startedAt && at <= latestAt,
+  );
+  return applyTrackOutput(
+    markActive(recording, nowMs),
+    addFixes(recording.trackState, validFixes),
+  );
+}
+
+export function continueRecording(recording, nowMs) {
+  return { ...markActive(recording, nowMs), isInterrupted: false };
+}
+
+/** An interrupted recording ends when it was interrupted. */
+export function endRecording(recording, nowMs) {
+  const { activeUntil } = recording.isInterrupted
+    ? recording
+    : markActive(recording, nowMs);
+  return applyTrackOutput(
+    { ...recording, activeUntil, endedAt: activeUntil },
+    finishTrack(recording.trackState),
+  );
+}
+
+/** The first fix is published at once. A clock that was set back also makes an update due. */
+export function isPublishDue({ published, trackState }, nowMs) {
+  return (
+    Math.abs(nowMs - published.at) >= PUBLISH_INTERVAL_MS ||
+    (!published.hasFix && Boolean(getTrackProgress(trackState).lastFix))
+  );
+}
+
+/** What screens show of a recording. */
+export function describeRecording(recording) {
+  const { trackState, published, ...fields } = recording;
+  return {
+    ...fields,
+    ...getTrackProgress(trackState),
+    publishedChunkCount: published.chunkCount,
+    publishedStopCount: published.stopCount,
+  };
+}

@@ -1,0 +1,30 @@
+import { useNavigation } from "@react-navigation/native";
+
+import Card from "~/components/Card";
+import { createStyles } from "~/theme";
+
+import StopRow from "./StopRow";
+
+/** The selected stop, over the map. It opens the stop's task when there is one. */
+export default function StopCard({ stop, style }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const openTask = () =>
+    navigation.navigate("TaskDetail", { taskId: stop.task.id });
+
+  return (
+    <Card style={[styles.card, style]}>
+      <StopRow
+        stop={stop}
+        isSelected
+        hasChevron={Boolean(stop.task)}
+        onPress={stop.task ? openTask : undefined}
+        testID="stop-card"
+      />
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ shadows, spacing }) => ({
+  card: { paddingVertical: spacing.xs, boxShadow: shadows.floating },
+}));
