@@ -5,8 +5,18 @@ import useActions from "./useActions";
 import useUserStore from "./useUserStore";
 
 /** The newest fix of any accuracy, or null. It keeps fixes coming while the screen is focused, and never prompts. */
-export default function usePosition({ mode = "balanced" } = {}) {
+export default function usePosition({
+  mode = "balanced",
+  isEnabled = true,
+} = {}) {
   const { requestFixes } = useActions("position");
-  useFocusEffect(useCallback(() => requestFixes(mode), [mode, requestFixes]));
-  return useUserStore("position", ({ latestFix }) => latestFix);
+  useFocusEffect(
+    useCallback(
+      () => (isEnabled ? requestFixes(mode) : undefined),
+      [isEnabled, mode, requestFixes],
+    ),
+  );
+  return useUserStore("position", ({ latestFix }) =>
+    isEnabled ? latestFix : null,
+  );
 }

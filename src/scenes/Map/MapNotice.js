@@ -1,0 +1,40 @@
+import { useTranslation } from "react-i18next";
+
+import Banner from "~/components/Banner";
+import useUserScope from "~/hooks/useUserScope";
+import { createStyles } from "~/theme";
+
+/** The one thing worth saying while no pin is selected, or nothing. */
+export default function MapNotice({
+  hasError,
+  isLoading,
+  isRequestedPinMissing,
+  hasHint,
+}) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { refreshData } = useUserScope();
+
+  const notice = [
+    hasError && {
+      tone: "danger",
+      message: t("map.failed"),
+      action: { label: t("common.retry"), onPress: refreshData },
+    },
+    isLoading && { icon: "timer-sand", message: t("map.loading") },
+    isRequestedPinMissing && { message: t("map.taskWithoutPin") },
+    hasHint && {
+      tone: "primary",
+      icon: "gesture-tap-hold",
+      message: t("map.hint"),
+    },
+  ].find(Boolean);
+
+  return notice ? (
+    <Banner isRounded style={styles.notice} testID="map-notice" {...notice} />
+  ) : null;
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  notice: { marginHorizontal: spacing.lg, marginBottom: spacing.lg },
+}));
