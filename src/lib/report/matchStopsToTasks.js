@@ -1,10 +1,11 @@
 import { MAX_ON_SITE_DISTANCE_M } from "@crewline/functions/domain/tasks/assessArrival";
 
+import { hasPin } from "~/lib/tasks/dayRules";
+import { MINUTE_MS } from "~/lib/time";
 import { getDistanceM } from "~/location/track/geometry";
 
 import groupBy from "./groupBy";
 
-const MINUTE_MS = 60_000;
 const MAX_GAP_TO_VISIT_MS = 15 * MINUTE_MS;
 const MAX_GAP_TO_PLAN_MS = 240 * MINUTE_MS;
 // About 220 m, so a task in range of a stop is in the stop's band or a neighbouring one.
@@ -24,7 +25,7 @@ export default function matchStopsToTasks(
   const tasksByBand = groupBy(
     tasks.filter(
       (task) =>
-        task.lat !== null &&
+        hasPin(task) &&
         (task.status !== "cancelled" || visitsByTaskId.has(task.id)),
     ),
     getLatitudeBand,

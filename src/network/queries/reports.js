@@ -1,4 +1,6 @@
-import { HOUR_MS } from "~/lib/time";
+import { DAY_MS, HOUR_MS } from "~/lib/time";
+
+import { getDayQueries } from "./tasks";
 
 // A recording stops by itself after 12 hours.
 const MAX_TRACK_DURATION_MS = 12 * HOUR_MS;
@@ -17,7 +19,36 @@ export function getTracksOfRangeQuery({ companyId, userId, startMs, endMs }) {
   };
 }
 
+/** Finds work on tasks of other days. The extra day covers work that reached the server late. */
+export function getUpdatedTasksQuery({ companyId, userId, startMs, endMs }) {
+  return {
+    collection: "tasks",
+    where: [
+      ["companyId", "==", companyId],
+      ["assigneeId", "==", userId],
+      ["updatedAt", ">=", startMs],
+      ["updatedAt", "<", endMs + DAY_MS],
+    ],
+  };
+}
+
 // Only dispatchers may run the queries below.
+
+/** The tasks scheduled from `fromDay` to `toDay`, and those whose window reaches into either end. Results can overlap. */
+export function getTasksOfRangeQueries(companyId, fromDay, toDay) {
+  const getOverlapQuery = (day) => getDayQueries({ companyId }, day)[1];
+  return [
+    {
+      collection: "tasks",
+      where: [
+        ["companyId", "==", companyId],
+        ["scheduledDate", ">=", fromDay],
+        ["scheduledDate", "<=", toDay],
+      ],
+    },
+    ...[...new Set([fromDay, toDay])].map(getOverlapQuery),
+  ];
+}
 
 export function getTasksByIdsQuery(companyId, taskIds) {
   return {

@@ -1,0 +1,146 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import Card from "~/components/Card";
+import Pill from "~/components/Pill";
+import TaskStatusPill from "~/components/TaskStatusPill";
+import Text from "~/components/Text";
+import { useFormatters } from "~/lib/format";
+import { MINUTE_MS } from "~/lib/time";
+import { createStyles } from "~/theme";
+
+import listEvidence from "./listEvidence";
+
+const MAX_ON_TIME_DELAY_MS = 10 * MINUTE_MS;
+
+export default function TaskReportCard({ taskReport, onPress }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const formatters = useFormatters();
+  const { task, visit, startDelayMs, stopMs } = taskReport;
+  const evidence =
+    visit || stopMs > 0 ? listEvidence(taskReport, t, formatters) : [];
+  const punctuality =
+    startDelayMs === null
+      ? null
+      : describePunctuality(startDelayMs, t, formatters);
+
+  return (
+    <Card onPress={onPress} testID={`report-task-${task.id}`}>
+      <View style={styles.heading}>
+        <Text variant="title" numberOfLines={2} style={styles.title}>
+          {task.title}
+        </Text>
+        <TaskStatusPill status={task.status} />
+      </View>
+      <View style={styles.times}>
+        <TimeRow
+          label={t("report.planned")}
+          value={describePlan(task, t, formatters)}
+        />
+        <TimeRow
+          label={t("report.actual")}
+          value={describeVisit(taskReport, t, formatters)}
+          note={punctuality}
+        />
+        {visit ? (
+          <TimeRow
+            label={t("report.onSite")}
+            value={formatters.formatDuration(visit.to - visit.from)}
+          />
+        ) : null}
+      </View>
+      {evidence.length > 0 ? (
+        <View style={styles.evidence}>
+          {evidence.map((pill) => (
+            <Pill key={pill.icon} {...pill} />
+          ))}
+        </View>
+      ) : null}
+    </Card>
+  );
+}
+
+function describePlan(
+  { plannedStart, plannedEnd },
+  t,
+  { formatTime, formatTimeRange },
+) {
+  if (plannedStart !== null && plannedEnd !== null) {
+    return formatTimeRange(plannedStart, plannedEnd);
+  }
+  if (plannedStart !== null) {
+    return t("report.from", { time: formatTime(plannedStart) });
+  }
+  return plannedEnd === null
+    ? t("report.anyTime")
+    : t("report.until", { time: formatTime(plannedEnd) });
+}
+
+function describeVisit(
+  { visit, lacksHistory },
+  t,
+  { formatTime, formatTimeRange },
+) {
+  if (!visit) {
+    return t(lacksHistory ? "report.notLoaded" : "report.notStarted");
+  }
+  return visit.isOngoing
+    ? t("report.since", { time: formatTime(visit.from) })
+    : formatTimeRange(visit.from, visit.to);
+}
+
+function describePunctuality(delayMs, t, { formatDuration }) {
+  const duration = formatDuration(Math.abs(delayMs));
+  if (delayMs > MAX_ON_TIME_DELAY_MS) {
+    return { text: t("report.startedLate", { duration }), color: "danger" };
+  }
+  return delayMs < -MAX_ON_TIME_DELAY_MS
+    ? { text: t("report.startedEarly", { duration }), color: "secondary" }
+    : { text: t("report.startedOnTime"), color: "success" };
+}
+
+function TimeRow({ label, value, note }) {
+  const styles = useStyles();
+
+  return (
+    <View style={styles.timeRow}>
+      <Text variant="secondary" style={styles.timeLabel}>
+        {label}
+      </Text>
+      <View style={styles.timeValue}>
+        <Text variant="secondary" color="text" weight="semiBold">
+          {value}
+        </Text>
+        {note ? (
+          <Text variant="caption" color={note.color}>
+            {note.text}
+          </Text>
+        ) : null}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing }) => ({
+  heading: { flexDirection: "row", alignItems: "flex-start", gap: spacing.sm },
+  title: { flex: 1, minWidth: "50%" },
+  times: { gap: 2 },
+  timeRow: { flexDirection: "row", gap: spacing.sm },
+  timeLabel: { minWidth: 64 },
+  timeValue: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    columnGap: spacing.sm,
+  },
+  evidence: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    gap: 6,
+    paddingTop: 10,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+}));

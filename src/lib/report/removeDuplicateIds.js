@@ -1,0 +1,5 @@
+export default function removeDuplicateIds(documents) {
+  return [
+    ...new Map(documents.map((document) => [document.id, document])).values(),
+  ];
+}
