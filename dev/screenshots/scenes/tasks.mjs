@@ -12,9 +12,11 @@ async function openTask(phone, title) {
 async function captureList(phone) {
   await phone.page.getByText("Inspect rooftop unit").waitFor();
   await phone.captureState("today");
-  await phone.page.getByTestId("filter-new").click();
-  await phone.captureState("filtered");
-  await phone.page.getByTestId("filter-all").click();
+  await phone.page
+    .getByTestId(/^gantt-bar-/)
+    .nth(2)
+    .click();
+  await phone.captureState("bar-selected");
 }
 
 async function captureScan(phone) {
@@ -55,13 +57,27 @@ async function captureOtherTasks(phone) {
   await findVisible(phone, "go-back").click();
 }
 
+/** The demo has tasks up to two days from today, so one end of the week has none. */
 async function captureEmptyDay(phone) {
-  await phone.page
-    .getByTestId(/^week-day-/)
-    .last()
-    .click();
+  const days = phone.page.getByTestId(/^week-day-/);
+  await days.first().click();
+  if (!(await phone.page.getByText("Tasks: 0").isVisible())) {
+    await days.last().click();
+  }
   await phone.page.getByText("No tasks assigned for this day.").waitFor();
   await phone.captureState("empty");
+}
+
+async function captureDispatcherDetail(phone) {
+  await phone.page.getByText("Tom Berg", { exact: true }).click();
+  await phone.page
+    .getByTestId(/^task-card-/)
+    .getByText("Service chiller")
+    .click();
+  await phone.page.getByTestId("history-entry").first().waitFor();
+  await phone.captureState("dispatcher-detail");
+  await phone.page.getByTestId("history-entry").last().scrollIntoViewIfNeeded();
+  await phone.captureState("dispatcher-history");
 }
 
 export default async function captureTasks({ openPhone }) {
@@ -70,4 +86,6 @@ export default async function captureTasks({ openPhone }) {
   await captureScan(phone);
   await captureOtherTasks(phone);
   await captureEmptyDay(phone);
+  await phone.close();
+  await captureDispatcherDetail(await openPhone("dispatcher"));
 }

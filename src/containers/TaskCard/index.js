@@ -46,7 +46,7 @@ function TaskCard({
       <View style={styles.body}>
         <View style={styles.line}>
           {number ? (
-            <Text variant="title" color="secondary">
+            <Text variant="title" color="secondary" style={styles.rigid}>
               {number}
             </Text>
           ) : null}
@@ -69,7 +69,7 @@ function TaskCard({
             {task.address ?? t("tasks.card.noAddress")}
           </Text>
           {Number.isFinite(distanceM) ? (
-            <Text variant="caption" weight="semiBold">
+            <Text variant="caption" weight="semiBold" style={styles.rigid}>
               {formatDistanceKm(distanceM)}
             </Text>
           ) : null}
@@ -110,6 +110,7 @@ const useStyles = createStyles(({ radii, spacing }) => ({
   body: { flex: 1, gap: 2 },
   line: { flexDirection: "row", gap: spacing.sm },
   shrinking: { flexShrink: 1 },
+  rigid: { flexShrink: 0 },
   struck: { textDecorationLine: "line-through" },
   footer: {
     flexDirection: "row",

@@ -90,6 +90,7 @@ export default function SiteCard({ task, number, distanceM, onOpenChat }) {
                 key={id}
                 variant="tonal"
                 isCompact
+                style={styles.button}
                 label={t(`taskDetail.${id}`)}
                 testID={`task-${id}`}
                 {...button}
@@ -110,4 +111,6 @@ const useStyles = createStyles(({ spacing }) => ({
     gap: spacing.sm,
   },
   address: { flex: 1 },
+  // Three buttons then fit one row on a 320-wide screen.
+  button: { paddingHorizontal: spacing.xs },
 }));

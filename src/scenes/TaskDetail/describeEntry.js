@@ -72,8 +72,9 @@ function describeFix(entry, t) {
   }
   return t("taskDetail.history.fix", {
     context: entry.accuracyM === null ? undefined : "accuracy",
-    lat: entry.lat.toFixed(COORDINATE_DIGIT_COUNT),
-    lng: entry.lng.toFixed(COORDINATE_DIGIT_COUNT),
+    latitude: entry.lat.toFixed(COORDINATE_DIGIT_COUNT),
+    // i18next reads an option named `lng` as the language.
+    longitude: entry.lng.toFixed(COORDINATE_DIGIT_COUNT),
     accuracyM: Math.round(entry.accuracyM),
   });
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 
+import RecordingBar from "~/containers/RecordingBar";
 import WorkStatusChip from "~/containers/WorkStatusChip";
 import { createStyles } from "~/theme";
 
@@ -14,6 +15,7 @@ export default function BottomBar() {
         onPress={() => navigation.navigate("Status")}
         testID="tasks-work-status"
       />
+      <RecordingBar />
     </View>
   );
 }
@@ -21,9 +23,10 @@ export default function BottomBar() {
 const useStyles = createStyles(({ spacing }) => ({
   bar: {
     flexDirection: "row",
-    flexWrap: "wrap",
     alignItems: "center",
     justifyContent: "space-between",
     gap: spacing.sm,
+    // RecordingBar is a full touch target, so it takes the place of the footer's padding.
+    marginVertical: -spacing.md,
   },
 }));

@@ -14,9 +14,10 @@ import TaskCard from "~/containers/TaskCard";
 import useRefreshControl from "~/hooks/useRefreshControl";
 import { useFormatters } from "~/lib/format";
 import getDistanceToTaskM from "~/lib/tasks/getDistanceToTaskM";
-import { createStyles } from "~/theme";
+import { createStyles, useTheme } from "~/theme";
 
 import buildRows from "./buildRows";
+import StatusFilter from "./StatusFilter";
 import usePosition from "~/hooks/usePosition";
 
 // FlashList would otherwise hide a section that arrives above the first row.
@@ -28,6 +29,7 @@ export default function TaskList({
   tasks,
   overdueTasks,
   statusFilter,
+  onChangeFilter,
   selection,
   highlightedTaskId,
   nowMs,
@@ -35,6 +37,7 @@ export default function TaskList({
 }) {
   const styles = useStyles();
   const { t } = useTranslation();
+  const { spacing } = useTheme();
   const { formatDay } = useFormatters();
   const navigation = useNavigation();
   const refreshControl = useRefreshControl();
@@ -56,7 +59,11 @@ export default function TaskList({
   const scrollToTask = useEffectEvent((taskId) => {
     const index = rows.findIndex(({ key }) => key === taskId);
     if (index >= 0) {
-      listRef.current.scrollToIndex({ index, animated: true });
+      listRef.current.scrollToIndex({
+        index,
+        animated: true,
+        viewOffset: -spacing.sm,
+      });
     }
   });
   useEffect(() => {
@@ -75,7 +82,7 @@ export default function TaskList({
         <SectionTitle
           title={t("tasks.overdue", { count })}
           tone="danger"
-          style={styles.title}
+          style={[styles.title, tasks.length === 0 && styles.firstTitle]}
           action={
             canExpand && {
               label: t(isOverdueExpanded ? "tasks.showFewer" : "tasks.showAll"),
@@ -109,6 +116,16 @@ export default function TaskList({
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}
       maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+      ListHeaderComponent={
+        tasks.length > 0 ? (
+          <StatusFilter
+            tasks={tasks}
+            value={statusFilter}
+            onChange={onChangeFilter}
+          />
+        ) : null
+      }
+      contentContainerStyle={styles.content}
       ListEmptyComponent={renderEmptyDay({ isCompact: false })}
       refreshControl={refreshControl}
       testID="task-list"
@@ -117,6 +134,8 @@ export default function TaskList({
 }
 
 const useStyles = createStyles(({ spacing }) => ({
+  content: { flexGrow: 1 },
+  firstTitle: { paddingTop: spacing.lg },
   card: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
   title: {
     paddingHorizontal: spacing.lg,

@@ -1,6 +1,5 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import DatePickerDialog from "~/components/DatePickerDialog";
 import GanttStrip from "~/components/GanttStrip";
@@ -13,16 +12,13 @@ import useTasksOfDay from "~/hooks/useTasksOfDay";
 import useTodayKey from "~/hooks/useTodayKey";
 import { useFormatters } from "~/lib/format";
 import { countTasks, findCurrentTask } from "~/lib/tasks/dayRules";
-import { createStyles } from "~/theme";
 
 import BottomBar from "./BottomBar";
 import EmptyDay from "./EmptyDay";
-import StatusFilter from "./StatusFilter";
 import TaskList from "./TaskList";
 import useDaysWithTasks from "./useDaysWithTasks";
 
 export default function Tasks() {
-  const styles = useStyles();
   const { t } = useTranslation();
   const { formatFullDate } = useFormatters();
   const nowMs = useNow();
@@ -89,21 +85,13 @@ export default function Tasks() {
         selectedTaskId={selection?.taskId}
         onPressTask={selectTask}
       />
-      {tasks.length > 0 ? (
-        <StatusFilter
-          tasks={tasks}
-          value={statusFilter}
-          onChange={setStatusFilter}
-        />
-      ) : (
-        <View style={styles.spacer} />
-      )}
       <TaskList
         key={day}
         day={day}
         tasks={tasks}
         overdueTasks={overdueTasks}
         statusFilter={tasks.length > 0 ? statusFilter : null}
+        onChangeFilter={setStatusFilter}
         selection={selection}
         highlightedTaskId={
           selection?.taskId ?? (isToday ? findCurrentTask(tasks)?.id : null)
@@ -128,7 +116,3 @@ export default function Tasks() {
     </Screen>
   );
 }
-
-const useStyles = createStyles(({ spacing }) => ({
-  spacer: { height: spacing.md },
-}));
