@@ -4,6 +4,8 @@ import { getFirestore } from "firebase-admin/firestore";
 
 import createFunctions from "../../functions/src/createFunctions.js";
 import createSmtpMailer from "../../functions/src/mail/createSmtpMailer.js";
+import { postPush } from "../backend/pushInboxClient.mjs";
+import createFakePushGateway from "../fakes/createFakePushGateway.mjs";
 import gazetteerFile from "../gazetteer/gazetteerFile.mjs";
 import { LOOPBACK_HOST, PORTS } from "../ports.mjs";
 
@@ -25,6 +27,7 @@ const functionsByName = createFunctions({
     return getLocalBucket();
   },
   gazetteerFile,
+  pushGateway: createFakePushGateway({ onSend: postPush }),
   mailer: createSmtpMailer(() => ({
     sender: "Crewline <no-reply@crewline.test>",
     transport: { host: LOOPBACK_HOST, port: PORTS.smtp },
