@@ -9,6 +9,7 @@ import { LOOPBACK_HOST, PORTS, PROJECT_ID } from "./ports.mjs";
 /** The app's Firebase client, connected to the emulators on `host`. */
 export default function createEmulatorClient({
   host = LOOPBACK_HOST,
+  ports = PORTS,
   persistence,
   appName,
 }) {
@@ -18,10 +19,10 @@ export default function createEmulatorClient({
     persistence,
     appName,
   });
-  connectAuthEmulator(firebase.auth, `http://${host}:${PORTS.auth}`, {
+  connectAuthEmulator(firebase.auth, `http://${host}:${ports.auth}`, {
     disableWarnings: true,
   });
-  connectFirestoreEmulator(firebase.firestore, host, PORTS.firestore);
-  connectFunctionsEmulator(firebase.functions, host, PORTS.functions);
+  connectFirestoreEmulator(firebase.firestore, host, ports.firestore);
+  connectFunctionsEmulator(firebase.functions, host, ports.functions);
   return firebase;
 }

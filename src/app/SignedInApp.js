@@ -1,6 +1,7 @@
 import { useState } from "react";
 
 import NoticeDialog from "~/containers/NoticeDialog";
+import PermissionPrompt from "~/containers/PermissionPrompt";
 import MainNavigator from "~/navigation/MainNavigator";
 
 import useCaptureRecovery from "./useCaptureRecovery";
@@ -22,6 +23,7 @@ export default function SignedInApp() {
     <>
       <MainNavigator onReady={() => setIsNavigatorReady(true)} />
       <NoticeDialog />
+      <PermissionPrompt />
       {isNavigatorReady ? <NavigationEffects /> : null}
     </>
   );

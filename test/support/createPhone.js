@@ -18,10 +18,11 @@ afterEach(async () => {
 });
 
 /** Does what an entry file does. Auth keys its stored session by `appName`. */
-function startApp({ adapters, appName }) {
+function startApp({ adapters, appName, ports }) {
   const firebase = createEmulatorClient({
     persistence: createAuthPersistence(adapters.keyValueStorage),
     appName,
+    ports,
   });
   const services = createServices({ adapters, firebase });
   adapters.location.setBackgroundHandler(services.handleLocationFixes);
@@ -31,14 +32,19 @@ function startApp({ adapters, appName }) {
 /**
  * Starts the app's services, without its UI, on a fake device connected to the
  * emulators. `deviceOptions` are those of createFakeAdapters. `adapters`,
- * `firebase` and `services` are replaced by a restart. The phone ends with the test.
+ * `firebase` and `services` are replaced by a restart. `ports` routes the phone
+ * through a fault proxy. The phone ends with the test.
  */
-export default function createPhone(deviceOptions) {
+export default function createPhone({ ports, ...deviceOptions } = {}) {
   const id = `phone-${randomUUID()}`;
 
   const phone = {
     id,
-    ...startApp({ adapters: createFakeAdapters(deviceOptions), appName: id }),
+    ...startApp({
+      adapters: createFakeAdapters(deviceOptions),
+      appName: id,
+      ports,
+    }),
 
     /** Resolves to the user scope: `{ stores, queue, offlineCopy }`. */
     waitForUserScope: () => waitUntil(() => phone.services.getUserScope()),
@@ -68,7 +74,7 @@ export default function createPhone(deviceOptions) {
       const adapters = isReboot
         ? phone.adapters.rebootDevice()
         : phone.adapters.restartProcess();
-      Object.assign(phone, startApp({ adapters, appName: id }));
+      Object.assign(phone, startApp({ adapters, appName: id, ports }));
     },
   };
 

@@ -30,12 +30,14 @@ function runOnce(context, handleRequest) {
   );
 
   return firestore.runTransaction(async (transaction) => {
-    if ((await transaction.get(operationRef)).exists) {
-      return { isRepeat: true };
+    const operation = await transaction.get(operationRef);
+    if (operation.exists) {
+      return { ...operation.get("result"), isRepeat: true };
     }
-    const result = await handleRequest({ ...context, transaction });
+    const result = { ...(await handleRequest({ ...context, transaction })) };
     transaction.create(operationRef, {
       companyId: caller.companyId,
+      result,
       receivedAt: FieldValue.serverTimestamp(),
     });
     return { ...result, isRepeat: false };

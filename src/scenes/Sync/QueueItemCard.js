@@ -17,7 +17,9 @@ import { useFormatters } from "~/lib/format";
 import operations from "~/sync/operations";
 import { hasItemFailed } from "~/sync/queue/createSyncQueue";
 
-export default function QueueItemCard({ item, nowMs, style }) {
+/** Several `items` are parts of one action, and the latest describes it. */
+export default function QueueItemCard({ items, nowMs, style }) {
+  const item = items.at(-1);
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const { queue, sender } = useUserScope();
@@ -42,7 +44,9 @@ export default function QueueItemCard({ item, nowMs, style }) {
       isDestructive: true,
     });
     if (isConfirmed) {
-      await runAction(() => sender.discardItem(item.id));
+      await runAction(() =>
+        Promise.all(items.map(({ id }) => sender.discardItem(id))),
+      );
     }
   }
 

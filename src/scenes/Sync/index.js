@@ -15,11 +15,8 @@ import useUserScope from "~/hooks/useUserScope";
 import { hasItemFailed } from "~/sync/queue/createSyncQueue";
 import { createStyles } from "~/theme";
 
+import buildRows from "./buildRows";
 import QueueItemCard from "./QueueItemCard";
-
-function buildSection(titleKey, items) {
-  return items.length > 0 ? [{ id: titleKey, titleKey }, ...items] : [];
-}
 
 export default function Sync() {
   const { t } = useTranslation();
@@ -32,13 +29,6 @@ export default function Sync() {
 
   const items = queue.getItems();
   const failedItems = items.filter(hasItemFailed);
-  const rows = [
-    ...buildSection("sync.failedTitle", failedItems),
-    ...buildSection(
-      "sync.pendingTitle",
-      items.filter((item) => !hasItemFailed(item)),
-    ),
-  ];
 
   async function syncNow() {
     await Promise.all(failedItems.map(({ id }) => sender.retryItem(id)));
@@ -57,14 +47,18 @@ export default function Sync() {
   return (
     <Screen footer={footer} testID="sync-screen">
       <FlashList
-        data={rows}
+        data={buildRows(items)}
         keyExtractor={({ id }) => id}
         getItemType={({ titleKey }) => (titleKey ? "title" : "item")}
         renderItem={({ item }) =>
           item.titleKey ? (
             <SectionTitle title={t(item.titleKey)} style={styles.row} />
           ) : (
-            <QueueItemCard item={item} nowMs={nowMs} style={styles.row} />
+            <QueueItemCard
+              items={item.items}
+              nowMs={nowMs}
+              style={styles.row}
+            />
           )
         }
         ListHeaderComponent={

@@ -62,7 +62,7 @@ test("records the creation in the history", async () => {
   ]);
 });
 
-test("answers a repeated operationId with isRepeat", async () => {
+test("answers a repeated operationId with the first result", async () => {
   const tasks = [buildInput()];
   const input = { operationId: randomUUID() };
 
@@ -70,7 +70,10 @@ test("answers a repeated operationId with isRepeat", async () => {
     createdCount: 1,
     isRepeat: false,
   });
-  expect(await createTasks(tasks, input)).toEqual({ isRepeat: true });
+  expect(await createTasks(tasks, input)).toEqual({
+    createdCount: 1,
+    isRepeat: true,
+  });
 });
 
 test("skips an id that is stored or repeated", async () => {

@@ -1,0 +1,60 @@
+function setStatus(page, status) {
+  return page.evaluate(
+    (name) =>
+      globalThis.crewline.services
+        .getUserScope()
+        .stores.workStatus.getState()
+        .setStatus(name),
+    status,
+  );
+}
+
+/** Queues a status entry with a negative accuracy, which the rules refuse. */
+function queueRefusedItem(page) {
+  return page.evaluate(() => {
+    const { queue } = globalThis.crewline.services.getUserScope();
+    const { type, payload } = queue.getItems().at(-1);
+    return queue.enqueueWrite(type, {
+      entryId: "refused",
+      entry: { ...payload.entry, status: "Working", accuracyM: -1 },
+    });
+  });
+}
+
+export default async function captureSync({ openPhone }) {
+  const phone = await openPhone("employee");
+  const { page } = phone;
+
+  await phone.navigate("Sync");
+  await page
+    .getByTestId("sync-summary")
+    .getByText("Synced", { exact: true })
+    .waitFor();
+  await phone.captureState("synced");
+
+  await phone.setOnline(false);
+  await setStatus(page, "Working");
+  await setStatus(page, "Lunch");
+  await page.getByTestId("pending-item").first().waitFor();
+  await phone.captureState("pending");
+
+  await page
+    .getByLabel(/^Discard/)
+    .first()
+    .click();
+  await page.getByTestId("confirm-dialog").waitFor();
+  await phone.captureState("discard");
+  await page.getByTestId("confirm-dialog-cancel").click();
+
+  await queueRefusedItem(page);
+  await phone.setOnline(true);
+  await page.getByTestId("failed-item").waitFor({ timeout: 90_000 });
+  await phone.captureState("failed");
+
+  await phone.navigate("Settings");
+  await page.getByTestId("clear-cache").waitFor();
+  await phone.captureState("settings");
+  await page.getByTestId("clear-cache").click();
+  await page.getByTestId("freed-bytes").waitFor();
+  await phone.captureState("cache-cleared");
+}
