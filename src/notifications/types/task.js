@@ -1,0 +1,3 @@
+export default {
+  getRoute: ({ taskId }) => ({ name: "TaskDetail", params: { taskId } }),
+};

@@ -1,0 +1,60 @@
+import { useTranslation } from "react-i18next";
+import { ScrollView, View } from "react-native";
+
+import IconButton from "~/components/IconButton";
+import Text from "~/components/Text";
+import AttachmentThumbnail from "~/containers/AttachmentThumbnail";
+import AudioPlayer from "~/containers/AudioPlayer";
+import { createStyles } from "~/theme";
+
+/** The files that the next message will carry. */
+export default function DraftFiles({ files, onRemove }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  if (files.length === 0) return null;
+
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.strip}
+      testID="draft-files"
+    >
+      {files.map((file) => (
+        <View key={file.id} style={styles.file}>
+          {file.kind === "audio" ? (
+            <AudioPlayer attachment={file} style={styles.player} />
+          ) : (
+            <AttachmentThumbnail attachment={file} gallery={files} />
+          )}
+          {file.kind === "file" ? (
+            <Text variant="caption" numberOfLines={2} style={styles.name}>
+              {file.fileName}
+            </Text>
+          ) : null}
+          <IconButton
+            icon="close"
+            accessibilityLabel={t("attachments.remove", {
+              fileName: file.fileName,
+            })}
+            onPress={() => onRemove(file)}
+          />
+        </View>
+      ))}
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  strip: { gap: spacing.sm },
+  file: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingVertical: spacing.xs,
+    paddingLeft: spacing.xs,
+    borderRadius: radii.field,
+    backgroundColor: colors.background,
+  },
+  player: { width: 220 },
+  name: { maxWidth: 120, marginLeft: spacing.sm },
+}));

@@ -1,5 +1,0 @@
-import { createStore } from "zustand/vanilla";
-
-export default function createChatStore() {
-  return createStore(() => ({}));
-}
