@@ -1,18 +1,12 @@
 import { useEffect, useMemo, useRef } from "react";
 import { useTranslation } from "react-i18next";
 
-import MapPin from "~/components/MapPin";
 import ClusteredMap from "~/containers/ClusteredMap";
-import { useFormatters } from "~/lib/format";
 import buildRoutePolylines from "~/lib/tracks/buildRoutePolylines";
 import { createStyles, useTheme } from "~/theme";
 
-import getStopName from "./getStopName";
 import StopCard from "./StopCard";
-
-function buildMarker(id, { lat, lng }, marker) {
-  return { id, lat, lng, ...marker };
-}
+import useRouteMarkers from "./useRouteMarkers";
 
 export default function RouteMap({
   track,
@@ -26,7 +20,6 @@ export default function RouteMap({
   const { t } = useTranslation();
   const styles = useStyles();
   const { map: mapColors, radii } = useTheme();
-  const { formatTime, formatTimeRange } = useFormatters();
   const mapRef = useRef(null);
 
   const routePoints = useMemo(() => {
@@ -44,48 +37,13 @@ export default function RouteMap({
     }
   }, [selectedStop]);
 
-  const [firstPoint] = routePoints;
-  const lastPoint = routePoints.at(-1);
-  const isStopped = track.phase === "stopped";
-  const markers = [
-    buildMarker("start", firstPoint, {
-      accessibilityLabel: t("tracks.map.start", {
-        time: formatTime(track.startedAt),
-      }),
-      view: <MapPin icon="play" tone="success" />,
-      zIndex: 1,
-    }),
-    buildMarker(isStopped ? "end" : "position", lastPoint, {
-      accessibilityLabel: isStopped
-        ? t("tracks.map.end", { time: formatTime(track.endedAt) })
-        : t("tracks.map.position", { time: formatTime(lastPoint.at) }),
-      view: isStopped ? (
-        <MapPin icon="stop" tone="neutral" />
-      ) : (
-        <MapPin icon="account" tone="violet" />
-      ),
-      zIndex: 2,
-    }),
-    ...stops.map((stop) => {
-      const isSelected = stop.number === selectedStop?.number;
-      return buildMarker(`stop-${stop.number}`, stop, {
-        accessibilityLabel: t("tracks.map.stopLabel", {
-          name: getStopName(stop, t),
-          time: formatTimeRange(stop.from, stop.to),
-        }),
-        view: (
-          <MapPin
-            label={String(stop.number)}
-            tone={stop.isOpen ? "violet" : "primary"}
-            isSelected={isSelected}
-          />
-        ),
-        zIndex: isSelected ? 4 : 3,
-        onPress: () => onSelectStop(stop),
-      });
-    }),
-  ];
-
+  const markers = useRouteMarkers({
+    track,
+    routePoints,
+    stops,
+    selectedStop,
+    onSelectStop,
+  });
   const currentStop = stops.find(
     ({ number }) => number === selectedStop?.number,
   );

@@ -1,0 +1,143 @@
+import { computeDestinationPoint } from "geolib";
+
+const MINUTE_MS = 60_000;
+const FIX_INTERVAL_S = 10;
+
+/** Plays legs of `{ minutes, bearingDegrees, speedMps }` from the phone's position and time. */
+async function playLegs({ callAdapter }, legs) {
+  let at = await callAdapter("clock", "getNow");
+  let position = await callAdapter("location", "getPosition");
+  const fixes = [];
+  for (const { minutes, bearingDegrees = 0, speedMps = 0 } of legs) {
+    for (
+      let elapsedS = 0;
+      elapsedS < minutes * 60;
+      elapsedS += FIX_INTERVAL_S
+    ) {
+      const { latitude, longitude } = computeDestinationPoint(
+        position,
+        speedMps * FIX_INTERVAL_S,
+        bearingDegrees,
+      );
+      position = { lat: latitude, lng: longitude };
+      at += FIX_INTERVAL_S * 1000;
+      fixes.push({ ...position, at, speedMps });
+    }
+  }
+  await callAdapter("location", "playRoute", fixes);
+}
+
+function createControls({ page }) {
+  const findVisible = (testID) =>
+    page.getByTestId(testID).filter({ visible: true }).first();
+  return { findVisible, pressControl: (testID) => findVisible(testID).click() };
+}
+
+async function capturePastTracks(phone) {
+  const { findVisible, pressControl } = createControls(phone);
+  await phone.navigate("Tracks");
+  await findVisible(/^track-row-/).waitFor();
+  await phone.captureState("idle");
+
+  await pressControl(/^track-row-/);
+  await findVisible("stop-row-1").waitFor();
+  await phone.captureState("map");
+  await pressControl("stop-row-2");
+  await findVisible("stop-card").waitFor();
+  await phone.captureState("map-stop");
+  await pressControl("go-back");
+}
+
+async function captureRecording(phone) {
+  const { page, callAdapter, captureState } = phone;
+  const { findVisible, pressControl } = createControls(phone);
+  await pressControl("start-recording");
+  await findVisible("live-card").waitFor();
+  await playLegs(phone, [
+    { minutes: 4, bearingDegrees: 80, speedMps: 6 },
+    { minutes: 12 },
+    { minutes: 3, bearingDegrees: 350, speedMps: 6 },
+  ]);
+  await captureState("recording");
+
+  await callAdapter("clock", "shiftBy", 20 * MINUTE_MS);
+  await callAdapter("location", "stopBackgroundUpdates");
+  await page.evaluate(() => globalThis.crewline.services.dispose());
+  await phone.loadApp();
+  await page.getByText("Recording paused").waitFor();
+  await pressControl("recording-bar");
+  await captureState("interrupted");
+
+  const { lat, lng } = await callAdapter("location", "getPosition");
+  await callAdapter("location", "setPosition", {
+    lat: lat + 0.004,
+    lng: lng + 0.008,
+  });
+  await callAdapter(
+    "permissions",
+    "setStatus",
+    "backgroundLocation",
+    "denied",
+    { canAskAgain: false },
+  );
+  await pressControl("resume-recording");
+  await findVisible("stop-recording").waitFor();
+  await playLegs(phone, [
+    { minutes: 3, bearingDegrees: 350, speedMps: 5 },
+    { minutes: 6 },
+  ]);
+  await captureState("foreground-only");
+
+  await pressControl("view-live-track");
+  await findVisible("gap-row").waitFor();
+  await captureState("map-live");
+  await pressControl("go-back");
+  await pressControl("go-back");
+  await captureState("bar");
+  await pressControl("open-menu");
+  await captureState("menu");
+  await pressControl("menu-tracks");
+}
+
+async function captureStopping(phone) {
+  const { findVisible, pressControl } = createControls(phone);
+  await phone.setOnline(false);
+  await pressControl("stop-recording");
+  await phone.captureState("stop-dialog");
+  await pressControl("confirm-dialog-confirm");
+  await findVisible("start-recording").waitFor();
+  await phone.captureState("saved-offline");
+
+  await pressControl("start-recording");
+  await phone.callAdapter("location", "setServiceEnabled", false);
+  await phone.page.getByText(/^Nothing is being recorded/).waitFor();
+  await phone.captureState("location-off");
+}
+
+export default async function captureTracks({ openPhone }) {
+  const phone = await openPhone("employee");
+  await capturePastTracks(phone);
+  await captureRecording(phone);
+
+  const userId = await phone.page.evaluate(
+    () => globalThis.crewline.services.getUserScope().getUser().id,
+  );
+  const dispatcher = await openPhone("dispatcher");
+  const { findVisible, pressControl } = createControls(dispatcher);
+  await dispatcher.callAdapter(
+    "clock",
+    "setNow",
+    await phone.callAdapter("clock", "getNow"),
+  );
+  await dispatcher.navigate("Tracks", { userId });
+  await findVisible(/^track-row-/).waitFor();
+  await dispatcher.captureState("dispatcher-list");
+  await pressControl(/^track-row-/);
+  await findVisible("stop-row-2").waitFor();
+  await dispatcher.captureState("dispatcher-live");
+  await dispatcher.navigate("TrackMap", { trackId: "missing" });
+  await dispatcher.page.getByText("Track not found").waitFor();
+  await dispatcher.captureState("not-found");
+
+  await captureStopping(phone);
+}
