@@ -8,23 +8,21 @@ import EmptyState from "~/components/EmptyState";
 import ListRow from "~/components/ListRow";
 import SearchField from "~/components/SearchField";
 import SkeletonList from "~/components/SkeletonList";
-import Text from "~/components/Text";
 import useCompany from "~/hooks/useCompany";
 import useIsOffline from "~/hooks/useIsOffline";
 import useMember from "~/hooks/useMember";
 import useTodayKey from "~/hooks/useTodayKey";
 import { matchesSearch } from "~/lib/format";
-import { hasPin } from "~/lib/tasks/dayRules";
 import { createStyles } from "~/theme";
 
 import CandidateRow from "./CandidateRow";
+import TaskSummary from "./TaskSummary";
 import useCandidates from "./useCandidates";
 
 const PAGE_SIZE = 20;
-const MIN_COUNT_FOR_SEARCH = 8;
 const STARTED_STATUSES = ["en_route", "in_progress"];
 
-export default function CandidateList({ task, onSelect }) {
+export default function CandidateList({ task, isSearchable, onSelect }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { statusKinds } = useCompany();
@@ -47,9 +45,7 @@ export default function CandidateList({ task, onSelect }) {
 
   return (
     <>
-      <Text variant="caption">
-        {t(`board.assignee.${hasPin(task) ? "ranking" : "rankingWithoutPin"}`)}
-      </Text>
+      <TaskSummary task={task} />
       {assignee && STARTED_STATUSES.includes(task.status) ? (
         <Banner
           isRounded
@@ -64,7 +60,7 @@ export default function CandidateList({ task, onSelect }) {
           message={t("board.assignee.unconfirmed")}
         />
       ) : null}
-      {candidates.length >= MIN_COUNT_FOR_SEARCH ? (
+      {isSearchable ? (
         <SearchField
           value={query}
           onChangeText={setQuery}

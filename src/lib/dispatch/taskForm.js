@@ -1,5 +1,6 @@
 // The editor's values are a task's editable fields, with text as strings, `schedule`
-// for the date and times, `repeat`, and `pin`: `{ lat, lng, address }` with the address it was set for.
+// for the date and times, `repeat`, and `pin`: `{ lat, lng, address, isApproximate }`,
+// with the address that it was set for.
 import findTaskErrors from "@crewline/functions/domain/tasks/findTaskErrors";
 import { DEFAULT_TASK_FIELDS } from "@crewline/functions/domain/tasks/schema";
 

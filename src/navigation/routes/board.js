@@ -1,6 +1,7 @@
 import { DISPATCH_ROLES } from "@crewline/functions/domain/roles";
 
 import Board from "~/scenes/Board";
+import Employee from "~/scenes/Employee";
 import TaskEditor from "~/scenes/TaskEditor";
 
 export default [
@@ -10,6 +11,12 @@ export default [
     roles: DISPATCH_ROLES,
     titleKey: "board.title",
     menu: { icon: "view-dashboard-outline" },
+  },
+  {
+    name: "Employee",
+    component: Employee,
+    roles: DISPATCH_ROLES,
+    titleKey: "board.employee.title",
   },
   {
     name: "TaskEditor",

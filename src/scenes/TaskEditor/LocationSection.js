@@ -6,6 +6,7 @@ import Banner from "~/components/Banner";
 import ChoiceButtons from "~/components/ChoiceButtons";
 import FormTextField from "~/components/FormTextField";
 import useAdapters from "~/hooks/useAdapters";
+import resolveAddressMatch from "~/lib/dispatch/resolveAddressMatch";
 import { isPinUnconfirmed } from "~/lib/dispatch/taskForm";
 
 import AddressMatches from "./AddressMatches";
@@ -21,15 +22,12 @@ function AddressFields({ form }) {
   const pin = useWatch({ control, name: "pin" });
   const { errors, isSubmitted } = useFormState({ control, name: "pin" });
 
-  function setLocation({ lat, lng }, newAddress) {
-    const options = {
-      shouldDirty: true,
-      shouldValidate: isSubmitted,
-    };
+  function setPin(newPin) {
+    const options = { shouldDirty: true, shouldValidate: isSubmitted };
     haptics.playFeedback("selection");
     Keyboard.dismiss();
-    form.setValue("address", newAddress, options);
-    form.setValue("pin", { lat, lng, address: newAddress }, options);
+    form.setValue("address", newPin.address, options);
+    form.setValue("pin", newPin, options);
   }
 
   return (
@@ -46,13 +44,15 @@ function AddressFields({ form }) {
       />
       <AddressMatches
         text={address === pin?.address ? "" : address}
-        onSelect={(match) => setLocation(match, match.label)}
+        onSelect={({ lat, lng, label }) =>
+          setPin({ lat, lng, ...resolveAddressMatch(address, label) })
+        }
       />
       <PinField
         pin={pin}
         isUnconfirmed={isPinUnconfirmed({ subtype: "address", address, pin })}
         error={errors.pin?.message}
-        onChange={(position) => setLocation(position, address)}
+        onChange={(position) => setPin({ ...position, address })}
       />
     </>
   );

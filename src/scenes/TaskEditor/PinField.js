@@ -39,8 +39,12 @@ export default function PinField({ pin, isUnconfirmed, error, onChange }) {
         />
       </Touchable>
       <View style={styles.caption}>
-        <Text variant="caption" style={styles.hint}>
-          {t("editor.pin.check")}
+        <Text
+          variant="caption"
+          color={pin.isApproximate ? "warning" : "secondary"}
+          style={styles.hint}
+        >
+          {t(pin.isApproximate ? "editor.pin.approximate" : "editor.pin.check")}
         </Text>
         <Button
           variant="text"

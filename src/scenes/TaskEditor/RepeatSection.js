@@ -47,6 +47,7 @@ function RepeatFields({ firstDay, repeat, onChange }) {
               label={formatWeekday(day)}
               isSelected={repeat.weekdays.includes(getIsoWeekday(day))}
               onPress={() => toggleWeekday(getIsoWeekday(day))}
+              style={styles.weekday}
               testID={`repeat-weekday-${getIsoWeekday(day)}`}
             />
           ))}
@@ -102,7 +103,9 @@ const useStyles = createStyles(({ spacing }) => ({
   weekdays: {
     flexDirection: "row",
     flexWrap: "wrap",
-    columnGap: spacing.sm,
+    columnGap: 3,
     rowGap: spacing.md,
   },
+  // A whole week fits on one line of a 390-point screen.
+  weekday: { minWidth: 44, paddingHorizontal: spacing.xs },
 }));

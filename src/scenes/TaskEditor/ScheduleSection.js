@@ -19,7 +19,7 @@ import {
 } from "~/lib/dispatch/schedule";
 import { useFormatters } from "~/lib/format";
 import { hasTimeWindow } from "~/lib/tasks/dayRules";
-import { addDays } from "~/lib/time";
+import { addDays, toTimeKey } from "~/lib/time";
 import { createStyles } from "~/theme";
 
 import DateField from "./DateField";
@@ -81,6 +81,11 @@ export default function ScheduleSection({ control }) {
           />
           <TimeField
             label={t("editor.schedule.end")}
+            minTimeKey={
+              hasEndDay || plannedStart === null
+                ? undefined
+                : toTimeKey(plannedStart)
+            }
             value={plannedEnd}
             onChange={(timeKey) => onChange(setEndTime(schedule, timeKey))}
             testID="task-end"

@@ -19,7 +19,8 @@ import useInitialValues from "./useInitialValues";
 // In the order of the cards.
 const FIELDS_BY_SECTION = {
   where: ["title", "address", "pin"],
-  when: ["schedule", "repeat"],
+  when: ["schedule"],
+  repeat: ["repeat"],
   details: ["description", "contactName", "contactPhone"],
 };
 
@@ -77,14 +78,21 @@ export default function TaskForm({ mode, sourceTask, params }) {
       </Card>
       <Card
         onLayout={(event) => handleSectionLayout("when", event)}
-        style={styles.card}
+        style={[styles.card, { paddingBottom: spacing.sm }]}
       >
         <ScheduleSection control={control} />
-        {editedTask ? null : <RepeatSection control={control} />}
       </Card>
       <Card style={styles.card}>
         <AssigneeSection control={control} editedTask={editedTask} />
       </Card>
+      {editedTask ? null : (
+        <Card
+          onLayout={(event) => handleSectionLayout("repeat", event)}
+          style={[styles.card, styles.switchCard]}
+        >
+          <RepeatSection control={control} />
+        </Card>
+      )}
       <Card
         onLayout={(event) => handleSectionLayout("details", event)}
         style={styles.card}
@@ -100,4 +108,5 @@ export default function TaskForm({ mode, sourceTask, params }) {
 
 const useStyles = createStyles(({ spacing }) => ({
   card: { gap: spacing.md },
+  switchCard: { paddingVertical: spacing.sm },
 }));

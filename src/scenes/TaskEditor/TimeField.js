@@ -7,28 +7,43 @@ import TimePickerDialog from "~/components/TimePickerDialog";
 import { useFormatters } from "~/lib/format";
 import { toTimeKey } from "~/lib/time";
 
+import TimeSlotSheet from "./TimeSlotSheet";
+
 /** `value` is an instant or null, and `onChange` receives "HH:mm". */
-export default function TimeField({ value, onChange, ...fieldProps }) {
+export default function TimeField({
+  value,
+  minTimeKey,
+  onChange,
+  ...fieldProps
+}) {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
-  const [isOpen, setIsOpen] = useState(false);
+  // null, "slots" or "clock".
+  const [pickerName, setPickerName] = useState(null);
+  const pickerProps = {
+    title: fieldProps.label,
+    value: value && toTimeKey(value),
+    onConfirm: onChange,
+    onClose: () => setPickerName(null),
+  };
 
   return (
     <>
       <SelectField
         value={value && formatTime(value)}
         placeholder={t("editor.schedule.noTime")}
-        onPress={() => setIsOpen(true)}
+        onPress={() => setPickerName("slots")}
         style={styles.field}
         {...fieldProps}
       />
-      <TimePickerDialog
-        isOpen={isOpen}
-        title={fieldProps.label}
-        value={value && toTimeKey(value)}
-        onConfirm={onChange}
-        onClose={() => setIsOpen(false)}
-      />
+      {pickerName === "slots" ? (
+        <TimeSlotSheet
+          minTimeKey={minTimeKey}
+          onChooseOther={() => setPickerName("clock")}
+          {...pickerProps}
+        />
+      ) : null}
+      <TimePickerDialog isOpen={pickerName === "clock"} {...pickerProps} />
     </>
   );
 }

@@ -24,6 +24,7 @@ export default function MemberPin({ name, age, isFresh, isSelected }) {
           weight="semiBold"
           color={isFresh ? "text" : "secondary"}
           allowFontScaling={false}
+          numberOfLines={1}
         >
           {age}
         </Text>
@@ -34,7 +35,7 @@ export default function MemberPin({ name, age, isFresh, isSelected }) {
 
 const useStyles = createStyles(({ colors, radii, tones }) => ({
   // The top padding mirrors the label, which keeps the avatar on the marker's anchor.
-  frame: { alignItems: "center", paddingTop: LABEL_HEIGHT },
+  frame: { minWidth: 84, alignItems: "center", paddingTop: LABEL_HEIGHT },
   avatar: {
     borderWidth: 3,
     borderColor: tones.violet.text,

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import Button from "~/components/Button";
 import ListRow from "~/components/ListRow";
@@ -32,6 +33,7 @@ export default function UnassignedRow({ task, onPress, onAssign }) {
             title: task.title,
           })}
           onPress={() => onAssign(task)}
+          style={styles.button}
           testID={`assign-${task.id}`}
         />
       }
@@ -40,3 +42,5 @@ export default function UnassignedRow({ task, onPress, onAssign }) {
     />
   );
 }
+
+const styles = StyleSheet.create({ button: { minWidth: 80 } });

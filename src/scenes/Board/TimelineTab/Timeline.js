@@ -22,7 +22,7 @@ import TimelineRow from "./TimelineRow";
 export default function Timeline() {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { day, dayState, team } = useBoard();
+  const { day, isToday, dayState, team } = useBoard();
   const nowMs = useNow();
   const boardNavigation = useBoardNavigation(day);
   const scrollRef = useRef(null);
@@ -48,8 +48,10 @@ export default function Timeline() {
     if (!hasScrolledRef.current) {
       hasScrolledRef.current = true;
       const { bars } = layoutBars(dayState.tasks, scale);
+      const x = getInitialScrollX(scale, bars, nowMs);
       scrollRef.current.scrollTo({
-        x: getInitialScrollX(scale, bars, nowMs),
+        // The name column takes the width of two hours, so today shows one hour less of the past.
+        x: isToday && x > 0 ? x + scale.hourWidth : x,
         animated: false,
       });
     }
