@@ -16,6 +16,8 @@ export default function MapButton({ isActive = false, style, ...buttonProps }) {
 
 const useStyles = createStyles(({ colors, radii, shadows }) => ({
   button: {
+    borderWidth: 1,
+    borderColor: colors.divider,
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,

@@ -7,7 +7,6 @@ import { createStyles, useTheme } from "~/theme";
 export default function MapPin({
   label,
   icon,
-  clusterCount,
   tone = "primary",
   isSelected = false,
   isMuted = false,
@@ -17,22 +16,21 @@ export default function MapPin({
   const styles = useStyles();
   const { tones } = useTheme();
   const pinTone = isMuted ? "neutral" : tone;
-  const isLarge = isSelected || Boolean(clusterCount);
 
   return (
     <View
       testID={testID}
       style={[
         styles.frame,
-        isLarge && { borderColor: tones[pinTone].text },
+        isSelected && { borderColor: tones[pinTone].text },
         style,
       ]}
     >
       <IconCircle
-        label={clusterCount ?? label}
-        icon={clusterCount ? undefined : icon}
+        label={label}
+        icon={icon}
         tone={pinTone}
-        size={isLarge ? 40 : 34}
+        size={isSelected ? 40 : 34}
         isSolid={!isMuted}
         style={[styles.pin, isMuted && styles.muted]}
       />
