@@ -168,7 +168,7 @@ test("offers the phone's settings when the microphone is denied", async () => {
   phone.adapters.permissions.setStatus("microphone", "denied", {
     canAskAgain: false,
   });
-  await page.pressInField("audio", "Record");
+  await page.pressInField("audio", "Record audio");
   fireEvent.press(await phone.screen.findByText("Open settings"));
   await waitFor(() =>
     expect(phone.adapters.links.getOpenedSettings()).toEqual(["app"]),
@@ -177,7 +177,7 @@ test("offers the phone's settings when the microphone is denied", async () => {
 
 test("keeps a recording when the app goes to the background", async () => {
   const { phone, page } = await openForm([buildField("audio")]);
-  await page.pressInField("audio", "Record");
+  await page.pressInField("audio", "Record audio");
   await phone.screen.findByText("Recording");
   phone.adapters.appState.setActive(false);
   expect(await phone.screen.findByLabelText(/^Play /)).toBeOnTheScreen();

@@ -92,7 +92,7 @@ test("a form with every field type, filled offline, reaches the dispatcher with 
   await form.pressInField("bool", "Yes");
   await form.pressInField("choice", "Worn");
   await form.addFile("photo", "Take photo", SAMPLES_BY_KIND.photo);
-  await form.addFile("audio", "Record", SAMPLES_BY_KIND.audio);
+  await form.addFile("audio", "Record audio", SAMPLES_BY_KIND.audio);
   await form.addFile("video", "Choose video", SAMPLES_BY_KIND.video);
   await form.pressInField("nfc", "Scan tag");
   phone.adapters.nfc.presentTag(tag.uid);

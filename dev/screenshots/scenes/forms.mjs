@@ -43,7 +43,7 @@ export default async function captureForms({ openPhone }) {
   await page.evaluate(() => globalThis.resumeUploads());
 
   await page.getByRole("radio", { name: "Worn" }).click();
-  await pressButton(/^Record$/);
+  await pressButton("Record audio");
   await page.getByText("0:02").last().waitFor();
   await captureState("recording");
   await pressButton("Stop and attach");

@@ -41,7 +41,10 @@ export default function AttachmentRow({
             {durationMs ? `${title} · ${formatElapsed(durationMs)}` : title}
           </Text>
         )}
-        <AttachmentStatus attachment={attachment} />
+        <AttachmentStatus
+          attachment={attachment}
+          style={kind === "audio" && styles.belowPlayer}
+        />
       </View>
       {onRemove ? (
         <IconButton
@@ -59,5 +62,6 @@ const useStyles = createStyles(({ spacing }) => ({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   body: { flex: 1, gap: 2 },
   remove: { marginHorizontal: -spacing.sm },
+  belowPlayer: { marginTop: spacing.xs },
   besidePlayer: { alignSelf: "flex-start" },
 }));

@@ -46,19 +46,20 @@ export default function AttachmentStatus({
         <Text variant="caption" color={color} style={styles.label}>
           {label}
         </Text>
+        {phase === "failed" ? (
+          <Button
+            variant="text"
+            isCompact
+
+            label={t("common.retry")}
+            accessibilityLabel={t("attachments.upload.retry", { fileName })}
+            onPress={() => retryUpload(attachment)}
+            style={styles.retry}
+          />
+        ) : null}
       </View>
       {phase === "uploading" ? (
         <ProgressBar progress={progress} accessibilityLabel={label} />
-      ) : null}
-      {phase === "failed" ? (
-        <Button
-          variant="dangerTonal"
-          icon="refresh"
-          label={t("common.retry")}
-          accessibilityLabel={t("attachments.upload.retry", { fileName })}
-          onPress={() => retryUpload(attachment)}
-          style={styles.retry}
-        />
       ) : null}
     </View>
   );
@@ -68,5 +69,6 @@ const useStyles = createStyles(({ spacing }) => ({
   status: { gap: spacing.xs },
   line: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
   label: { flexShrink: 1 },
-  retry: { alignSelf: "flex-start" },
+  // The touch target overlaps the lines around it, so the row keeps its height.
+  retry: { marginVertical: -spacing.md },
 }));

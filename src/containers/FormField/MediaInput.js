@@ -53,7 +53,8 @@ export default function MediaInput({
               variant="tonal"
               isCompact
               icon={icon}
-              label={t(`attachments.source.${source}`)}
+              label={t(`forms.source.${source}`)}
+              accessibilityLabel={t(`attachments.source.${source}`)}
               isDisabled={!onAddFile}
               onPress={() => onAddFile(source)}
             />

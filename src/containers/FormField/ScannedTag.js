@@ -1,3 +1,4 @@
+import { formatTagUid } from "@crewline/functions/domain/company/parseTagUid";
 import { useTranslation } from "react-i18next";
 
 import ListRow from "~/components/ListRow";
@@ -18,7 +19,10 @@ export default function ScannedTag({ scan }) {
     <ListRow
       icon={icon}
       tone={tone}
-      title={scan.tagLabel ?? t("forms.nfc.unknownTag")}
+      title={
+        scan.tagLabel ??
+        t("forms.nfc.unlabelledTag", { uid: formatTagUid(scan.uid) })
+      }
       subtitle={t(`forms.nfc.${name}`)}
     />
   );

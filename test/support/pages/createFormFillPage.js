@@ -7,8 +7,8 @@ export default function createFormFillPage(phone) {
   const findInput = async (key) =>
     (await findField(key)).getByDisplayValue(/^/);
 
-  async function pressInField(key, text) {
-    fireEvent.press(await (await findField(key)).findByText(text));
+  async function pressInField(key, label) {
+    fireEvent.press(await (await findField(key)).findByLabelText(label));
   }
 
   return {
@@ -27,11 +27,11 @@ export default function createFormFillPage(phone) {
       fireEvent.changeText(await findInput(key), text);
     },
 
-    /** Presses `buttonText` with `fileOptions` as the picker's result, and waits for the new row. */
-    async addFile(key, buttonText, fileOptions) {
+    /** Presses `buttonLabel` with `fileOptions` as the picker's result, and waits for the new row. */
+    async addFile(key, buttonLabel, fileOptions) {
       phone.adapters.media.queueFile(fileOptions);
-      await pressInField(key, buttonText);
-      if (buttonText === "Record") {
+      await pressInField(key, buttonLabel);
+      if (buttonLabel === "Record audio") {
         await phone.screen.findByText("Recording");
         fireEvent.press(phone.screen.getByText("Stop and attach"));
       }
