@@ -127,6 +127,10 @@ service cloud.firestore {
       allow read: if isDispatcherOf(resource.data.companyId);
     }
 
+    match /notifications/{notificationId} {
+      allow read: if isMemberOf(resource.data.companyId) && isCaller(resource.data.userId);
+    }
+
     // ---- Users ----
 
     match /users/{userId} {

@@ -1,6 +1,7 @@
 import createDeviceState from "./createDeviceState";
 import createFakeAppState from "./createFakeAppState";
 import createFakeAudio from "./createFakeAudio";
+import createFakeClipboard from "./createFakeClipboard";
 import createFakeClock from "./createFakeClock";
 import createFakeConnectivity from "./createFakeConnectivity";
 import createFakeDevice from "./createFakeDevice";
@@ -38,6 +39,7 @@ function startProcess(deviceState, host) {
   return {
     appState,
     audio: createFakeAudio({ ...base, media, permissions }),
+    clipboard: createFakeClipboard(),
     clock,
     connectivity,
     device: createFakeDevice(base),

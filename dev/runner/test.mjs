@@ -1,11 +1,8 @@
 // Usage: node dev/runner/test.mjs [--project NAME] [Jest arguments]
-import { spawn } from "node:child_process";
-import { once } from "node:events";
-
-import { ROOT_DIRECTORY } from "./paths.mjs";
 import { findChromium } from "./prerequisites.mjs";
 import { ensurePreview } from "./preview.mjs";
 import runCommand from "./runCommand.mjs";
+import runJest from "./runJest.mjs";
 import { ensureBackend } from "./startBackend.mjs";
 
 function parseArguments(args) {
@@ -25,15 +22,5 @@ await runCommand(async ({ addCleanup }) => {
   await ensureBackend({ addCleanup });
   if (needsBrowser) await ensurePreview({ addCleanup });
 
-  const jest = spawn(
-    process.execPath,
-    ["node_modules/jest/bin/jest.js", ...jestArgs],
-    {
-      cwd: ROOT_DIRECTORY,
-      stdio: "inherit",
-    },
-  );
-  addCleanup(() => jest.kill());
-  const [exitCode] = await once(jest, "exit");
-  return exitCode ?? 1;
+  return runJest(jestArgs, { addCleanup });
 });

@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import appState from "./appState";
 import audio from "./audio";
+import clipboard from "./clipboard";
 import connectivity from "./connectivity";
 import device from "./device";
 import files from "./files";
@@ -20,6 +21,7 @@ export default function createAdapters() {
   return {
     appState,
     audio,
+    clipboard,
     clock: { getNow: () => Date.now() },
     connectivity,
     device,

@@ -133,13 +133,17 @@ const ROWS = [
     create: OWNER,
     update: OWNER,
   },
-  ...["signInCodes", "pushTokens", "pushDeliveries", "operations"].map(
-    (name) => ({
-      path: `${name}/owner`,
-      data: { companyId, userId: "owner" },
-      ownerField: "userId",
-    }),
-  ),
+  {
+    path: "notifications/event_owner",
+    data: { companyId, userId: "owner" },
+    ownerField: "userId",
+    read: OWNER,
+  },
+  ...["signInCodes", "pushTokens", "operations"].map((name) => ({
+    path: `${name}/owner`,
+    data: { companyId, userId: "owner" },
+    ownerField: "userId",
+  })),
 ];
 
 export default ROWS.map(({ read = NOBODY, ...row }) => ({
