@@ -71,12 +71,12 @@ describe("saveFormTemplate", () => {
       ...overrides,
     });
 
-  it("creates a template with trimmed text", async () => {
+  it("creates a template with trimmed text and no blank options", async () => {
     const field = { key: "state", type: "choice", required: true };
 
     await saveTemplate({
       name: " Boiler service ",
-      fields: [{ ...field, label: " State ", options: [" Good", "Worn "] }],
+      fields: [{ ...field, label: " State ", options: [" Good", "", "Worn "] }],
     });
 
     expect(await company.listDocuments("formTemplates")).toMatchObject([

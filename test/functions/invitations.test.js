@@ -1,6 +1,6 @@
 import { callFunction } from "../support/callFunction";
 import createLocalFunctions from "../support/createLocalFunctions";
-import { createEmail, listMail, refuseMail } from "../support/mailInbox";
+import { createEmail, listMail, refuseMail } from "../support/mailInbox.mjs";
 import { seedCompany } from "../support/seedCompany";
 
 const SEEDED_USER_COUNT = 4;

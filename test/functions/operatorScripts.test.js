@@ -1,8 +1,8 @@
 import { callFunction } from "../support/callFunction";
-import { createEmail } from "../support/mailInbox";
+import { createEmail } from "../support/mailInbox.mjs";
 import runOperatorScript, {
   buildCompanyOptions,
-} from "../support/runOperatorScript";
+} from "../support/runOperatorScript.mjs";
 import { adminFirestore, seedCompany } from "../support/seedCompany";
 
 let company;

@@ -4,8 +4,8 @@ import {
   getWrongCode,
   listMail,
   refuseMail,
-  waitForCode,
-} from "../support/mailInbox";
+  readCode,
+} from "../support/mailInbox.mjs";
 import { adminAuth, adminFirestore, seedCompany } from "../support/seedCompany";
 
 const requestCode = (email) =>
@@ -15,7 +15,7 @@ const verifyCode = (email, code) =>
 
 async function signInWithCode(email) {
   await requestCode(email);
-  const { token } = await verifyCode(email, await waitForCode(email));
+  const { token } = await verifyCode(email, await readCode(email));
   return JSON.parse(Buffer.from(token.split(".")[1], "base64url")).uid;
 }
 
@@ -45,7 +45,7 @@ describe("one-time code", () => {
     await requestCode(`  ${email.toUpperCase()} `);
 
     await expect(
-      verifyCode(`${email} `, await waitForCode(email)),
+      verifyCode(`${email} `, await readCode(email)),
     ).resolves.toHaveProperty("token");
   });
 
@@ -54,7 +54,7 @@ describe("one-time code", () => {
     await signInWithCode(email);
 
     await expect(
-      verifyCode(email, await waitForCode(email)),
+      verifyCode(email, await readCode(email)),
     ).rejects.toMatchObject({ reason: "codeExpired" });
   });
 
@@ -63,7 +63,7 @@ describe("one-time code", () => {
     await requestCode(first.email);
 
     await expect(
-      verifyCode(second.email, await waitForCode(first.email)),
+      verifyCode(second.email, await readCode(first.email)),
     ).rejects.toMatchObject({ reason: "codeExpired" });
   });
 
@@ -72,7 +72,7 @@ describe("one-time code", () => {
     await requestCode(email);
 
     await expect(
-      verifyCode(email, getWrongCode(await waitForCode(email))),
+      verifyCode(email, getWrongCode(await readCode(email))),
     ).rejects.toMatchObject({
       details: { reason: "wrongCode", values: { count: 4 } },
     });
@@ -81,7 +81,7 @@ describe("one-time code", () => {
   it("stores neither the code nor the address", async () => {
     const { email } = await company.addUser();
     await requestCode(email);
-    const code = await waitForCode(email);
+    const code = await readCode(email);
 
     const { docs } = await adminFirestore.collection("signInCodes").get();
     const storedValues = docs.flatMap((snapshot) => [

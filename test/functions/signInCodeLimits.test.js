@@ -3,7 +3,7 @@ import {
   RESEND_INTERVAL_MS,
 } from "../../functions/domain/accounts/signInCode";
 import createLocalFunctions from "../support/createLocalFunctions";
-import { createEmail, getWrongCode } from "../support/mailInbox";
+import { createEmail, getWrongCode } from "../support/mailInbox.mjs";
 import { seedCompany } from "../support/seedCompany";
 
 let company;

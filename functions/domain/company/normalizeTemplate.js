@@ -1,4 +1,4 @@
-/** Trims the template's text and drops the options of every field that is not a choice. */
+/** Trims the template's text, and drops blank options and those of a field that is not a choice. */
 export default function normalizeTemplate({ name, fields }) {
   return {
     name: name.trim(),
@@ -7,7 +7,10 @@ export default function normalizeTemplate({ name, fields }) {
       label: label.trim(),
       type,
       required,
-      options: type === "choice" ? options.map((option) => option.trim()) : [],
+      options:
+        type === "choice"
+          ? options.map((option) => option.trim()).filter(Boolean)
+          : [],
     })),
   };
 }

@@ -19,7 +19,10 @@ export default function useEditorForm({ onSave, ...formOptions }) {
 
   function closeEditor(message) {
     allowLeaving();
-    navigation.goBack();
+    // The user can leave while a request is in flight.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
     showToast(message);
   }
 

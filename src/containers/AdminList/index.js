@@ -24,6 +24,7 @@ export default function AdminList({
   icon,
   result,
   isActive,
+  isListedFirst = () => false,
   getSearchText,
   getRowProps,
   onAdd,
@@ -58,8 +59,10 @@ export default function AdminList({
 
   const matches = result.documents
     .filter((document) => matchesSearch(getSearchText(document), searchText))
-    .sort((left, right) =>
-      compareText(getSearchText(left), getSearchText(right)),
+    .sort(
+      (left, right) =>
+        isListedFirst(right) - isListedFirst(left) ||
+        compareText(getSearchText(left), getSearchText(right)),
     );
   const activeMatches = matches.filter(isActive);
   const inactiveMatches = matches.filter((document) => !isActive(document));

@@ -21,6 +21,14 @@ export default function CodeInput({ value, onChange, error }) {
   const [isFocused, setIsFocused] = useState(false);
   const caretIndex = Math.min(value.length, CODE_LENGTH - 1);
 
+  function changeText(text) {
+    // A whole code that is pasted after some digits replaces them.
+    const appendedCode = extractCode(text.slice(value.length));
+    onChange(
+      appendedCode.length === CODE_LENGTH ? appendedCode : extractCode(text),
+    );
+  }
+
   return (
     <Field error={error}>
       <View>
@@ -44,7 +52,7 @@ export default function CodeInput({ value, onChange, error }) {
         <TextInput
           aria-label={t("signIn.code.label")}
           value={value}
-          onChangeText={(text) => onChange(extractCode(text))}
+          onChangeText={changeText}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           inputMode="numeric"

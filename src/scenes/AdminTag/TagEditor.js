@@ -1,15 +1,18 @@
 import { NFC_TAG_SCHEMA } from "@crewline/functions/domain/company/companySchemas";
 import { formatTagUid } from "@crewline/functions/domain/company/parseTagUid";
 import { createObjectSchema } from "@crewline/functions/domain/schemaParts";
+import { useState } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import Banner from "~/components/Banner";
+import Button from "~/components/Button";
 import Card from "~/components/Card";
 import FormTextField from "~/components/FormTextField";
 import AdminEditor from "~/containers/AdminEditor";
 import ArchiveButton from "~/containers/AdminEditor/ArchiveButton";
 import useEditorForm from "~/containers/AdminEditor/useEditorForm";
+import NfcSheet from "~/containers/NfcSheet";
 import useActions from "~/hooks/useActions";
 import useHeaderOptions from "~/hooks/useHeaderOptions";
 
@@ -40,6 +43,7 @@ function toFormValues({ uid = "", label = "", lat = null, lng = null }) {
 export default function TagEditor({ tag }) {
   const { t } = useTranslation();
   const { saveTag } = useActions("admin");
+  const [isScanning, setIsScanning] = useState(false);
   const form = useEditorForm({
     schema: SCHEMA,
     defaultValues: toFormValues(tag ?? {}),
@@ -63,6 +67,13 @@ export default function TagEditor({ tag }) {
     title: t(tag ? "admin.tag.editTitle" : "admin.tag.newTitle"),
   });
 
+  function applyScan({ uid }) {
+    form.setValue("uid", formatTagUid(uid), {
+      shouldDirty: true,
+      shouldValidate: true,
+    });
+  }
+
   return (
     <AdminEditor
       form={form}
@@ -77,6 +88,13 @@ export default function TagEditor({ tag }) {
         />
       ) : null}
       <Card>
+        <Button
+          variant="tonal"
+          icon="nfc"
+          label={t("admin.tag.scan")}
+          onPress={() => setIsScanning(true)}
+          testID="scan-tag"
+        />
         <FormTextField
           control={form.control}
           name="uid"
@@ -112,6 +130,11 @@ export default function TagEditor({ tag }) {
           onSave={saveTag}
         />
       ) : null}
+      <NfcSheet
+        isOpen={isScanning}
+        onClose={() => setIsScanning(false)}
+        onScan={applyScan}
+      />
     </AdminEditor>
   );
 }

@@ -94,7 +94,7 @@ export default function TagPosition({ position, onChange }) {
           <Button
             variant="dangerText"
             isCompact
-            label={t("common.remove")}
+            label={t("admin.tag.removePin")}
             onPress={() => onChange(null)}
             testID="remove-position"
           />

@@ -1,13 +1,18 @@
+import { formatTagUid } from "@crewline/functions/domain/company/parseTagUid";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
+import Icon from "~/components/Icon";
+import Text from "~/components/Text";
 import AdminList from "~/containers/AdminList";
 import useCompany from "~/hooks/useCompany";
 import useDocuments from "~/hooks/useDocuments";
-import { formatTagUid } from "@crewline/functions/domain/company/parseTagUid";
 import { getNfcTagsQuery } from "~/network/queries/catalog";
+import { createStyles } from "~/theme";
 
 export default function AdminTags({ navigation }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const result = useDocuments(getNfcTagsQuery(useCompany().id));
 
   function getRowProps({ id, label, uid, lat, archived }) {
@@ -15,10 +20,19 @@ export default function AdminTags({ navigation }) {
       icon: "nfc",
       tone: archived ? "neutral" : "primary",
       title: label,
-      subtitle:
-        lat === null
-          ? formatTagUid(uid)
-          : t("admin.tags.withPosition", { uid: formatTagUid(uid) }),
+      subtitle: (
+        <View style={styles.subtitle}>
+          <Text variant="caption">{formatTagUid(uid)}</Text>
+          {lat === null ? null : (
+            <Icon
+              name="map-marker"
+              size={14}
+              color="secondary"
+              accessibilityLabel={t("admin.tags.hasPosition")}
+            />
+          )}
+        </View>
+      ),
       onPress: () => navigation.navigate("AdminTag", { tagId: id }),
     };
   }
@@ -35,3 +49,12 @@ export default function AdminTags({ navigation }) {
     />
   );
 }
+
+const useStyles = createStyles(({ spacing }) => ({
+  subtitle: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.xs,
+  },
+}));

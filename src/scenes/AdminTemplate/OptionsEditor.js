@@ -8,6 +8,7 @@ import { useTranslation } from "react-i18next";
 
 import Button from "~/components/Button";
 import Field from "~/components/Field";
+import FieldError from "~/components/FieldError";
 import IconButton from "~/components/IconButton";
 import TextField from "~/components/TextField";
 
@@ -25,7 +26,7 @@ export default function OptionsEditor({ control, name }) {
   }
 
   return (
-    <Field label={t("admin.template.options")} error={error?.message}>
+    <Field label={t("admin.template.options")}>
       {options.map((option, index) => (
         <TextField
           key={index}
@@ -57,6 +58,7 @@ export default function OptionsEditor({ control, name }) {
           testID={`field-option-${index}`}
         />
       ))}
+      <FieldError message={error?.message} />
       {options.length < MAX_OPTION_COUNT ? (
         <Button
           variant="text"

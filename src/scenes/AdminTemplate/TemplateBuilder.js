@@ -38,12 +38,16 @@ export default function TemplateBuilder({ template, draft = EMPTY_TEMPLATE }) {
   });
   const { errors } = form.formState;
 
-  function expandInvalidField(submitErrors) {
-    const invalidField = form
+  function findInvalidIndex(formErrors) {
+    return form
       .getValues("fields")
-      .find((_, index) => submitErrors.fields?.[index]);
-    if (invalidField) {
-      setExpandedKey(invalidField.key);
+      .findIndex((_, index) => formErrors.fields?.[index]);
+  }
+
+  function expandInvalidField(formErrors) {
+    const index = findInvalidIndex(formErrors);
+    if (index >= 0) {
+      setExpandedKey(form.getValues(`fields.${index}.key`));
     }
   }
 
@@ -60,7 +64,7 @@ export default function TemplateBuilder({ template, draft = EMPTY_TEMPLATE }) {
       0,
       MAX_TEMPLATE_NAME_LENGTH,
     );
-    navigation.push("AdminTemplate", { draft: { name: copyName, fields } });
+    navigation.replace("AdminTemplate", { draft: { name: copyName, fields } });
   }
 
   useHeaderOptions({
@@ -75,15 +79,21 @@ export default function TemplateBuilder({ template, draft = EMPTY_TEMPLATE }) {
     ],
   });
 
-  const listError = errors.fields?.root?.message;
-  const fieldError =
-    errors.name || errors.fields ? t("admin.template.fixErrors") : undefined;
+  /** The invalid part can be scrolled out of view, so the footer names it. */
+  function getFooterError() {
+    const index = findInvalidIndex(errors);
+    const fieldError =
+      index >= 0
+        ? t("admin.template.fixField", { number: index + 1 })
+        : undefined;
+    return form.formError ?? errors.fields?.root?.message ?? fieldError;
+  }
 
   return (
     <AdminEditor
       form={form}
       submitLabel={t("admin.template.save")}
-      error={form.formError ?? listError ?? fieldError}
+      error={getFooterError()}
       testID="admin-template"
     >
       {template?.archived ? (

@@ -1,3 +1,4 @@
+import normalizeTemplate from "@crewline/functions/domain/company/normalizeTemplate";
 import findTemplateErrors from "@crewline/functions/domain/forms/findTemplateErrors";
 import { set } from "react-hook-form";
 
@@ -5,7 +6,7 @@ import { set } from "react-hook-form";
 export default function createTemplateResolver(getErrorMessage) {
   return function resolveTemplate(values) {
     const errors = {};
-    for (const error of findTemplateErrors(values)) {
+    for (const error of findTemplateErrors(normalizeTemplate(values))) {
       // react-hook-form keeps an error of a whole array under its `root`.
       const path = error.path === "fields" ? "fields.root" : error.path;
       set(errors, path, { type: "refused", message: getErrorMessage(error) });

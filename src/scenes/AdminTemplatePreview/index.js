@@ -14,7 +14,7 @@ export default function AdminTemplatePreview({ route }) {
   const labelledFields = fields.map((field) => ({
     ...field,
     label: field.label || t("admin.template.untitledField"),
-    options: [...new Set(field.options)].filter(Boolean),
+    options: [...new Set(field.options)],
   }));
 
   return (

@@ -47,6 +47,7 @@ export default function AdminUsers({ navigation }) {
       icon="account-group-outline"
       result={result}
       isActive={({ active }) => active}
+      isListedFirst={({ invitationState }) => invitationState === "failed"}
       getSearchText={(user) =>
         `${user.name} ${user.email} ${getRoleName(user)}`
       }

@@ -5,6 +5,11 @@ import Logo from "~/components/Logo";
 import Text from "~/components/Text";
 import { createStyles } from "~/theme";
 
+/** The dark header colour equals the form's surface, so the dark hero uses the background. */
+export function getHeroColor({ colors, dark }) {
+  return dark ? colors.background : colors.header;
+}
+
 export default function Hero() {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -20,15 +25,15 @@ export default function Hero() {
   );
 }
 
-const useStyles = createStyles(({ colors, radii, spacing }) => ({
+const useStyles = createStyles((theme) => ({
   hero: {
     flexGrow: 1,
     justifyContent: "flex-end",
-    gap: spacing.sm,
-    padding: spacing.xl,
+    gap: theme.spacing.sm,
+    padding: theme.spacing.xl,
     // The form's rounded corners overlap this edge.
-    paddingBottom: spacing.xl + radii.sheet,
-    marginBottom: -radii.sheet,
-    backgroundColor: colors.header,
+    paddingBottom: theme.spacing.xl + theme.radii.sheet,
+    marginBottom: -theme.radii.sheet,
+    backgroundColor: getHeroColor(theme),
   },
 }));

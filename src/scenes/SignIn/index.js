@@ -15,7 +15,7 @@ import useSchemaForm from "~/hooks/useSchemaForm";
 import useServices from "~/hooks/useServices";
 import { createStyles } from "~/theme";
 
-import Hero from "./Hero";
+import Hero, { getHeroColor } from "./Hero";
 
 const SCHEMA = createObjectSchema({
   email: EMAIL_SCHEMA,
@@ -116,8 +116,8 @@ export default function SignIn({ navigation }) {
   );
 }
 
-const useStyles = createStyles(({ colors, radii, spacing }) => ({
-  statusBar: { backgroundColor: colors.header },
+const useStyles = createStyles(({ colors, dark, radii, spacing }) => ({
+  statusBar: { backgroundColor: getHeroColor({ colors, dark }) },
   content: { gap: 0, padding: 0 },
   form: {
     gap: spacing.md,

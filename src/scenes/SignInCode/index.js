@@ -1,6 +1,7 @@
 import { CODE_LIFETIME_MINUTES } from "@crewline/functions/domain/accounts/signInCode";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import BrandedScreen from "~/components/BrandedScreen";
 import Button from "~/components/Button";
@@ -46,11 +47,14 @@ export default function SignInCode({ navigation, route }) {
         />
       ) : (
         <>
-          <Text color="secondary">
-            {t("signIn.code.instructions", { minutes: CODE_LIFETIME_MINUTES })}
-            {"\n"}
-            <Text weight="semiBold">{email}</Text>
-          </Text>
+          <View>
+            <Text variant="title">{email}</Text>
+            <Text color="secondary">
+              {t("signIn.code.instructions", {
+                minutes: CODE_LIFETIME_MINUTES,
+              })}
+            </Text>
+          </View>
           <CodeForm
             email={email}
             submitLabel={t(
@@ -77,6 +81,6 @@ export default function SignInCode({ navigation, route }) {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  content: { padding: spacing.xl },
+  content: { gap: spacing.lg, padding: spacing.xl },
   footnote: { marginTop: "auto" },
 }));

@@ -1,7 +1,6 @@
 import { randomUUID } from "node:crypto";
 
 import { LOOPBACK_HOST, PORTS } from "../../dev/ports.mjs";
-import waitUntil from "./waitUntil";
 
 const MAIL_URL = `http://${LOOPBACK_HOST}:${PORTS.backend}/mail`;
 
@@ -15,14 +14,9 @@ export async function listMail(email) {
   return messages.filter(({ to }) => to === email);
 }
 
-/** Resolves to the newest sign-in code, once `email` has received `count` of them. */
-export function waitForCode(email, { count = 1 } = {}) {
-  return waitUntil(async () => {
-    const codes = (await listMail(email)).flatMap(
-      ({ subject }) => subject.match(/^\d{6}/) ?? [],
-    );
-    return codes.length >= count && codes.at(-1);
-  });
+/** Resolves to the code in the newest message for `email`. */
+export async function readCode(email) {
+  return (await listMail(email)).at(-1).subject.match(/^\d{6}/)[0];
 }
 
 /** Makes the SMTP server refuse `email`, and resolves to a function that undoes it. */
