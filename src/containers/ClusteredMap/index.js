@@ -4,10 +4,11 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import ActionSheet from "~/components/ActionSheet";
 import MapButton from "~/components/MapButton";
-import MapPin from "~/components/MapPin";
 import useAdapters from "~/hooks/useAdapters";
 import createClusterIndex from "~/lib/map/createClusterIndex";
 import { createStyles, useTheme } from "~/theme";
+
+import ClusterPin from "./ClusterPin";
 
 const NO_MARKERS = [];
 
@@ -59,7 +60,7 @@ export default function ClusteredMap({
       lat: cluster.lat,
       lng: cluster.lng,
       accessibilityLabel: t("map.cluster", { count: cluster.members.length }),
-      view: <MapPin clusterCount={cluster.members.length} />,
+      view: <ClusterPin count={cluster.members.length} />,
       onPress: () => expandCluster(cluster),
     }));
     return [...singleMarkers, ...clusterMarkers];

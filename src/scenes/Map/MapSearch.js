@@ -100,6 +100,8 @@ const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
   results: {
     flexShrink: 1,
     marginVertical: spacing.sm,
+    borderWidth: 1,
+    borderColor: colors.divider,
     borderRadius: radii.card,
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,

@@ -4,6 +4,7 @@ import { ScrollView, View } from "react-native";
 import IconButton from "~/components/IconButton";
 import IconCircle from "~/components/IconCircle";
 import LatenessPill from "~/components/LatenessPill";
+import Pill from "~/components/Pill";
 import SyncMark from "~/components/SyncMark";
 import TaskStatusPill from "~/components/TaskStatusPill";
 import Text from "~/components/Text";
@@ -30,9 +31,8 @@ export default function PinCard({ pin, fix, editing, onClose }) {
       hasTimeWindow(task) &&
       formatTimeRange(task.plannedStart, task.plannedEnd),
     point && formatDateTime(point.createdAt, nowMs),
-    fix &&
-      t("map.away", { distance: formatDistanceKm(getDistanceM(fix, pin)) }),
   ].filter(Boolean);
+  const distance = fix && formatDistanceKm(getDistanceM(fix, pin));
 
   return (
     <View aria-live="polite" style={styles.card} testID="pin-card">
@@ -66,12 +66,13 @@ export default function PinCard({ pin, fix, editing, onClose }) {
             {pin.subtitle}
           </Text>
         ) : null}
-        {task ? (
-          <View style={styles.pills}>
-            <TaskStatusPill status={task.status} />
-            <LatenessPill task={task} nowMs={nowMs} />
-          </View>
-        ) : null}
+        <View style={styles.pills}>
+          {task ? <TaskStatusPill status={task.status} /> : null}
+          {task ? <LatenessPill task={task} nowMs={nowMs} /> : null}
+          {distance ? (
+            <Pill tone="neutral" label={t("map.away", { distance })} />
+          ) : null}
+        </View>
       </ScrollView>
       <PinActions pin={pin} editing={editing} />
     </View>
@@ -85,6 +86,8 @@ const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
     marginHorizontal: spacing.md,
     marginBottom: spacing.md,
     padding: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.divider,
     borderRadius: radii.card,
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
@@ -92,5 +95,5 @@ const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
   details: { gap: spacing.sm },
   heading: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   texts: { flex: 1 },
-  pills: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  pills: { flexDirection: "row", flexWrap: "wrap", gap: spacing.xs },
 }));

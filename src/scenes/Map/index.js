@@ -135,7 +135,7 @@ export default function MapScene({ route }) {
         ) : (
           <MapNotice
             {...pinsState}
-            hasHint={isEmployee && pointPins.length === 0}
+            hasHint={isEmployee && pinsState.hasNoPoints}
           />
         )}
       </View>

@@ -57,6 +57,7 @@ export default function usePins({ taskId, isEmployee }) {
     selectPin: setSelection,
     isLoading: isTaskLoading || today.isLoading,
     isRequestedPinMissing: Boolean(taskId) && !isTaskLoading && !requestedPin,
+    hasNoPoints: !points.isLoading && points.documents.length === 0,
     hasError: today.hasError || points.hasError,
   };
 }
