@@ -8,31 +8,34 @@ import { postPush } from "../backend/pushInboxClient.mjs";
 import createFakePushGateway from "../fakes/createFakePushGateway.mjs";
 import gazetteerFile from "../gazetteer/gazetteerFile.mjs";
 import { LOOPBACK_HOST, PORTS } from "../ports.mjs";
+import detachTriggers from "./detachTriggers.js";
 
 // Stops Google's libraries from probing for a metadata server.
 process.env.METADATA_SERVER_DETECTION = "none";
 
 initializeApp();
 
-const functionsByName = createFunctions({
-  firestore: getFirestore(),
-  auth: getAuth(),
-  secrets: { mailer: [], signInCodeKey: [], pushGateway: [] },
-  getSignInCodeKey: () => "dev-sign-in-code-key",
-  getNow: Date.now,
-  minCodeResponseMs: 0,
-  getBucket: async () => {
-    const { default: getLocalBucket } =
-      await import("../backend/bucketClient.mjs");
-    return getLocalBucket();
-  },
-  gazetteerFile,
-  pushGateway: createFakePushGateway({ onSend: postPush }),
-  mailer: createSmtpMailer(() => ({
-    sender: "Crewline <no-reply@crewline.test>",
-    transport: { host: LOOPBACK_HOST, port: PORTS.smtp },
-  })),
-});
+const functionsByName = detachTriggers(
+  createFunctions({
+    firestore: getFirestore(),
+    auth: getAuth(),
+    secrets: { mailer: [], signInCodeKey: [], pushGateway: [] },
+    getSignInCodeKey: () => "dev-sign-in-code-key",
+    getNow: Date.now,
+    minCodeResponseMs: 0,
+    getBucket: async () => {
+      const { default: getLocalBucket } =
+        await import("../backend/bucketClient.mjs");
+      return getLocalBucket();
+    },
+    gazetteerFile,
+    pushGateway: createFakePushGateway({ onSend: postPush }),
+    mailer: createSmtpMailer(() => ({
+      sender: "Crewline <no-reply@crewline.test>",
+      transport: { host: LOOPBACK_HOST, port: PORTS.smtp },
+    })),
+  }),
+);
 
 // The emulator loads this file with require(), which returns this export.
 export { functionsByName as "module.exports" };
