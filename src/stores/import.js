@@ -8,7 +8,7 @@ import createId from "~/lib/createId";
 import getImportedTaskId from "~/lib/import/getImportedTaskId";
 import splitIntoBatches from "~/lib/splitIntoBatches";
 import fetchDocumentsByValues from "~/network/fetchDocumentsByValues";
-import { getTasksByIdsQuery } from "~/network/queries/reports";
+import { getHistoryOfTasksQuery } from "~/network/queries/reports";
 
 // Android labels CSV files with any of these types.
 const CSV_MIME_TYPES = [
@@ -72,13 +72,14 @@ export default function createImportStore({ adapters, network, getCompany }) {
       return matchesByAddress;
     }
 
+    // The rules refuse a query for ids that may not exist, but every task has a history entry.
     async function findExistingIds(rows) {
-      const tasks = await fetchDocumentsByValues(
+      const entries = await fetchDocumentsByValues(
         network,
         [...new Set(rows.map((row) => row.id))],
-        (ids) => getTasksByIdsQuery(getCompany().id, ids),
+        (ids) => getHistoryOfTasksQuery(getCompany().id, ids),
       );
-      return new Set(tasks.map((task) => task.id));
+      return new Set(entries.map((entry) => entry.taskId));
     }
 
     async function checkFile(dateOrder = get().dateOrder) {

@@ -68,8 +68,8 @@ async function captureDayReport(phone) {
 }
 
 export default async function captureReports({ openPhone }) {
+  await captureDayReport(await openPhone("employee"));
   const dispatcherPhone = await openPhone("dispatcher");
   await captureImport(dispatcherPhone);
   await captureExport(dispatcherPhone);
-  await captureDayReport(await openPhone("employee"));
 }

@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS } from "~/lib/time";
 
+import { getLaterTasksQuery } from "./schedule";
 import { getDayQueries } from "./tasks";
 
 // A recording stops by itself after 12 hours.
@@ -34,30 +35,18 @@ export function getUpdatedTasksQuery({ companyId, userId, startMs, endMs }) {
 
 // Only dispatchers may run the queries below.
 
-/** The tasks scheduled from `fromDay` to `toDay`, and those whose window reaches into either end. Results can overlap. */
+/** Every task that can fall on a day from `fromDay` to `toDay`. The results can overlap. */
 export function getTasksOfRangeQueries(companyId, fromDay, toDay) {
-  const getOverlapQuery = (day) => getDayQueries({ companyId }, day)[1];
+  const owner = { companyId };
   return [
-    {
-      collection: "tasks",
-      where: [
-        ["companyId", "==", companyId],
-        ["scheduledDate", ">=", fromDay],
-        ["scheduledDate", "<=", toDay],
-      ],
-    },
-    ...[...new Set([fromDay, toDay])].map(getOverlapQuery),
+    ...getDayQueries(owner, fromDay),
+    ...(toDay > fromDay
+      ? [
+          getLaterTasksQuery(owner, fromDay, toDay),
+          ...getDayQueries(owner, toDay),
+        ]
+      : []),
   ];
-}
-
-export function getTasksByIdsQuery(companyId, taskIds) {
-  return {
-    collection: "tasks",
-    where: [
-      ["companyId", "==", companyId],
-      ["__name__", "in", taskIds],
-    ],
-  };
 }
 
 export function getHistoryOfTasksQuery(companyId, taskIds) {

@@ -20,7 +20,6 @@ import { getCompanyUsersQuery } from "~/network/queries/users";
 import { createStyles } from "~/theme";
 
 import AssigneeSheet from "./AssigneeSheet";
-import ChooseFileButton from "./ChooseFileButton";
 import ImportFooter from "./ImportFooter";
 import PinDialog from "./PinDialog";
 import RowCard from "./RowCard";
@@ -96,7 +95,6 @@ export default function Preview() {
             onPress={handleImport}
             testID="import-submit"
           />
-          <ChooseFileButton variant="text" />
         </ImportFooter>
       }
     >

@@ -150,8 +150,11 @@ const useStyles = createStyles(({ radii, sizes, spacing, tones }) => ({
     minHeight: sizes.touchTarget,
     marginHorizontal: -spacing.xs,
     paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xs,
+    paddingVertical: 6,
     borderRadius: radii.field,
   },
-  openQuestion: { backgroundColor: tones.warning.container },
+  openQuestion: {
+    marginTop: spacing.xs,
+    backgroundColor: tones.warning.container,
+  },
 }));

@@ -1,7 +1,9 @@
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
+import useActions from "~/hooks/useActions";
 import useHeaderOptions from "~/hooks/useHeaderOptions";
+import useRunAction from "~/hooks/useRunAction";
 import useUserScope from "~/hooks/useUserScope";
 import useUserStore from "~/hooks/useUserStore";
 
@@ -30,7 +32,21 @@ export default function Import() {
   const importStore = useUserScope().stores.import;
   const phase = useUserStore("import", (state) => state.phase);
   const fileName = useUserStore("import", (state) => state.file?.name);
-  useHeaderOptions({ title: t("import.title"), subtitle: fileName });
+  const { chooseFile } = useActions("import");
+  const runAction = useRunAction();
+
+  useHeaderOptions({
+    title: t("import.title"),
+    subtitle: fileName,
+    actions: [
+      phase === "preview" && {
+        icon: "folder-open-outline",
+        label: t("import.chooseOtherFile"),
+        onPress: () => runAction(chooseFile),
+        testID: "import-choose-file",
+      },
+    ],
+  });
 
   // A result that has been seen is not shown again on the next visit.
   useEffect(
