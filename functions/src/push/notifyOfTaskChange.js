@@ -1,49 +1,49 @@
 import listTaskEvents from "./listTaskEvents.js";
 import buildTaskListNotification from "./notifications/buildTaskListNotification.js";
 import buildTaskNotification from "./notifications/buildTaskNotification.js";
-import notifyUsers from "./notifyUsers.js";
+import notifyUsers, { getNotificationRef } from "./notifyUsers.js";
 
 /** Tells the employees whom a write to a task concerns. */
-export default async function notifyOfTaskChange(
-  dependencies,
-  { before, after },
-) {
-  const events = after.exists
-    ? listTaskEvents(before.data(), after.data())
-    : [];
-  if (events.length === 0) {
-    return;
+export default async function notifyOfTaskChange(dependencies, change) {
+  const { before, after } = change;
+  if (after.exists) {
+    await Promise.all(
+      listTaskEvents(before.data(), after.data()).map((event) =>
+        notifyEmployee(dependencies, change, event),
+      ),
+    );
   }
+}
+
+async function notifyEmployee(dependencies, { before, after }, event) {
   const { firestore } = dependencies;
-  const task = { ...after.data(), id: after.id };
+  const { type, userId } = event;
+  // The previous assignee knows the task as it was.
+  const snapshot = type === "reassigned" ? before : after;
+  const task = { ...snapshot.data(), id: after.id };
   const { companyId } = task;
-  const company = await firestore.doc(`companies/${companyId}`).get();
-  if (!company.get("active")) {
-    return;
-  }
-  const taskCount = before.exists ? 1 : await countCreatedWith(firestore, task);
   // The tasks of one import or repeat share their commit time, and so one event.
   const commitTime = after.updateTime.valueOf();
   const eventId = before.exists
     ? `task_${task.id}_${commitTime}`
     : `newTasks_${commitTime}`;
-
-  for (const { type, userId } of events) {
-    const content =
-      taskCount > 1
-        ? buildTaskListNotification(taskCount)
-        : buildTaskNotification(
-            type,
-            // The previous assignee knows the task as it was.
-            type === "reassigned" ? before.data() : task,
-            company.get("timeZone"),
-          );
-    await notifyUsers(dependencies, {
-      companyId,
-      userIds: [userId],
-      notification: { ...content, eventId },
-    });
+  if ((await getNotificationRef(firestore, eventId, userId).get()).exists) {
+    return;
   }
+
+  const [company, taskCount] = await Promise.all([
+    firestore.doc(`companies/${companyId}`).get(),
+    before.exists ? 1 : countCreatedWith(firestore, task),
+  ]);
+  const content =
+    taskCount > 1
+      ? buildTaskListNotification(taskCount)
+      : buildTaskNotification(type, task, company.get("timeZone"));
+  await notifyUsers(dependencies, {
+    companyId,
+    userIds: [userId],
+    notification: { ...content, eventId },
+  });
 }
 
 /** Counts the assignee's tasks that were created in the same transaction as `task`. */

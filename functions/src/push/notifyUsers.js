@@ -6,6 +6,10 @@ import { isActiveMember } from "./recipients.js";
 // As long as Cloud Functions retries an event.
 const RETENTION_MS = 7 * 24 * 60 * 60 * 1000;
 
+export function getNotificationRef(firestore, eventId, userId) {
+  return firestore.doc(`notifications/${eventId}_${userId}`);
+}
+
 /**
  * Notifies each active user of `userIds` once per `notification.eventId`. The
  * stored document makes a repeated event a no-op, and a phone without push
@@ -27,7 +31,7 @@ export default async function notifyUsers(
       .where("userId", "==", userId)
       .get();
     try {
-      await firestore.doc(`notifications/${eventId}_${userId}`).create({
+      await getNotificationRef(firestore, eventId, userId).create({
         ...push,
         companyId,
         userId,

@@ -3,10 +3,10 @@ import { getReadState, getSide } from "@crewline/functions/domain/chat/threads";
 
 import { getMessageTime } from "./buildMessageRows";
 
-/** Shows the user's newest message in each thread, where the server's summary does not have it yet. */
-function applyOwnMessages(threadsById, ownMessages) {
+/** Shows each thread's newest message on this phone, where the server's summary does not have it yet. */
+function applyNewestMessages(threadsById, messages) {
   const seenThreadIds = new Set();
-  for (const message of ownMessages) {
+  for (const message of messages) {
     const { threadId, employeeId, taskId, receivedAt, syncState } = message;
     const thread = threadsById.get(threadId);
     const isSummarized = receivedAt <= (thread?.lastMessageAt ?? 0);
@@ -35,12 +35,12 @@ function compareRows(left, right) {
 /**
  * Returns the Inbox's threads: those with an unread urgent message, then an
  * employee's dispatcher thread, then by last message. Each of `addresses` has a
- * row even without messages. `ownMessages` are newest first.
+ * row even without messages. `messages` are newest first.
  */
 export default function buildInboxRows({
   threads,
   unreadThreads,
-  ownMessages,
+  messages,
   addresses,
   userId,
 }) {
@@ -57,7 +57,7 @@ export default function buildInboxRows({
       ...unreadThreads,
     ].map((thread) => [thread.id, thread]),
   );
-  applyOwnMessages(threadsById, ownMessages);
+  applyNewestMessages(threadsById, messages);
   const unreadIds = new Set(unreadThreads.map(({ id }) => id));
 
   return [...threadsById.values()]

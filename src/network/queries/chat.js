@@ -57,11 +57,11 @@ export function getRecentMessagesQuery(companyId, address) {
 }
 
 /** For the local view only: the rules allow no collection group query of messages. */
-export function getOwnMessagesQuery(userId) {
+export function getStoredMessagesQuery() {
   return {
     collection: "messages",
     isGroup: true,
-    where: [["senderId", "==", userId]],
+    where: [],
     orderBy: [
       ["receivedAt", "desc"],
       ["sentAt", "desc"],

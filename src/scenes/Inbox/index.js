@@ -74,7 +74,7 @@ export default function Inbox({ navigation }) {
       }
       testID="inbox-screen"
     >
-      {inbox.isLoading ? (
+      {inbox.isLoading && !inbox.rows.some(({ lastMessage }) => lastMessage) ? (
         <SkeletonList />
       ) : (
         <FlashList

@@ -9,8 +9,8 @@ import useUserStore from "~/hooks/useUserStore";
 import buildInboxRows from "~/lib/chat/buildInboxRows";
 import { matchesSearch, useFormatters } from "~/lib/format";
 import {
-  getOwnMessagesQuery,
   getRecentThreadsQuery,
+  getStoredMessagesQuery,
 } from "~/network/queries/chat";
 
 /** The Inbox's `rows` that match `searchText`, each with its `personName` and `taskTitle`. */
@@ -25,10 +25,9 @@ export default function useInbox(searchText) {
   const { documents: threads, ...state } = usePagedDocuments(
     getRecentThreadsQuery(user),
   );
-  const { documents: ownMessages } = useDocuments(
-    getOwnMessagesQuery(user.id),
-    { isLive: false },
-  );
+  const { documents: messages } = useDocuments(getStoredMessagesQuery(), {
+    isLive: false,
+  });
 
   const namesById = new Map(members.map(({ id, name }) => [id, name]));
   const employees = members
@@ -55,7 +54,7 @@ export default function useInbox(searchText) {
   const rows = buildInboxRows({
     threads,
     unreadThreads,
-    ownMessages,
+    messages,
     addresses: (isDispatcher ? searchedEmployees : [user]).map(({ id }) => ({
       employeeId: id,
     })),

@@ -1,0 +1,7 @@
+import { setStringAsync } from "expo-clipboard";
+
+export default {
+  async copyText(text) {
+    await setStringAsync(text);
+  },
+};
