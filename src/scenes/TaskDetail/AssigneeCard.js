@@ -11,7 +11,7 @@ export default function AssigneeCard({ task }) {
   const assignee = useMember(task.assigneeId);
 
   return (
-    <Card testID="task-assignee">
+    <Card testID="assignee-card">
       {task.assigneeId ? (
         <ListRow
           avatarName={assignee?.name}

@@ -7,7 +7,7 @@ import Card from "~/components/Card";
 import { useToast } from "~/components/FeedbackProvider";
 import Text from "~/components/Text";
 import useAdapters from "~/hooks/useAdapters";
-import useRunAction from "~/hooks/useRunAction";
+import useDirections from "~/hooks/useDirections";
 import { useFormatters } from "~/lib/format";
 import { hasPin } from "~/lib/tasks/dayRules";
 import { createStyles } from "~/theme";
@@ -21,20 +21,9 @@ export default function SiteCard({ task, number, distanceM, onOpenChat }) {
   const { formatDistanceKm } = useFormatters();
   const { links } = useAdapters();
   const showToast = useToast();
-  const runAction = useRunAction();
+  const openDirections = useDirections();
   const { address, contactName, contactPhone, description } = task;
   const contact = [contactName, contactPhone].filter(Boolean).join(" · ");
-
-  const openDirections = () =>
-    runAction(() =>
-      links.openDirections({
-        lat: task.lat,
-        lng: task.lng,
-        dialogTitle: t("taskDetail.navigate"),
-        dialogMessage: t("taskDetail.chooseNavigationApp"),
-        cancelText: t("common.cancel"),
-      }),
-    );
 
   async function callContact() {
     if (!(await links.dialNumber(contactPhone))) {
@@ -46,7 +35,7 @@ export default function SiteCard({ task, number, distanceM, onOpenChat }) {
     hasPin(task) && {
       id: "navigate",
       icon: "directions",
-      onPress: openDirections,
+      onPress: () => openDirections(task),
     },
     contactPhone && { id: "call", icon: "phone", onPress: callContact },
     onOpenChat && {

@@ -2,11 +2,12 @@ import { fireEvent, waitFor, within } from "@testing-library/react-native";
 
 export default function createTaskDetailPage(phone) {
   /** Waits until the button is enabled, since the next step is locked briefly after a change. */
-  async function pressButton(name) {
-    const button = await phone.screen.findByRole("button", {
-      name,
-      disabled: false,
-      busy: false,
+  async function pressButton(label) {
+    const button = await waitFor(() => {
+      const element = phone.screen.getByLabelText(label);
+      expect(element).toBeEnabled();
+      expect(element).not.toBeBusy();
+      return element;
     });
     fireEvent.press(button);
   }
