@@ -68,6 +68,7 @@ test("check 5: done is refused until a video is attached and the form is submitt
   await expectDoneRefused();
 
   await form.addFile("video", "Record video", SAMPLES_BY_KIND.video);
+  expect(phone.screen.queryByText("Add a video to submit.")).toBeNull();
   await expectDoneRefused();
 
   await form.pressSubmit();
