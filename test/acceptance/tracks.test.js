@@ -25,7 +25,9 @@ beforeEach(async () => {
 });
 
 function playWalk(legs) {
-  return phone.adapters.location.playRoute(buildWalk(phone.adapters, legs));
+  return phone.adapters.location.playRoute(buildWalk(phone.adapters, legs), {
+    batchSize: 60,
+  });
 }
 
 async function startRecording() {

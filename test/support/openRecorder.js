@@ -45,8 +45,8 @@ export default async function openRecorder(adapters = createFakeAdapters()) {
     /** The track that the queued updates describe. */
     getQueuedTrack: () => ({
       ...getUpdates().at(-1).summary,
-      points: getUpdates().flatMap(({ chunk }) => chunk?.points ?? []),
-      stops: getUpdates().flatMap(({ stops }) => stops),
+      points: getUpdates().flatMap(({ route }) => route?.chunk?.points ?? []),
+      stops: getUpdates().flatMap(({ route }) => route?.stops ?? []),
     }),
   };
 }

@@ -19,11 +19,10 @@ function buildSummary(
   };
 }
 
-function buildPresence(recording, { lastFix }, user, nowMs) {
+function buildPresence({ lastFix }, user, nowMs) {
   // A work status can carry a newer position than the recorder's last fix.
   const isNewPosition = lastFix && lastFix.at > (user.lastPositionAt ?? 0);
   return {
-    isRecording: recording.endedAt === null && !recording.isInterrupted,
     lastSeenAt: nowMs,
     ...(isNewPosition && {
       lastLat: lastFix.lat,
@@ -34,13 +33,45 @@ function buildPresence(recording, { lastFix }, user, nowMs) {
   };
 }
 
+function buildUpdate(recording, revision, user, nowMs) {
+  const progress = getTrackProgress(recording.trackState);
+  return {
+    companyId: user.companyId,
+    userId: user.id,
+    trackId: recording.trackId,
+    summary: { ...buildSummary(recording, progress), revision },
+    presence: buildPresence(progress, user, nowMs),
+    route: null,
+  };
+}
+
+/** Returns `{ recording, updates }`, where the one update writes only the user's position. */
+export function buildPositionUpdates(recording, user, nowMs) {
+  const revision = recording.published.revision + 1;
+  const hasFix = Boolean(getTrackProgress(recording.trackState).lastFix);
+  return {
+    updates: [buildUpdate(recording, revision, user, nowMs)],
+    recording: {
+      ...recording,
+      published: {
+        ...recording.published,
+        positionAt: nowMs,
+        hasFix,
+        revision,
+      },
+    },
+  };
+}
+
 /**
  * Moves the unpublished points and stops into `updates`, the payloads of the
  * `updateTrack` operation. Returns `{ recording, updates }`.
  */
 export default function buildTrackUpdates(recording, user, nowMs) {
-  const { trackId, points, published } = recording;
-  const progress = getTrackProgress(recording.trackState);
+  const { points, published, endedAt, isInterrupted } = recording;
+  const { distanceM, stopCount, lastFix } = getTrackProgress(
+    recording.trackState,
+  );
   const chunks = splitIntoBatches(points, MAX_CHUNK_POINT_COUNT).map(
     (chunkPoints, offset) => ({
       index: published.chunkCount + offset,
@@ -49,20 +80,16 @@ export default function buildTrackUpdates(recording, user, nowMs) {
   );
   const stops = recording.stops.map((stop, offset) => ({
     ...stop,
-    index: published.stopCount + offset,
+    index: published.closedStopCount + offset,
   }));
   const updates = (chunks.length > 0 ? chunks : [null]).map(
     (chunk, offset) => ({
-      companyId: user.companyId,
-      userId: user.id,
-      trackId,
-      summary: {
-        ...buildSummary(recording, progress),
-        revision: published.revision + offset + 1,
+      ...buildUpdate(recording, published.revision + offset + 1, user, nowMs),
+      route: {
+        chunk,
+        stops: offset === 0 ? stops : [],
+        isRecording: endedAt === null && !isInterrupted,
       },
-      chunk,
-      stops: offset === 0 ? stops : [],
-      presence: buildPresence(recording, progress, user, nowMs),
     }),
   );
 
@@ -73,11 +100,14 @@ export default function buildTrackUpdates(recording, user, nowMs) {
       points: [],
       stops: [],
       published: {
-        at: nowMs,
-        hasFix: Boolean(progress.lastFix),
+        positionAt: nowMs,
+        routeAt: nowMs,
+        distanceM,
+        stopCount,
+        hasFix: Boolean(lastFix),
         revision: published.revision + updates.length,
         chunkCount: published.chunkCount + chunks.length,
-        stopCount: published.stopCount + stops.length,
+        closedStopCount: published.closedStopCount + stops.length,
       },
     },
   };

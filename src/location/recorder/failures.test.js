@@ -1,4 +1,4 @@
-import { MINUTE_MS } from "~/lib/time";
+import { HOUR_MS, MINUTE_MS } from "~/lib/time";
 import { summarizeTrack } from "~/location/track/summarizeTrack";
 
 import buildWalk from "../../../test/support/builders/buildWalk";
@@ -67,7 +67,33 @@ describe("a killed process", () => {
       isInterrupted: true,
       lastFix: null,
     });
-    expect(restarted.getUpdates().at(-1).presence.isRecording).toBe(false);
+    expect(restarted.getUpdates().at(-1).route.isRecording).toBe(false);
+  });
+
+  test("continues without asking when the app starts a minute after a reboot", async () => {
+    await recorder.startRecording();
+    adapters.clock.shiftBy(MINUTE_MS);
+    const restarted = await openRecorder(adapters.rebootDevice());
+    await restarted.reconcileRecording();
+
+    await restarted.adapters.location.playRoute(buildWalk(restarted.adapters));
+
+    expect(restarted.getState().recording.stopCount).toBe(1);
+  });
+
+  test("ends the track at its last activity when the phone was off past 12 h", async () => {
+    await recorder.startRecording();
+    await adapters.location.playRoute(buildWalk(adapters));
+    const { activeUntil } = recorder.getState().recording;
+    adapters.clock.shiftBy(20 * HOUR_MS);
+    const restarted = await openRecorder(adapters.rebootDevice());
+
+    await restarted.reconcileRecording();
+
+    expect(restarted.getQueuedTrack()).toMatchObject({
+      state: "stopped",
+      endedAt: activeUntil,
+    });
   });
 
   test("treats a silence within one process as a gap, not an interruption", async () => {

@@ -5,8 +5,9 @@ import createSerialRunner from "~/lib/async/createSerialRunner";
 import createId from "~/lib/createId";
 import { MINUTE_MS } from "~/lib/time";
 
-import buildTrackUpdates from "./buildTrackUpdates";
+import buildTrackUpdates, { buildPositionUpdates } from "./buildTrackUpdates";
 import createRecordingRepository from "./createRecordingRepository";
+import { isPositionDue, isRouteDue } from "./publishRules";
 import {
   appendFixes,
   continueRecording,
@@ -14,7 +15,6 @@ import {
   describeRecording,
   endRecording,
   hasExpired,
-  isPublishDue,
 } from "./recording";
 
 // A longer silence before a new process starts means that nothing was recording, as after a reboot.
@@ -42,8 +42,6 @@ export default function createRecorder({
   let hasRunInThisProcess = false;
 
   const isActive = () => getRecording()?.isInterrupted === false;
-  const buildUpdates = (recording) =>
-    buildTrackUpdates(recording, getUser(), clock.getNow());
 
   function showNotification(name) {
     return notifications.showNotification({
@@ -55,8 +53,15 @@ export default function createRecorder({
     });
   }
 
-  async function publishRecording(unpublishedRecording) {
-    const { recording, updates } = buildUpdates(unpublishedRecording);
+  async function publishRecording(
+    unpublished,
+    buildUpdates = buildTrackUpdates,
+  ) {
+    const { recording, updates } = buildUpdates(
+      unpublished,
+      getUser(),
+      clock.getNow(),
+    );
     await saveRecording(recording.endedAt === null ? recording : null, updates);
   }
 
@@ -94,8 +99,11 @@ export default function createRecorder({
     const recording = appendFixes(getRecording(), fixes, nowMs);
     if (hasExpired(recording, nowMs)) {
       await finishRecording(recording);
-    } else if (isPublishDue(recording, nowMs)) {
-      await publishRecording(recording);
+    } else if (isPositionDue(recording, nowMs)) {
+      await publishRecording(
+        recording,
+        isRouteDue(recording, nowMs) ? buildTrackUpdates : buildPositionUpdates,
+      );
     } else {
       await saveRecording(recording);
     }
@@ -133,8 +141,11 @@ export default function createRecorder({
       return;
     }
     await startSourceOrThrow();
-    const { recording, updates } = buildUpdates(
-      createRecording(createId(), clock.getNow()),
+    const nowMs = clock.getNow();
+    const { recording, updates } = buildTrackUpdates(
+      createRecording(createId(), nowMs),
+      getUser(),
+      nowMs,
     );
     try {
       await repository.insertRecording(recording, updates);

@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from "~/lib/time";
+import { HOUR_MS, SECOND_MS } from "~/lib/time";
 import {
   addFixes,
   createTrackState,
@@ -7,7 +7,6 @@ import {
 } from "~/location/track/trackState";
 
 export const MAX_DURATION_MS = 12 * HOUR_MS;
-const PUBLISH_INTERVAL_MS = 2 * MINUTE_MS;
 // A fix's time can come from the satellites, and differ from the phone's clock.
 const MAX_CLOCK_SKEW_MS = 30 * SECOND_MS;
 
@@ -26,11 +25,14 @@ export function createRecording(trackId, nowMs) {
     points: [],
     stops: [],
     published: {
-      at: nowMs,
+      positionAt: nowMs,
+      routeAt: nowMs,
+      distanceM: 0,
       hasFix: false,
       revision: 0,
       chunkCount: 0,
       stopCount: 0,
+      closedStopCount: 0,
     },
   };
 }
@@ -88,14 +90,6 @@ export function endRecording(recording, nowMs) {
   );
 }
 
-/** The first fix is published at once. A clock that was set back also makes an update due. */
-export function isPublishDue({ published, trackState }, nowMs) {
-  return (
-    Math.abs(nowMs - published.at) >= PUBLISH_INTERVAL_MS ||
-    (!published.hasFix && Boolean(getTrackProgress(trackState).lastFix))
-  );
-}
-
 /** What screens show of a recording. */
 export function describeRecording(recording) {
   const { trackState, published, ...fields } = recording;
@@ -103,6 +97,6 @@ export function describeRecording(recording) {
     ...fields,
     ...getTrackProgress(trackState),
     publishedChunkCount: published.chunkCount,
-    publishedStopCount: published.stopCount,
+    publishedStopCount: published.closedStopCount,
   };
 }

@@ -6,6 +6,7 @@ import buildRoutePolylines from "~/lib/tracks/buildRoutePolylines";
 import { createStyles, useTheme } from "~/theme";
 
 import StopCard from "./StopCard";
+import useFollowRoute from "./useFollowRoute";
 import useRouteMarkers from "./useRouteMarkers";
 
 export default function RouteMap({
@@ -31,6 +32,8 @@ export default function RouteMap({
     [mapColors, routePoints],
   );
 
+  const handleRegionChange = useFollowRoute(mapRef, routePoints);
+
   useEffect(() => {
     if (selectedStop) {
       mapRef.current.centerOn({ lat: selectedStop.lat, lng: selectedStop.lng });
@@ -54,6 +57,7 @@ export default function RouteMap({
         onPress={() => onSelectStop(null)}
         ref={mapRef}
         initialCoordinates={routePoints}
+        onRegionChange={handleRegionChange}
         fixedMarkers={markers}
         polylines={polylines}
         // The map continues under the sheet's rounded corners.

@@ -17,7 +17,7 @@ export default function StopCard({ stop, style }) {
       <StopRow
         stop={stop}
         isSelected
-        hasChevron={Boolean(stop.task)}
+        trailing={null}
         onPress={stop.task ? openTask : undefined}
         testID="stop-card"
       />

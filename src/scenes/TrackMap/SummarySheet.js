@@ -10,7 +10,6 @@ import Text from "~/components/Text";
 import TrackPhasePill from "~/components/TrackPhasePill";
 import TrackStats from "~/components/TrackStats";
 import { useFormatters } from "~/lib/format";
-import listGaps from "~/lib/tracks/listGaps";
 import { getTrackEndMs } from "~/lib/tracks/trackPhase";
 import { createStyles, useTheme } from "~/theme";
 
@@ -19,8 +18,9 @@ import StopRow from "./StopRow";
 
 export default function SummarySheet({
   track,
-  points,
+  gaps,
   stops,
+  position,
   isRecordedHere,
   nowMs,
   selectedStop,
@@ -34,7 +34,6 @@ export default function SummarySheet({
   const { formatAge, formatTime, formatTimeRange } = useFormatters();
   const sheetRef = useRef(null);
   const snapPoints = useMemo(() => [collapsedHeight, "85%"], [collapsedHeight]);
-  const gaps = useMemo(() => listGaps(points), [points]);
   const rows = [...stops, ...gaps].sort(
     (first, second) => first.from - second.from,
   );
@@ -75,7 +74,7 @@ export default function SummarySheet({
             <Text variant="caption">
               {timeText}
               {isUpdatedElsewhere
-                ? ` · ${t("tracks.map.updated", { age: formatAge(endMs, nowMs) })}`
+                ? ` · ${t("tracks.map.updated", { age: formatAge(Math.max(endMs, position?.at ?? 0), nowMs) })}`
                 : null}
             </Text>
             {isRecordedHere ? null : (
@@ -110,6 +109,8 @@ const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
+    borderWidth: 1,
+    borderColor: colors.divider,
     boxShadow: shadows.floating,
   },
   handle: { width: 40, backgroundColor: colors.outline, opacity: 0.6 },
@@ -119,6 +120,8 @@ const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
     flexWrap: "wrap",
     alignItems: "center",
     columnGap: spacing.sm,
+    rowGap: spacing.xs,
+    marginTop: spacing.xs,
   },
   divider: { marginVertical: spacing.xs },
 }));

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -10,6 +10,7 @@ import useNow from "~/hooks/useNow";
 import useTrackRoute from "~/hooks/useTrackRoute";
 import useUserScope from "~/hooks/useUserScope";
 import { useFormatters } from "~/lib/format";
+import listGaps from "~/lib/tracks/listGaps";
 import { createStyles } from "~/theme";
 
 import RouteMap from "./RouteMap";
@@ -17,7 +18,7 @@ import SummarySheet from "./SummarySheet";
 import useMatchedStops from "./useMatchedStops";
 import useShareTrack from "./useShareTrack";
 
-const SUMMARY_HEIGHT = 124;
+const SUMMARY_HEIGHT = 132;
 const ROW_HEIGHT = 52;
 const MAX_COLLAPSED_SHARE = 0.36;
 
@@ -41,7 +42,10 @@ export default function TrackMap({ route: { params } }) {
   const { track, owner, points, position, result } = route;
   const stops = useMatchedStops(track, route.stops);
   const shareTrack = useShareTrack({ track, owner, points, stops });
-  const collapsedHeight = useCollapsedHeight(track?.stopCount ?? 0);
+  const gaps = useMemo(() => listGaps(points), [points]);
+  const collapsedHeight = useCollapsedHeight(
+    (track?.stopCount ?? 0) + gaps.length,
+  );
   // A new object on each selection, so that selecting the same stop centres it again.
   const [selectedStop, setSelectedStop] = useState(null);
   const selectStop = (stop) => setSelectedStop(stop && { ...stop });
@@ -98,6 +102,7 @@ export default function TrackMap({ route: { params } }) {
       <SummarySheet
         {...route}
         stops={stops}
+        gaps={gaps}
         nowMs={nowMs}
         selectedStop={selectedStop}
         onSelectStop={selectStop}

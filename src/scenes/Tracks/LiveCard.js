@@ -70,7 +70,7 @@ export default function LiveCard({ recording }) {
       <View style={styles.heading}>
         <TrackPhasePill phase={track.phase} />
         <Text variant="caption">
-          {t("tracks.since", { time: formatTime(track.startedAt) })}
+          {t("tracks.started", { time: formatTime(track.startedAt) })}
         </Text>
       </View>
       <TrackStats track={track} hasSeconds />

@@ -1,12 +1,15 @@
-function getWrites({
-  companyId,
-  userId,
-  trackId,
-  summary,
-  chunk,
-  stops,
-  presence,
-}) {
+/** An update without a `route` writes only the user's position. */
+function getWrites({ companyId, userId, trackId, summary, presence, route }) {
+  const buildUserWrite = (data) => ({
+    type: "update",
+    path: `users/${userId}`,
+    data,
+  });
+  if (!route) {
+    return [buildUserWrite(presence)];
+  }
+
+  const { chunk, stops, isRecording } = route;
   const trackPath = `tracks/${trackId}`;
   const buildPartWrite = (collectionName, part) => ({
     type: "create",
@@ -24,7 +27,7 @@ function getWrites({
     },
     ...(chunk ? [buildPartWrite("points", chunk)] : []),
     ...stops.map((stop) => buildPartWrite("stops", stop)),
-    { type: "update", path: `users/${userId}`, data: presence },
+    buildUserWrite({ ...presence, isRecording }),
   ];
 }
 
