@@ -21,7 +21,7 @@ async function captureStatus(phone) {
 async function captureMap(phone) {
   const { page } = phone;
   await phone.navigate("Map");
-  await page.getByLabel("Your position").waitFor();
+  await page.getByTestId("map-show-all").waitFor();
   await phone.captureState("map");
 
   await page.getByTestId("map-search").fill("rooftop");
@@ -31,11 +31,17 @@ async function captureMap(phone) {
     .click();
   await phone.captureState("map-task");
 
-  await page.getByTestId("map-search").fill("massachusetts ave");
-  await page.getByText(/^795 Massachusetts Ave.*02139/).waitFor();
+  await page.getByTestId("map-search").fill("prospect");
+  await page
+    .getByText(/Prospect St, Cambridge, MA/)
+    .first()
+    .waitFor();
   await phone.captureState("map-search");
-  await page.getByText(/^795 Massachusetts Ave.*02139/).click();
-  await page.getByTestId("pin-mark").click();
+  await page.getByTestId("map-search").fill("");
+  await page
+    .getByTestId("map")
+    .click({ position: { x: 90, y: 150 }, delay: 900 });
+  await page.getByTestId("point-label").fill("Side gate");
   await page.getByTestId("point-note").fill("Park behind the building.");
   await phone.captureState("map-point-editor");
   await page.getByTestId("point-save").click();
@@ -43,6 +49,7 @@ async function captureMap(phone) {
   await phone.captureState("map-point");
 
   await page.getByTestId("map-point-list").click();
+  await page.getByTestId("point-list").waitFor();
   await phone.captureState("map-point-list");
 }
 
@@ -74,12 +81,13 @@ async function setLocationPermission(phone, status) {
 
 export default async function captureField({ openPhone }) {
   for (const captureScreens of [
-    captureMap,
     captureStatus,
     captureLocationSettings,
+    captureMap,
   ]) {
     const phone = await openPhone("employee");
     await setLocationPermission(phone, "granted");
     await captureScreens(phone);
+    await phone.close();
   }
 }

@@ -55,7 +55,7 @@ function CheckRow({ issue, isSatisfied }) {
       action={
         isSatisfied ? null : (
           <Button
-            variant="tonal"
+            variant="text"
             isCompact
             label={remedy}
             accessibilityLabel={`${remedy}: ${title}`}

@@ -25,7 +25,8 @@ export default function Status() {
   const { statuses, statusKinds } = useCompany();
   const refreshControl = useRefreshControl();
   const chooseStatus = useChooseStatus();
-  const nowMs = useNow();
+  // useNow can lag behind a status that was just set, which must count at once.
+  const nowMs = Math.max(useNow(), (statusAt ?? 0) + 1);
 
   const dayRange = getDayRange(toDateKey(nowMs));
   const { documents: entries, ...entriesState } = useDocuments(

@@ -6,13 +6,7 @@ import createSideMenuPage from "./createSideMenuPage";
 export default function createMapPage(phone) {
   const { fillField, pressButton, pressLabel } = createFormControls(phone);
 
-  async function fillPoint({ label, note }) {
-    if (label !== undefined) await fillField("point-label", label);
-    if (note !== undefined) await fillField("point-note", note);
-  }
-
   return {
-    fillPoint,
     pressButton,
     pressPin: pressLabel,
     openScreen: () => createSideMenuPage(phone).openScreen("Map"),
@@ -36,8 +30,9 @@ export default function createMapPage(phone) {
       fireEvent.press(await within(results).findByText(text));
     },
 
-    async savePoint(text) {
-      await fillPoint(text);
+    async savePoint({ label, note }) {
+      await fillField("point-label", label);
+      if (note) await fillField("point-note", note);
       await pressButton("point-save");
     },
 
