@@ -7,7 +7,8 @@ import { stripVTControlCharacters } from "node:util";
 import { LOG_DIRECTORY, ROOT_DIRECTORY } from "./paths.mjs";
 import { CommandError } from "./runCommand.mjs";
 
-const STOP_TIMEOUT_MS = 20_000;
+// The Firebase CLI waits up to 60 s for running functions, and only then stops Java.
+const STOP_TIMEOUT_MS = 90_000;
 
 /**
  * Starts a server process whose output goes to `.cache/logs/<name>.log`.
