@@ -70,6 +70,20 @@ describe("a killed process", () => {
     expect(restarted.getUpdates().at(-1).route.isRecording).toBe(false);
   });
 
+  test("notifies the user of an interruption", async () => {
+    await recorder.startRecording();
+    adapters.clock.shiftBy(20 * MINUTE_MS);
+    const restarted = await openRecorder(adapters.rebootDevice());
+    const { notifications } = restarted.adapters;
+    notifications.setForegroundFilter(() => true);
+
+    await restarted.reconcileRecording();
+
+    expect(notifications.getShownNotifications()).toMatchObject([
+      { title: "Your recording was interrupted" },
+    ]);
+  });
+
   test("continues without asking when the app starts a minute after a reboot", async () => {
     await recorder.startRecording();
     adapters.clock.shiftBy(MINUTE_MS);

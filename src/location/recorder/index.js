@@ -1,6 +1,5 @@
 import DomainError from "@crewline/functions/domain/DomainError";
 
-import i18n from "~/i18n";
 import createSerialRunner from "~/lib/async/createSerialRunner";
 import createId from "~/lib/createId";
 import { MINUTE_MS } from "~/lib/time";
@@ -16,6 +15,7 @@ import {
   endRecording,
   hasExpired,
 } from "./recording";
+import showRecorderNotification from "./showRecorderNotification";
 
 // A longer silence before a new process starts means that nothing was recording, as after a reboot.
 const MAX_SILENCE_MS = 5 * MINUTE_MS;
@@ -42,16 +42,6 @@ export default function createRecorder({
   let hasRunInThisProcess = false;
 
   const isActive = () => getRecording()?.isInterrupted === false;
-
-  function showNotification(name) {
-    return notifications.showNotification({
-      id: `recording-${name}`,
-      title: i18n.t(`tracks.notifications.${name}.title`),
-      body: i18n.t(`tracks.notifications.${name}.body`),
-      data: { type: "recording" },
-      priority: "normal",
-    });
-  }
 
   async function publishRecording(
     unpublished,
@@ -84,7 +74,7 @@ export default function createRecorder({
     await publishRecording(endRecording(recording, clock.getNow()));
     await fixSource.stopSource();
     if (hasExpired(recording, clock.getNow())) {
-      await showNotification("autoStop");
+      await showRecorderNotification(notifications, "autoStop");
     }
   }
 
@@ -123,6 +113,7 @@ export default function createRecorder({
     }
     if (wasInterrupted()) {
       await publishRecording({ ...getRecording(), isInterrupted: true });
+      await showRecorderNotification(notifications, "interrupted");
     } else if (hasUnsavedChanges()) {
       await saveRecording(getRecording());
     }
@@ -180,7 +171,7 @@ export default function createRecorder({
           isStorageFull: hasUnsavedChanges(),
         });
         if (hasUnsavedChanges() && !wasStorageFull) {
-          await showNotification("storageFull");
+          await showRecorderNotification(notifications, "storageFull");
         }
       });
   }
