@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import Banner from "~/components/Banner";
 import EmptyState from "~/components/EmptyState";
 import Fab from "~/components/Fab";
 import DayState from "~/containers/DayState";
@@ -9,13 +10,9 @@ import { useBoard } from "./BoardContext";
 import EmptyTeam from "./EmptyTeam";
 import useBoardNavigation from "./useBoardNavigation";
 
-/** What the tabs share: the loading, empty and no-match states, and the New task button. */
-export default function TabFrame({ hasFab = true, testID, children }) {
+function NoMatches() {
   const { t } = useTranslation();
-  const { day, dayState, team, isSearching } = useBoard();
-  const { createTask } = useBoardNavigation(day);
-  const isEmpty = team.rows.length + team.unassignedTasks.length === 0;
-  const emptyState = isSearching ? (
+  return (
     <EmptyState
       isCompact
       icon="magnify"
@@ -23,13 +20,30 @@ export default function TabFrame({ hasFab = true, testID, children }) {
       title={t("common.noMatches")}
       message={t("board.search.noMatchesHint")}
     />
-  ) : (
-    <EmptyTeam />
   );
+}
+
+/** What the tabs share: the loading, empty and no-match states, and the New task button. */
+export default function TabFrame({ hasFab = true, testID, children }) {
+  const { t } = useTranslation();
+  const { day, isToday, dayState, team, isSearching } = useBoard();
+  const { createTask } = useBoardNavigation(day);
+  const isEmpty = team.rows.length + team.unassignedTasks.length === 0;
+  // Today's statuses and positions are worth showing without its tasks.
+  const hasOnlyPeople = isToday && dayState.isUnavailable;
+  const emptyState = isSearching ? <NoMatches /> : <EmptyTeam />;
+  const content = isEmpty ? emptyState : children;
 
   return (
     <View style={styles.frame} testID={testID}>
-      <DayState dayState={dayState}>{isEmpty ? emptyState : children}</DayState>
+      {hasOnlyPeople ? (
+        <>
+          <Banner message={t("board.notStored.today")} />
+          <View style={styles.frame}>{content}</View>
+        </>
+      ) : (
+        <DayState dayState={dayState}>{content}</DayState>
+      )}
       {hasFab && !isSearching ? (
         <Fab
           label={t("board.newTask")}

@@ -1,0 +1,127 @@
+import { convertTimeToX, createScale } from "~/lib/gantt";
+import { getDayRange } from "~/lib/time";
+
+import {
+  buildPosition,
+  buildWindow,
+  DAY,
+  getTime,
+} from "../../support/builders/dispatchBuilders";
+import { ADDRESS_FIELDS } from "../../support/builders/taskBuilders";
+import openBoard from "../../support/openBoard";
+import { seedCompany } from "../../support/seedCompany";
+import waitUntil from "../../support/waitUntil";
+
+let company;
+
+beforeEach(async () => {
+  company = await seedCompany();
+});
+
+const updateUser = ({ id }, fields) =>
+  company.updateDocument(`users/${id}`, fields);
+
+describe("Team", () => {
+  test("follows an employee's status, last seen time and progress", async () => {
+    const task = await company.addTask({ scheduledDate: DAY });
+    await company.addTask({ scheduledDate: DAY });
+    await company.addTask({ scheduledDate: DAY, status: "cancelled" });
+    const { board } = await openBoard(company.dispatcher);
+    const card = await board.findMemberCard(company.employee);
+
+    await company.updateDocument(`tasks/${task.id}`, { status: "done" });
+    await updateUser(company.employee, {
+      currentStatus: "Lunch",
+      lastSeenAt: getTime("07:00"),
+    });
+
+    expect(await card.findByText("Lunch")).toBeVisible();
+    expect(await card.findByText("1 of 2 done")).toBeVisible();
+    expect(card.getByText(/^Seen 2 h.* ago$/)).toBeVisible();
+    await board.waitForTotal("Tasks done: 1 / 2");
+    await board.waitForTotal("On duty: 1");
+  });
+
+  test("finds a task of another day by its address", async () => {
+    const scheduledDate = "2027-01-20";
+    const task = await company.addTask({ ...ADDRESS_FIELDS, scheduledDate });
+    await company.addTask({ scheduledDate });
+    const { phone, board } = await openBoard(company.dispatcher);
+
+    await board.chooseDay(scheduledDate);
+    await board.waitForTotal("Tasks done: 0 / 2");
+    await board.searchFor("prospect");
+
+    await phone.screen.findByTestId(`task-card-${task.id}`);
+    expect(board.listTaskIds()).toEqual([task.id]);
+  });
+});
+
+describe("Timeline", () => {
+  test("creates a task for the row's employee at a free slot, and opens it from its bar", async () => {
+    const { phone, board, editor } = await openBoard(company.dispatcher);
+    const x = convertTimeToX(createScale(getDayRange(DAY)), getTime("14:40"));
+
+    await board.openTab("timeline");
+    await board.pressFreeSlot(company.colleague, x);
+    await editor.typeTitle("Bleed radiators");
+    await editor.chooseGeneralType();
+    await editor.saveTask();
+
+    const task = await waitUntil(
+      async () => (await company.listDocuments("tasks"))[0],
+    );
+    expect(task).toMatchObject({
+      assigneeId: company.colleague.id,
+      ...buildWindow("14:30", "15:30"),
+    });
+    await board.pressBar(task);
+    expect(await phone.screen.findByTestId("task-detail")).toHaveTextContent(
+      /Bleed radiators/,
+    );
+  });
+});
+
+describe("Map", () => {
+  test("gives each position its age and marks one older than 15 minutes", async () => {
+    await updateUser(
+      company.employee,
+      buildPosition(ADDRESS_FIELDS, getTime("08:55")),
+    );
+    await updateUser(
+      company.colleague,
+      buildPosition(ADDRESS_FIELDS, getTime("08:40")),
+    );
+    const { phone, board } = await openBoard(company.dispatcher);
+
+    await board.openTab("map");
+
+    expect(
+      await phone.screen.findByLabelText(/^Maya Reyes, \d min ago$/),
+    ).toBeVisible();
+    expect(
+      phone.screen.getByLabelText(/^Tom Berg, 2\d min ago, may have moved$/),
+    ).toBeVisible();
+  });
+});
+
+test("shows one employee's tasks, day report and tracks on their page", async () => {
+  const task = await company.addTask({ scheduledDate: DAY });
+  const overdueTask = await company.addTask({ scheduledDate: "2027-01-08" });
+  await company.addTask({
+    scheduledDate: DAY,
+    assigneeId: company.colleague.id,
+  });
+  const { phone, board } = await openBoard(company.dispatcher);
+
+  await board.openEmployee(company.employee);
+
+  await phone.screen.findByTestId(`task-card-${overdueTask.id}`);
+  expect(board.listTaskIds()).toEqual([task.id, overdueTask.id]);
+  await board.openEmployeeTab("report");
+  expect(await phone.screen.findByTestId("day-report")).toHaveTextContent(
+    /Replace air filters/,
+  );
+  await board.openEmployeeTab("tracks");
+  expect(await phone.screen.findByTestId("track-list")).toBeVisible();
+});
