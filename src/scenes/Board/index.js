@@ -2,14 +2,12 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import DatePickerDialog from "~/components/DatePickerDialog";
-import DayStepper from "~/components/DayStepper";
 import Screen from "~/components/Screen";
 import SearchField from "~/components/SearchField";
 import TopTabs from "~/components/TopTabs";
+import DayControls from "~/containers/DayControls";
 import useHeaderOptions from "~/hooks/useHeaderOptions";
 import useSelectedDay from "~/hooks/useSelectedDay";
-import { useFormatters } from "~/lib/format";
 import { createStyles } from "~/theme";
 
 import { BoardContext } from "./BoardContext";
@@ -27,9 +25,8 @@ const TABS = [
 export default function Board() {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatDate } = useFormatters();
-  const { day, todayKey, isToday, selectDay } = useSelectedDay();
-  const [isPickingDay, setIsPickingDay] = useState(false);
+  const selection = useSelectedDay();
+  const { day, isToday } = selection;
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const [searchText, setSearchText] = useState("");
   const board = useBoardData({ day, isToday, searchText });
@@ -40,7 +37,7 @@ export default function Board() {
   }
 
   useHeaderOptions({
-    subtitle: isToday ? t("common.today") : formatDate(day),
+    subtitle: selection.label,
     actions: [
       {
         icon: isSearchOpen ? "magnify-close" : "magnify",
@@ -48,20 +45,13 @@ export default function Board() {
         onPress: toggleSearch,
         testID: "toggle-search",
       },
-      {
-        icon: "calendar-month-outline",
-        label: t("common.chooseDate"),
-        onPress: () => setIsPickingDay(true),
-        testID: "choose-day",
-      },
+      selection.headerAction,
     ],
   });
 
   return (
     <Screen testID="board-screen">
-      {isToday ? null : (
-        <DayStepper day={day} todayKey={todayKey} onChange={selectDay} />
-      )}
+      <DayControls selection={selection} />
       {isSearchOpen ? (
         <View style={styles.search}>
           <SearchField
@@ -82,12 +72,6 @@ export default function Board() {
           }))}
         />
       </BoardContext>
-      <DatePickerDialog
-        isOpen={isPickingDay}
-        value={day}
-        onConfirm={selectDay}
-        onClose={() => setIsPickingDay(false)}
-      />
     </Screen>
   );
 }

@@ -1,15 +1,13 @@
-import { useMemo, useState } from "react";
+import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
-import DatePickerDialog from "~/components/DatePickerDialog";
-import DayStepper from "~/components/DayStepper";
 import EmptyState from "~/components/EmptyState";
 import Screen from "~/components/Screen";
 import TopTabs from "~/components/TopTabs";
+import DayControls from "~/containers/DayControls";
 import useHeaderOptions from "~/hooks/useHeaderOptions";
 import useSelectedDay from "~/hooks/useSelectedDay";
 import useUserStore from "~/hooks/useUserStore";
-import { useFormatters } from "~/lib/format";
 
 import { EmployeeContext } from "./EmployeeContext";
 import Profile from "./Profile";
@@ -25,14 +23,13 @@ const TABS = [
 
 export default function Employee({ route }) {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
   const { userId } = route.params;
   const name = useUserStore(
     "dispatch",
     ({ members }) => members.find(({ id }) => id === userId)?.name,
   );
-  const { day, todayKey, isToday, selectDay } = useSelectedDay();
-  const [isPickingDay, setIsPickingDay] = useState(false);
+  const selection = useSelectedDay();
+  const { day, isToday } = selection;
   const page = useMemo(
     () => ({ userId, day, isToday }),
     [userId, day, isToday],
@@ -40,15 +37,8 @@ export default function Employee({ route }) {
 
   useHeaderOptions({
     title: name ?? t("board.employee.title"),
-    subtitle: isToday ? t("common.today") : formatDate(day),
-    actions: [
-      name && {
-        icon: "calendar-month-outline",
-        label: t("common.chooseDate"),
-        onPress: () => setIsPickingDay(true),
-        testID: "choose-day",
-      },
-    ],
+    subtitle: selection.label,
+    actions: [name && selection.headerAction],
   });
 
   if (!name) {
@@ -66,9 +56,7 @@ export default function Employee({ route }) {
   return (
     <Screen testID="employee-screen">
       <Profile userId={userId} />
-      {isToday ? null : (
-        <DayStepper day={day} todayKey={todayKey} onChange={selectDay} />
-      )}
+      <DayControls selection={selection} />
       <EmployeeContext value={page}>
         <TopTabs
           tabs={TABS.map(({ key, ...tab }) => ({
@@ -78,12 +66,6 @@ export default function Employee({ route }) {
           }))}
         />
       </EmployeeContext>
-      <DatePickerDialog
-        isOpen={isPickingDay}
-        value={day}
-        onConfirm={selectDay}
-        onClose={() => setIsPickingDay(false)}
-      />
     </Screen>
   );
 }

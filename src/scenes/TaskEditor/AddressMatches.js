@@ -10,7 +10,7 @@ import { createStyles, useTheme } from "~/theme";
 const MAX_MATCH_COUNT = 5;
 const ICONS_BY_PHASE = { offline: "cloud-off-outline", empty: "magnify" };
 
-export default function AddressMatches({ text, onSelect }) {
+export default function AddressMatches({ text, onSelect, onListLayout }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
@@ -41,7 +41,7 @@ export default function AddressMatches({ text, onSelect }) {
   }
 
   return (
-    <View style={styles.list}>
+    <View onLayout={onListLayout} style={styles.list}>
       {results.slice(0, MAX_MATCH_COUNT).map((match, index) => (
         <ListRow
           key={index}

@@ -14,7 +14,7 @@ import PinField from "./PinField";
 
 const SUBTYPE_ICONS = { address: "map-marker", general: "clipboard-outline" };
 
-function AddressFields({ form }) {
+function AddressFields({ form, onMatchesLayout }) {
   const { t } = useTranslation();
   const { haptics } = useAdapters();
   const { control } = form;
@@ -43,6 +43,7 @@ function AddressFields({ form }) {
         testID="task-address"
       />
       <AddressMatches
+        onListLayout={onMatchesLayout}
         text={address === pin?.address ? "" : address}
         onSelect={({ lat, lng, label }) =>
           setPin({ lat, lng, ...resolveAddressMatch(address, label) })
@@ -58,7 +59,11 @@ function AddressFields({ form }) {
   );
 }
 
-export default function LocationSection({ form, initialValues }) {
+export default function LocationSection({
+  form,
+  initialValues,
+  onMatchesLayout,
+}) {
   const { t } = useTranslation();
   const { value: subtype, onChange } = useController({
     control: form.control,
@@ -83,7 +88,9 @@ export default function LocationSection({ form, initialValues }) {
         value={subtype}
         onChange={onChange}
       />
-      {subtype === "address" ? <AddressFields form={form} /> : null}
+      {subtype === "address" ? (
+        <AddressFields form={form} onMatchesLayout={onMatchesLayout} />
+      ) : null}
       {subtype === "general" && hasAddressWithoutPin ? (
         <Banner
           isRounded

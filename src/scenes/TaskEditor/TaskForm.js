@@ -16,6 +16,7 @@ import ScheduleSection from "./ScheduleSection";
 import useEditorForm from "./useEditorForm";
 import useInitialValues from "./useInitialValues";
 
+const ADDRESS_FIELD_HEIGHT = 92;
 // In the order of the cards.
 const FIELDS_BY_SECTION = {
   where: ["title", "address", "pin"],
@@ -39,6 +40,13 @@ export default function TaskForm({ mode, sourceTask, params }) {
     );
     scrollRef.current?.scrollTo({
       y: sectionYsRef.current[section] - spacing.lg,
+    });
+  }
+
+  /** Moves the address field to the top, so that the keyboard leaves its matches visible. */
+  function scrollToAddress({ nativeEvent: { layout } }) {
+    scrollRef.current?.scrollTo({
+      y: sectionYsRef.current.where + layout.y - ADDRESS_FIELD_HEIGHT,
     });
   }
 
@@ -74,7 +82,11 @@ export default function TaskForm({ mode, sourceTask, params }) {
           onSubmitEditing={() => form.setFocus("address")}
           testID="task-title"
         />
-        <LocationSection form={form} initialValues={initialValues} />
+        <LocationSection
+          form={form}
+          initialValues={initialValues}
+          onMatchesLayout={scrollToAddress}
+        />
       </Card>
       <Card
         onLayout={(event) => handleSectionLayout("when", event)}
