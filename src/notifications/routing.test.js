@@ -12,6 +12,7 @@ test.each([
   [MESSAGE, "Thread"],
   [{ type: "task", taskId: "task", userId: "maya" }, "TaskDetail"],
   [{ type: "taskList", userId: "maya" }, "Tasks"],
+  [{ type: "recording" }, "Tracks"],
 ])("routes %j to %s", (data, name) => {
   expect(getNotificationRoute(data, "maya")).toMatchObject({ name });
 });

@@ -8,7 +8,7 @@ const logger = createLogger("notifications");
  * until the returned function is called. The first result is the backlog, which
  * the badges and lists of the just opened app already show.
  */
-export default function watchNotifications(scope) {
+export default function watchNotifications(scope, getToken) {
   const { adapters, liveQueries, view } = scope;
   const query = getRecentNotificationsQuery(scope.getUser());
   let seenIds = null;
@@ -18,8 +18,10 @@ export default function watchNotifications(scope) {
       return;
     }
     const documents = view.selectDocuments(query);
+    // A registration whose answer was lost has still reached the server.
     const newDocuments = documents.filter(
-      ({ id }) => seenIds?.has(id) === false,
+      ({ id, pushedTokens }) =>
+        seenIds?.has(id) === false && !pushedTokens.includes(getToken()),
     );
     seenIds = new Set(documents.map(({ id }) => id));
     for (const { id, title, body, priority, data } of newDocuments.reverse()) {

@@ -24,7 +24,7 @@ export function waitForPushState(phone, expectedState) {
   );
 }
 
-export function listPushesTo(phone) {
+function listPushesTo(phone) {
   return listPushes(phone.adapters.notifications.getToken());
 }
 

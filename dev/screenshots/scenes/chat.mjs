@@ -29,7 +29,7 @@ async function captureEmployee(phone) {
     createChatControls(phone);
 
   await getVisible("chat-shortcut").click();
-  await findText(/Gas smell/).waitFor();
+  await findText("Urgent").waitFor();
   await captureState("employee-inbox");
 
   await findText(/Gas smell/).click();
@@ -43,7 +43,12 @@ async function captureEmployee(phone) {
   await findText("0:02").waitFor();
   await page.getByRole("button", { name: "Stop and attach" }).click();
   await getVisible("send-message").click();
-  await attachFrom("pickPhoto");
+  await attachFrom("takePhoto");
+  await phone.callAdapter("media", "queueFile", {
+    name: "Rooftop unit wiring diagram.pdf",
+    mimeType: "application/pdf",
+    sizeBytes: 240_000,
+  });
   await attachFrom("pickFile");
   await getVisible("message-input").fill(LONG_TEXT);
   await getVisible("urgent-switch").click();

@@ -1,4 +1,4 @@
-import findPhoneNumbers from "./findPhoneNumbers.js";
+import { findPhoneNumbers } from "./findPhoneNumbers.js";
 
 const listMatchedTexts = (text, countryCode = "US") =>
   findPhoneNumbers(text, countryCode).map(({ startIndex, endIndex }) =>

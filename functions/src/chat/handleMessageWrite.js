@@ -2,6 +2,7 @@ import { getSide } from "../../domain/chat/threads.js";
 import buildMessageNotification from "../push/notifications/buildMessageNotification.js";
 import notifyUsers from "../push/notifyUsers.js";
 import { listActiveDispatcherIds } from "../push/recipients.js";
+import readTaskTitle from "./readTaskTitle.js";
 import updateThreadSummary from "./updateThreadSummary.js";
 
 /** Runs, at least once, for a new message and for a dispatcher's urgent flag. */
@@ -10,16 +11,26 @@ export default async function handleMessageWrite(dependencies, { after }) {
     return;
   }
   const message = { ...after.data(), id: after.id };
-  const { companyId, employeeId, senderId, flaggedBy } = message;
-  const thread = await updateThreadSummary(dependencies, message.threadId);
-  const recipientIds =
-    getSide(message, senderId) === "employee"
-      ? await listActiveDispatcherIds(dependencies, companyId)
-      : [employeeId];
+  const jobs = [
+    notifyRecipients(dependencies, message),
+    updateThreadSummary(dependencies, message.threadId),
+  ];
+  // A failed summary must not end the function while a push is in flight.
+  await Promise.allSettled(jobs);
+  await Promise.all(jobs);
+}
 
+async function notifyRecipients(dependencies, message) {
+  const { companyId, employeeId, senderId, flaggedBy } = message;
+  const [recipientIds, taskTitle] = await Promise.all([
+    getSide(message, senderId) === "employee"
+      ? listActiveDispatcherIds(dependencies, companyId)
+      : [employeeId],
+    readTaskTitle(dependencies.firestore, message),
+  ]);
   await notifyUsers(dependencies, {
     companyId,
     userIds: recipientIds.filter((id) => id !== senderId && id !== flaggedBy),
-    notification: buildMessageNotification(message, thread),
+    notification: buildMessageNotification(message, taskTitle),
   });
 }

@@ -1,29 +1,52 @@
-import { Timestamp } from "firebase-admin/firestore";
+import { isDeepStrictEqual } from "node:util";
+
+import { GrpcStatus, Timestamp } from "firebase-admin/firestore";
 
 import { summarizeMessage } from "../../domain/chat/messages.js";
 import { getSide } from "../../domain/chat/threads.js";
+import readTaskTitle from "./readTaskTitle.js";
+
+const MAX_ATTEMPT_COUNT = 5;
+const CONFLICT_CODES = [
+  GrpcStatus.ALREADY_EXISTS,
+  GrpcStatus.FAILED_PRECONDITION,
+];
 
 /**
  * Recomputes `threads/{threadId}` from its messages and receipts, so the result
- * does not depend on how often or in which order triggers run. Resolves to the
- * summary, or to null for a thread without messages.
+ * does not depend on how often or in which order triggers run. A precondition
+ * keeps a slow run from overwriting a newer result; a transaction would do so
+ * with locks, on which the runs of a batch of messages would all wait.
  */
-export default function updateThreadSummary({ firestore }, threadId) {
+export default async function updateThreadSummary({ firestore }, threadId) {
   const threadRef = firestore.doc(`threads/${threadId}`);
-
-  // Only the summary is read in the transaction. That serializes concurrent
-  // runs, and takes no lock that would delay a new message.
-  return firestore.runTransaction(async (transaction) => {
-    const thread = await transaction.get(threadRef);
-    const summary = await computeSummary(threadRef);
-    if (summary) {
-      transaction.set(threadRef, {
-        ...summary,
-        flaggedMessageIds: thread.get("flaggedMessageIds") ?? [],
-      });
+  for (let attemptCount = 1; ; attemptCount += 1) {
+    try {
+      return await writeSummary(threadRef);
+    } catch (error) {
+      if (
+        !CONFLICT_CODES.includes(error.code) ||
+        attemptCount === MAX_ATTEMPT_COUNT
+      ) {
+        throw error;
+      }
     }
-    return summary;
-  });
+  }
+}
+
+async function writeSummary(threadRef) {
+  const thread = await threadRef.get();
+  const summary = await computeSummary(threadRef);
+  if (!summary) {
+    return;
+  }
+  if (!thread.exists) {
+    await threadRef.create({ ...summary, flaggedMessageIds: [] });
+  } else if (
+    !isDeepStrictEqual(thread.data(), { ...thread.data(), ...summary })
+  ) {
+    await threadRef.update(summary, { lastUpdateTime: thread.updateTime });
+  }
 }
 
 async function computeSummary(threadRef) {
@@ -98,16 +121,4 @@ async function countIncoming(query, employeeId, side) {
 
 async function countDocuments(query) {
   return (await query.count().get()).data().count;
-}
-
-/** The rules do not check a message's `taskId`, so only a task of this employee gives its title. */
-async function readTaskTitle(firestore, { companyId, employeeId, taskId }) {
-  if (!taskId) {
-    return null;
-  }
-  const task = (await firestore.doc(`tasks/${taskId}`).get()).data();
-  const isOwnTask =
-    task?.companyId === companyId &&
-    [task.assigneeId, ...task.previousAssigneeIds].includes(employeeId);
-  return isOwnTask ? task.title : null;
 }

@@ -35,6 +35,7 @@ export default async function notifyUsers(
         ...push,
         companyId,
         userId,
+        pushedTokens: tokens.docs.map((token) => token.get("token")),
         receivedAt: FieldValue.serverTimestamp(),
         deleteAt: new Date(Date.now() + RETENTION_MS),
       });

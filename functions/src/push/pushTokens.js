@@ -19,13 +19,19 @@ export const registerPushToken = {
   roles: ROLES,
   schema,
   async handleRequest({ firestore, pushGateway, caller, input: { token } }) {
-    await getTokenRef(firestore, token).set({
-      companyId: caller.companyId,
-      userId: caller.id,
-      token,
-      receivedAt: FieldValue.serverTimestamp(),
-    });
-    return pushGateway.register(token);
+    const tokenRef = getTokenRef(firestore, token);
+    const { isDeliverable } = await pushGateway.register(token);
+    if (isDeliverable) {
+      await tokenRef.set({
+        companyId: caller.companyId,
+        userId: caller.id,
+        token,
+        receivedAt: FieldValue.serverTimestamp(),
+      });
+    } else {
+      await tokenRef.delete();
+    }
+    return { isDeliverable };
   },
 };
 

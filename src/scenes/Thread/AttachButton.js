@@ -1,6 +1,5 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
 
 import ActionSheet from "~/components/ActionSheet";
 import IconButton from "~/components/IconButton";
@@ -25,11 +24,6 @@ export default function AttachButton({ address }) {
   const { attachFile } = useActions("chat");
   const [isOpen, setIsOpen] = useState(false);
 
-  function openSheet() {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   async function attachFrom(source) {
     const target = {
       storeName: "chat",
@@ -45,7 +39,7 @@ export default function AttachButton({ address }) {
       <IconButton
         icon="paperclip"
         accessibilityLabel={t("chat.composer.attach")}
-        onPress={openSheet}
+        onPress={() => setIsOpen(true)}
         style={styles.button}
         testID="attach-file"
       />

@@ -21,7 +21,7 @@ export default function MessageAttachments({ attachments }) {
     return (
       <View key={id} style={isAudio ? styles.row : styles.cell}>
         {isAudio ? (
-          <AudioPlayer attachment={attachment} />
+          <AudioPlayer attachment={attachment} style={styles.player} />
         ) : (
           <AttachmentThumbnail
             attachment={attachment}
@@ -37,7 +37,7 @@ export default function MessageAttachments({ attachments }) {
   return <View style={styles.grid}>{attachments.map(renderAttachment)}</View>;
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
   grid: {
     flexDirection: "row",
     flexWrap: "wrap",
@@ -45,6 +45,11 @@ const useStyles = createStyles(({ spacing }) => ({
     marginVertical: spacing.xs,
   },
   row: { width: "100%" },
+  player: {
+    paddingRight: spacing.md,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
   cell: { flexGrow: 1, flexBasis: "40%", gap: 2 },
   tile: { width: "100%", height: "auto", aspectRatio: 4 / 3 },
 }));

@@ -1,4 +1,4 @@
-import findPhoneNumbers from "@crewline/functions/domain/chat/findPhoneNumbers";
+import { findPhoneNumbers } from "@crewline/functions/domain/chat/findPhoneNumbers";
 import { getExcerpt } from "@crewline/functions/domain/chat/messages";
 import { useTranslation } from "react-i18next";
 

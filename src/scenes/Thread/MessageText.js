@@ -1,4 +1,4 @@
-import findPhoneNumbers from "@crewline/functions/domain/chat/findPhoneNumbers";
+import { findPhoneNumbers } from "@crewline/functions/domain/chat/findPhoneNumbers";
 import { Fragment, useMemo } from "react";
 
 import Text from "~/components/Text";

@@ -34,7 +34,7 @@ export default function createNotificationsStore(scope) {
         unwatchNotifications?.();
         unwatchNotifications = null;
       } else {
-        unwatchNotifications ??= watchNotifications(scope);
+        unwatchNotifications ??= watchNotifications(scope, () => token);
       }
     }
 

@@ -63,6 +63,16 @@ test("gives one push and unread count 1 when the trigger runs twice", async () =
   expect((await readOwnThread()).dispatchUnreadCount).toBe(1);
 });
 
+test("counts each message of a batch whose triggers all run at once", async () => {
+  await Promise.all(
+    Array.from({ length: 8 }, () =>
+      chat.sendMessage({ sender: chat.employee }),
+    ),
+  );
+
+  expect((await readOwnThread()).dispatchUnreadCount).toBe(8);
+});
+
 test("keeps the newest message when an older one's trigger runs last", async () => {
   const older = await chat.storeMessage({ sender: chat.employee, text: "1" });
   await chat.sendMessage({ sender: chat.employee, text: "2" });

@@ -1,8 +1,17 @@
 import { fireEvent, within } from "@testing-library/react-native";
+import { StyleSheet } from "react-native";
 
 import { TRIGGER_WAIT } from "../chatHelpers";
 
 const WAIT_OPTIONS = { timeout: TRIGGER_WAIT.timeoutMs };
+
+/** FlashList recycles its cells, so only their positions give the order. */
+function getListOffset(element) {
+  return (
+    StyleSheet.flatten(element.props.style)?.top ??
+    getListOffset(element.parent)
+  );
+}
 
 export default function createChatPage(phone) {
   const findByTestId = (testID) =>
@@ -40,7 +49,7 @@ export default function createChatPage(phone) {
     listMessageTexts: () =>
       within(phone.screen.getByTestId("message-list"))
         .getAllByTestId("bubble-text")
-        .map(({ props }) => props.children.at(-1))
-        .reverse(),
+        .sort((left, right) => getListOffset(right) - getListOffset(left))
+        .map(({ props }) => props.children.at(-1)),
   };
 }

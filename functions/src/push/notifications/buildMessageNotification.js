@@ -7,13 +7,13 @@ const ATTACHMENT_LABELS = new Map([
 ]);
 
 /** A dispatcher's flag is an event of its own, so it alerts the recipient again. */
-export default function buildMessageNotification(message, thread) {
+export default function buildMessageNotification(message, taskTitle) {
   const { id, threadId, employeeId, taskId, flaggedBy } = message;
   const { senderName, text, urgent, attachmentKind } =
     summarizeMessage(message);
   return {
     eventId: `${flaggedBy ? "urgentFlag" : "message"}_${threadId}_${id}`,
-    title: [urgent && "Urgent", senderName, thread?.taskTitle]
+    title: [urgent && "Urgent", senderName, taskTitle]
       .filter(Boolean)
       .join(" · "),
     body: text || (ATTACHMENT_LABELS.get(attachmentKind) ?? "File"),
