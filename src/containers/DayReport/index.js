@@ -40,11 +40,8 @@ export default function DayReport({ userId, day }) {
       />
     );
   }
-  const lacksHistory = taskReports.some(
-    (taskReport) => taskReport.lacksHistory,
-  );
   const isEmpty = isWorkdayEmpty(report) && taskReports.length === 0;
-  if (!isConfirmed && !isOffline && (isEmpty || lacksHistory)) {
+  if (!isConfirmed && !isOffline && isEmpty) {
     return <SkeletonList rowCount={3} style={styles.skeleton} />;
   }
   if (isEmpty) {

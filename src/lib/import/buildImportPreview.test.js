@@ -28,7 +28,7 @@ const USERS = [
     email: "lena@northside.example",
     active: false,
   },
-];
+].map((user) => ({ role: "employee", ...user }));
 const MATCHES = new Map([
   [
     "45 Prospect St",

@@ -1,18 +1,20 @@
+import { isAssignable } from "~/lib/dispatch/presence";
 import { matchesSearch } from "~/lib/format";
 
 /**
- * Looks `text` (an e-mail address or a name) up among active `users`. Returns
+ * Looks `text` (an e-mail address or a name) up among assignable `users`. Returns
  * `{ user, candidates }`: `user` is set only when exactly one has that address
  * or that whole name, in any case, accents and word order.
  */
 export default function findAssignee(text, users) {
-  const activeUsers = users.filter((user) => user.active);
   const email = /[^\s<:]+@[^\s>]+/.exec(text)?.[0].toLowerCase();
   const name = text.replace(/[,.]/g, " ");
 
-  const candidates = activeUsers.filter((user) =>
-    email ? user.email === email : matchesSearch(user.name, name),
-  );
+  const candidates = users
+    .filter(isAssignable)
+    .filter((user) =>
+      email ? user.email === email : matchesSearch(user.name, name),
+    );
   const exactMatches = candidates.filter(
     (user) => email || getNameKey(user.name) === getNameKey(text),
   );

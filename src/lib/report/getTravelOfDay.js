@@ -1,9 +1,6 @@
 import { getDistanceM, getLegs } from "~/location/track/geometry";
-import { SECOND_MS, toDateKey } from "~/lib/time";
-
-function getTrackEndMs(track) {
-  return track.endedAt ?? track.startedAt + track.durationS * SECOND_MS;
-}
+import { toDateKey } from "~/lib/time";
+import { getTrackEndMs } from "~/lib/tracks/trackPhase";
 
 export function isTrackInRange(track, { startMs, endMs }) {
   return track.startedAt < endMs && getTrackEndMs(track) >= startMs;

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import OptionSheet from "~/components/OptionSheet";
 import useActions from "~/hooks/useActions";
+import { isAssignable } from "~/lib/dispatch/presence";
 import { useFormatters } from "~/lib/format";
 
 export default function AssigneeSheet({
@@ -16,9 +17,7 @@ export default function AssigneeSheet({
   const isCandidate = (user) =>
     assignee.candidates.some(({ id }) => id === user.id);
   const userOptions = users
-    .filter(
-      (user) => user.active && (user.role === "employee" || isCandidate(user)),
-    )
+    .filter(isAssignable)
     .sort(
       (a, b) => isCandidate(b) - isCandidate(a) || compareText(a.name, b.name),
     )
