@@ -8,7 +8,6 @@ export const PORTS = {
   firestore: 8080,
   firestoreWebSocket: 9150,
   functions: 5001,
-  functionsInspector: 9229,
   backend: 9400,
   smtp: 9425,
   phone: 8081,

@@ -11,9 +11,12 @@ import reportProgress from "./reportProgress.mjs";
 import runCommand from "./runCommand.mjs";
 import { checkBackendPrerequisites, startBackend } from "./startBackend.mjs";
 import startMetro from "./startMetro.mjs";
+import warmCallables from "./warmCallables.mjs";
 import watchFunctions from "./watchFunctions.mjs";
 
 const ALL_INTERFACES = "0.0.0.0";
+// Each warm function holds about 100 MB, so only those of the main job start early.
+const MAIN_CALLABLES = ["createTasks", "updateTask", "searchAddresses"];
 
 function printMail({ to, subject, text }) {
   console.log(
@@ -67,6 +70,7 @@ await runCommand(async ({ addCleanup }) => {
     "Seeding the demo company and building the browser preview",
     Promise.all([
       seedDemoCompany(),
+      warmCallables(MAIN_CALLABLES),
       // Metro keeps watching, so a compile error can be fixed without a restart.
       buildPreviewBundle().catch((error) => console.error(error.message)),
     ]),

@@ -7,13 +7,13 @@ import { checkEmulatorPrograms, checkPortsAreFree } from "./prerequisites.mjs";
 import reportProgress from "./reportProgress.mjs";
 import { CommandError } from "./runCommand.mjs";
 import startEmulators from "./startEmulators.mjs";
+import warmCallables, { listCallableNames } from "./warmCallables.mjs";
 
 const PORT_NAMES = [
   "auth",
   "firestore",
   "firestoreWebSocket",
   "functions",
-  "functionsInspector",
   "backend",
   "smtp",
 ];
@@ -64,12 +64,16 @@ async function isBackendRunning() {
   }
 }
 
-/** Uses the backend of a running `npm run dev`, or else starts one. */
+/** Uses the backend of a running `npm run dev`, or else starts one, and warms its callables. */
 export async function ensureBackend({ addCleanup }) {
   if (await isBackendRunning()) {
     console.log("Using the emulators that are already running.");
-    return;
+  } else {
+    await checkBackendPrerequisites();
+    await startBackend({ addCleanup });
   }
-  await checkBackendPrerequisites();
-  await startBackend({ addCleanup });
+  await reportProgress(
+    "Starting the functions",
+    warmCallables(await listCallableNames()),
+  );
 }

@@ -41,13 +41,12 @@ export default function startEmulators({ host }) {
       "--only=auth,firestore,functions",
       `--project=${PROJECT_ID}`,
       `--config=${CONFIG_FILE_NAME}`,
-      // Runs all functions, one call at a time, in one process that starts with
-      // the emulator. Otherwise each function and each concurrent call starts its own.
-      `--inspect-functions=${PORTS.functionsInspector}`,
     ],
     env: {
       METADATA_SERVER_DETECTION: "none",
       FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: "true",
+      // One call at a time. Otherwise each concurrent call starts a process of its own.
+      FUNCTIONS_EMULATOR_PARALLEL: "1",
       FUNCTIONS_DISCOVERY_TIMEOUT: "120",
     },
     readyPattern: /All emulators ready/,
