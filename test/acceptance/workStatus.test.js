@@ -6,7 +6,7 @@ import openApp from "../support/openApp";
 import createFormControls from "../support/pages/createFormControls";
 import createPermissionPromptPage from "../support/pages/createPermissionPromptPage";
 import createStatusPage from "../support/pages/createStatusPage";
-import seedCompany from "../support/seedCompany";
+import { seedCompany } from "../support/seedCompany";
 import waitUntil from "../support/waitUntil";
 
 let company;

@@ -81,9 +81,9 @@ async function setLocationPermission(phone, status) {
 
 export default async function captureField({ openPhone }) {
   for (const captureScreens of [
+    captureMap,
     captureStatus,
     captureLocationSettings,
-    captureMap,
   ]) {
     const phone = await openPhone("employee");
     await setLocationPermission(phone, "granted");
