@@ -1,9 +1,8 @@
-import createAccountFunctions from "../../functions/src/accounts/index";
-import createAdminFunctions from "../../functions/src/admin/index";
+import createFunctions from "../../functions/src/createFunctions";
 import { adminAuth, adminFirestore } from "./seedCompany";
 
 /**
- * Runs the account and admin callables in this process, on the Firestore and
+ * Runs the callables in this process, on the Firestore and
  * Auth emulators. The Functions emulator serializes calls, so only these can
  * overlap, and only these use the clock `getNow`.
  */
@@ -12,16 +11,13 @@ export default function createLocalFunctions({ getNow = Date.now } = {}) {
   const dependencies = {
     firestore: adminFirestore,
     auth: adminAuth,
-    secrets: { mailer: [], signInCodeKey: [] },
+    secrets: { mailer: [], signInCodeKey: [], pushGateway: [] },
     getSignInCodeKey: () => "test-sign-in-code-key",
     getNow,
     minCodeResponseMs: 0,
     mailer: { sendMail: async (message) => sentMail.push(message) },
   };
-  const functionsByName = {
-    ...createAccountFunctions(dependencies),
-    ...createAdminFunctions(dependencies),
-  };
+  const functionsByName = createFunctions(dependencies);
 
   function callLocalFunction(user, name, data) {
     return functionsByName[name].run({ auth: user && { uid: user.id }, data });
@@ -45,5 +41,11 @@ export default function createLocalFunctions({ getNow = Date.now } = {}) {
     return sentMail.at(-1).subject.slice(0, 6);
   }
 
-  return { callLocalFunction, callConcurrently, requestCode, sentMail };
+  return {
+    functionsByName,
+    callLocalFunction,
+    callConcurrently,
+    requestCode,
+    sentMail,
+  };
 }
