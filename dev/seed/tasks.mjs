@@ -48,7 +48,12 @@ export default function buildTasks({ companyId, tasks, timeline, toId }) {
         },
         companyId,
         createdBy: toId("dana"),
-        updatedAt: new Date(timeline.nowMs),
+        updatedAt: new Date(
+          Math.min(
+            task.statusTimes?.[task.status] || timeline.nowMs,
+            timeline.nowMs,
+          ),
+        ),
       }),
       status: task.status,
       nfcHistoryId: task.scannedTag ? "nfc" : null,

@@ -4,6 +4,7 @@ import TIME_ZONE from "../../support/timeZone.js";
 const DEFAULT_VIEWPORT = { width: 390, height: 844 };
 const ACTION_TIMEOUT_MS = 30_000;
 const LOAD_TIMEOUT_MS = 120_000;
+const END_LISTENERS_TIMEOUT_MS = 1500;
 const METRO_SOCKET_PATTERN = /\/(hot|message)\b/;
 
 // Chromium logs each failed request and Firestore each lost connection. Offline
@@ -23,6 +24,18 @@ function collectErrors(page) {
     }
   });
   return errors;
+}
+
+/** The emulator keeps serving a closed page's listeners, which slows every later write. */
+async function endListeners(page) {
+  await Promise.allSettled([
+    page.waitForResponse(/TYPE=terminate/, {
+      timeout: END_LISTENERS_TIMEOUT_MS,
+    }),
+    page.evaluate(() =>
+      globalThis.crewline.adapters.connectivity.setConnected(false),
+    ),
+  ]);
 }
 
 function createPhoneControls(page, errors) {
@@ -104,7 +117,10 @@ export default async function openPhonePage(
   const phone = {
     page,
     errors,
-    close: () => context.close(),
+    async close() {
+      await endListeners(page);
+      await context.close();
+    },
     ...createPhoneControls(page, errors),
   };
   await phone.loadApp();
