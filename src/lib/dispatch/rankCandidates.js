@@ -36,10 +36,10 @@ function findPreviousTask(task, ownTasks) {
 }
 
 /** Where the employee sets out from: the task still to do before this one, else where they are now. */
-function findOrigin({ task, user, ownTasks, nowMs }) {
+function findOrigin({ task, user, ownTasks, nowMs, todayKey }) {
   const previousTask = findPreviousTask(task, ownTasks);
   const hasUsablePosition =
-    task.scheduledDate <= toDateKey(nowMs) && isPositionFresh(user, nowMs);
+    isPositionFresh(user, nowMs) && task.scheduledDate <= todayKey;
   if (previousTask && (isTaskOpen(previousTask) || !hasUsablePosition)) {
     return { kind: "previousTask", position: previousTask };
   }
@@ -48,10 +48,11 @@ function findOrigin({ task, user, ownTasks, nowMs }) {
     : null;
 }
 
-function buildCandidate({ task, user, ownTasks, nowMs }) {
+function buildCandidate({ task, user, ownTasks, nowMs, todayKey }) {
   const openTasks = ownTasks.filter(isTaskOpen);
   const [overlappingTask = null] = findOverlaps(task, openTasks);
-  const origin = hasPin(task) && findOrigin({ task, user, ownTasks, nowMs });
+  const origin =
+    hasPin(task) && findOrigin({ task, user, ownTasks, nowMs, todayKey });
   const isFree = hasTimeWindow(task) && !overlappingTask;
   return {
     user,
@@ -82,6 +83,7 @@ export default function rankCandidates({ task, users, tasks, nowMs }) {
     tasks.filter(({ id, status }) => id !== task.id && status !== "cancelled"),
     ({ assigneeId }) => assigneeId,
   );
+  const todayKey = toDateKey(nowMs);
   return users
     .filter(isAssignable)
     .map((user) =>
@@ -90,6 +92,7 @@ export default function rankCandidates({ task, users, tasks, nowMs }) {
         user,
         ownTasks: tasksByAssigneeId.get(user.id) ?? [],
         nowMs,
+        todayKey,
       }),
     )
     .sort(compareCandidates);
