@@ -3,8 +3,10 @@ import { fireEvent, within } from "@testing-library/react-native";
 import createSideMenuPage from "./createSideMenuPage";
 
 export default function createTracksPage(phone) {
-  const pressControl = async (testID) =>
+  // fireEvent returns the handler's promise, which can wait for a dialog, so it is not returned.
+  async function pressControl(testID) {
     fireEvent.press(await phone.screen.findByTestId(testID));
+  }
 
   return {
     pressControl,
