@@ -33,6 +33,18 @@ function waitForCompany(isMatch) {
 describe("statuses", () => {
   beforeEach(() => admin.openSection("statuses"));
 
+  it("adds one with its kind", async () => {
+    await admin.pressButton("add-status");
+    await admin.fillField("status-name", "Coffee");
+    await admin.pressButton("status-kind-break");
+    await admin.pressButton("save-status");
+
+    const { statusKinds } = await waitForCompany(({ statuses }) =>
+      statuses.includes("Coffee"),
+    );
+    expect(statusKinds.Coffee).toBe("break");
+  });
+
   it("reorders them", async () => {
     await admin.pressLabel("Move Working up");
 

@@ -2,9 +2,8 @@ import createFunctions from "../../functions/src/createFunctions";
 import { adminAuth, adminFirestore } from "./seedCompany";
 
 /**
- * Runs the callables in this process, on the Firestore and
- * Auth emulators. The Functions emulator serializes calls, so only these can
- * overlap, and only these use the clock `getNow`.
+ * Runs the callables in this process, on the Firestore and Auth emulators, so
+ * that calls really overlap and read the clock `getNow`.
  */
 export default function createLocalFunctions({ getNow = Date.now } = {}) {
   const sentMail = [];

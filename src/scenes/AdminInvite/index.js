@@ -51,11 +51,13 @@ export default function AdminInvite() {
       form={form}
       submitLabel={t("admin.invite.submit")}
       isDisabled={isOffline}
+      header={
+        isOffline ? (
+          <Banner tone="warning" message={t("admin.invite.offline")} />
+        ) : null
+      }
       testID="admin-invite"
     >
-      {isOffline ? (
-        <Banner isRounded tone="warning" message={t("admin.invite.offline")} />
-      ) : null}
       {isFull && !form.formState.isSubmitted && !form.isSubmitting ? (
         <Banner
           isRounded

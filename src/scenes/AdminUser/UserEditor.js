@@ -50,11 +50,13 @@ export default function UserEditor({ user }) {
       form={form}
       submitLabel={t("common.save")}
       isDisabled={!form.isDirty}
+      header={
+        isOffline ? (
+          <Banner tone="warning" message={t("admin.user.offline")} />
+        ) : null
+      }
       testID="admin-user"
     >
-      {isOffline ? (
-        <Banner isRounded tone="warning" message={t("admin.user.offline")} />
-      ) : null}
       <Card>
         <ListRow
           leading={
