@@ -1,3 +1,5 @@
+import moment from "moment";
+
 const TASK_FILE = `Title;Assignee;Address;Date;Start;End;Price
 Annual boiler service;Maya Reyes;45 Prospect Street;02.03.2027;9:00;10:30;
 Replace the circulation pump in the basement plant room and flush the whole heating circuit;Tom;212 Broadway;02.03.2027;11:00;1:00 PM;
@@ -61,6 +63,9 @@ async function captureExport(phone) {
 async function captureDayReport(phone) {
   await phone.navigate("DayReport");
   await captureWhenShown(phone, "Started on site", "day-report");
+  await phone.navigate("DayReport", {
+    day: moment().subtract(1, "day").format("YYYY-MM-DD"),
+  });
   await phone.page.getByTestId("report-stops").scrollIntoViewIfNeeded();
   await phone.captureState("day-report-stops");
   await phone.navigate("DayReport", { day: "2026-01-05" });
