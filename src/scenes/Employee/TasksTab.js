@@ -15,6 +15,7 @@ import useTasksOfDay from "~/hooks/useTasksOfDay";
 import useUserStore from "~/hooks/useUserStore";
 import { isAssignable } from "~/lib/dispatch/presence";
 import { useFormatters } from "~/lib/format";
+import skipMissingItems from "~/lib/skipMissingItems";
 import { countTasks } from "~/lib/tasks/dayRules";
 import { createStyles } from "~/theme";
 
@@ -79,7 +80,7 @@ export default function TasksTab({ navigation }) {
         <FlashList
           key={day}
           data={items}
-          renderItem={renderItem}
+          renderItem={skipMissingItems(renderItem)}
           keyExtractor={({ task }) => task.id}
           ListHeaderComponent={header}
           refreshControl={refreshControl}

@@ -6,6 +6,7 @@ import AttentionSheet from "~/containers/AttentionSheet";
 import useDispatchActions from "~/hooks/useDispatchActions";
 import useNow from "~/hooks/useNow";
 import useRefreshControl from "~/hooks/useRefreshControl";
+import skipMissingItems from "~/lib/skipMissingItems";
 import { createStyles } from "~/theme";
 
 import { useBoard } from "../BoardContext";
@@ -71,7 +72,7 @@ export default function TeamTab() {
             ? buildSearchItems(team)
             : buildOverviewItems({ team, attentionItems, expandedSections })
         }
-        renderItem={renderItem}
+        renderItem={skipMissingItems(renderItem)}
         keyExtractor={({ key }) => key}
         getItemType={({ type }) => type}
         refreshControl={refreshControl}

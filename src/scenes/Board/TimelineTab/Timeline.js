@@ -10,6 +10,7 @@ import Animated, {
 import HourAxis from "~/components/Gantt/HourAxis";
 import useNow from "~/hooks/useNow";
 import { createScale, getInitialScrollX, layoutBars } from "~/lib/gantt";
+import skipMissingItems from "~/lib/skipMissingItems";
 import { getDayRange } from "~/lib/time";
 import { createStyles } from "~/theme";
 
@@ -76,7 +77,7 @@ export default function Timeline() {
         <FlashList
           data={rows}
           keyExtractor={({ member }) => member?.id ?? "unassigned"}
-          renderItem={({ item }) => (
+          renderItem={skipMissingItems(({ item }) => (
             <TimelineRow
               member={item.member}
               tasks={item.tasks}
@@ -88,7 +89,7 @@ export default function Timeline() {
               nowMs={nowMs}
               handlers={handlers}
             />
-          )}
+          ))}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={styles.rows}
