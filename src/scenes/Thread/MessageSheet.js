@@ -1,5 +1,6 @@
 import { findPhoneNumbers } from "@crewline/functions/domain/chat/findPhoneNumbers";
 import { getExcerpt } from "@crewline/functions/domain/chat/messages";
+import { useIsFocused } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import ActionSheet from "~/components/ActionSheet";
@@ -23,6 +24,8 @@ export default function MessageSheet({ row, canFlag, onClose }) {
   const runAction = useRunAction();
   const dialNumber = useDialNumber();
   const isOffline = useIsOffline();
+  // A tapped notification can open another screen under the sheet.
+  const isFocused = useIsFocused();
 
   async function copyText({ text }) {
     await clipboard.copyText(text);
@@ -80,7 +83,7 @@ export default function MessageSheet({ row, canFlag, onClose }) {
     ].filter(Boolean);
   }
 
-  const actions = row ? listActions(row) : [];
+  const actions = row && isFocused ? listActions(row) : [];
   return (
     <ActionSheet
       isOpen={actions.length > 0}
