@@ -13,6 +13,7 @@ import SkeletonList from "~/components/SkeletonList";
 import Text from "~/components/Text";
 import useNow from "~/hooks/useNow";
 import useRefreshControl from "~/hooks/useRefreshControl";
+import skipMissingItems from "~/lib/skipMissingItems";
 import { createStyles } from "~/theme";
 
 import EmptyInbox from "./EmptyInbox";
@@ -80,9 +81,9 @@ export default function Inbox({ navigation }) {
         <FlashList
           data={inbox.rows}
           keyExtractor={({ id }) => id}
-          renderItem={({ item }) => (
+          renderItem={skipMissingItems(({ item }) => (
             <ThreadRow row={item} nowMs={nowMs} onPress={openThread} />
-          )}
+          ))}
           ListEmptyComponent={
             <EmptyInbox inbox={inbox} searchText={searchText} />
           }

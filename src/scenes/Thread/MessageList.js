@@ -5,6 +5,7 @@ import { ActivityIndicator, View } from "react-native";
 
 import Banner from "~/components/Banner";
 import IconButton from "~/components/IconButton";
+import skipMissingItems from "~/lib/skipMissingItems";
 import { createStyles, useTheme } from "~/theme";
 
 import MessageRow from "./MessageRow";
@@ -62,7 +63,9 @@ export default function MessageList({ rows, paging, onSelect }) {
         data={rows}
         keyExtractor={getRowKey}
         getItemType={getRowType}
-        renderItem={({ item }) => <MessageRow {...item} onSelect={onSelect} />}
+        renderItem={skipMissingItems(({ item }) => (
+          <MessageRow {...item} onSelect={onSelect} />
+        ))}
         // A new message comes into view at the newest end, and moves nothing for a reader further up.
         maintainVisibleContentPosition={{ disabled: isAtNewest }}
         onScroll={({ nativeEvent }) =>
