@@ -10,6 +10,7 @@ import Screen from "~/components/Screen";
 import SearchField from "~/components/SearchField";
 import useRefreshControl from "~/hooks/useRefreshControl";
 import { matchesSearch, useFormatters } from "~/lib/format";
+import skipMissingItems from "~/lib/skipMissingItems";
 import { createStyles } from "~/theme";
 
 import AdminRow from "./AdminRow";
@@ -117,9 +118,9 @@ export default function AdminList({
       <FlashList
         data={isShowingActive ? activeMatches : inactiveMatches}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => (
+        renderItem={skipMissingItems(({ item }) => (
           <AdminRow syncState={item.syncState} {...getRowProps(item)} />
-        )}
+        ))}
         ListEmptyComponent={emptyState}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
