@@ -16,7 +16,7 @@ function isInRegion({ lat, lng }, region) {
  */
 export default function useFollowRoute(mapRef, routePoints) {
   const regionRef = useRef(null);
-  const previousEndRef = useRef(null);
+  const previousEndRef = useRef(routePoints.at(-1));
 
   useEffect(() => {
     const region = regionRef.current;

@@ -12,6 +12,7 @@ import useNow from "~/hooks/useNow";
 import useRefreshControl from "~/hooks/useRefreshControl";
 import useUserScope from "~/hooks/useUserScope";
 import useUserStore from "~/hooks/useUserStore";
+import skipMissingItems from "~/lib/skipMissingItems";
 import { createStyles } from "~/theme";
 
 import RecordingButtons from "./RecordingButtons";
@@ -51,9 +52,9 @@ export default function Tracks({ route }) {
       <FlashList
         data={result.documents.filter(({ id }) => id !== liveTrackId)}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => (
+        renderItem={skipMissingItems(({ item }) => (
           <TrackRow track={item} nowMs={nowMs} style={styles.row} />
-        )}
+        ))}
         ListHeaderComponent={isOwnList ? <RecordingPanel /> : null}
         ListEmptyComponent={
           <TrackPlaceholder
