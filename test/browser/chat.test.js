@@ -1,5 +1,6 @@
 import { addMessage } from "../support/chatHelpers";
 import { seedCompany } from "../support/seedCompany";
+import waitUntil from "../support/waitUntil";
 import setUpBrowser from "./support/setUpBrowser";
 
 const openPhone = setUpBrowser();
@@ -77,13 +78,20 @@ test("opens at the newest message and loads older ones without moving the rest",
       release.then(() => fetchDocuments(query));
   });
 
-  await thread.getByTestId("message-list").evaluate((list) => {
-    const scroller = [list, ...list.querySelectorAll("div")].find(
-      (node) => node.scrollHeight > node.clientHeight + 100,
-    );
-    scroller.scrollTop = scroller.scrollHeight;
-  });
-  await getMessage(6).waitFor();
+  // The list measures its rows as they come into view, so its end moves.
+  await waitUntil(
+    async () => {
+      await thread.getByTestId("message-list").evaluate((list) => {
+        for (const node of [list, ...list.querySelectorAll("div")]) {
+          if (getComputedStyle(node).overflowY === "auto") {
+            node.scrollTop = node.scrollHeight;
+          }
+        }
+      });
+      return getMessage(6).isVisible();
+    },
+    { timeoutMs: 20_000 },
+  );
   await page.waitForTimeout(500);
   const expectedY = (await getMessage(8).boundingBox()).y;
   await page.evaluate(() => globalThis.releasePage());
