@@ -8,6 +8,7 @@ export const PORTS = {
   firestore: 8080,
   firestoreWebSocket: 9150,
   functions: 5001,
+  hub: 4400,
   backend: 9400,
   smtp: 9425,
   phone: 8081,

@@ -6,6 +6,7 @@ import { parseArgs } from "node:util";
 
 import runCommand, { CommandError } from "./runCommand.mjs";
 import runJest from "./runJest.mjs";
+import setTriggersEnabled from "./setTriggersEnabled.mjs";
 import { ensureBackend } from "./startBackend.mjs";
 
 const PROGRESS_INTERVAL_MS = 1000;
@@ -48,6 +49,9 @@ await runCommand(async ({ addCleanup }) => {
   // Cleanups run in reverse, so the result is the last line.
   addCleanup(() => printResult(resultFile));
   await ensureBackend({ addCleanup });
+  // The emulator would spend most of the run on flags and pushes, which this test does not check.
+  await setTriggersEnabled(false);
+  addCleanup(() => setTriggersEnabled(true));
 
   fs.watchFile(resultFile, { interval: PROGRESS_INTERVAL_MS }, () =>
     printResult(resultFile),

@@ -14,6 +14,7 @@ const PORT_NAMES = [
   "firestore",
   "firestoreWebSocket",
   "functions",
+  "hub",
   "backend",
   "smtp",
 ];

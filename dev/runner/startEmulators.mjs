@@ -1,7 +1,7 @@
 import fs from "node:fs";
 import path from "node:path";
 
-import { PORTS, PROJECT_ID } from "../ports.mjs";
+import { LOOPBACK_HOST, PORTS, PROJECT_ID } from "../ports.mjs";
 import { ROOT_DIRECTORY } from "./paths.mjs";
 import startProcess from "./startProcess.mjs";
 
@@ -20,6 +20,7 @@ function buildConfig(host) {
         websocketPort: PORTS.firestoreWebSocket,
       },
       functions: { host, port: PORTS.functions },
+      hub: { host: LOOPBACK_HOST, port: PORTS.hub },
       ui: { enabled: false },
       singleProjectMode: false,
     },
