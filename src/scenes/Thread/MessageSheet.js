@@ -11,7 +11,7 @@ import useCompany from "~/hooks/useCompany";
 import useIsOffline from "~/hooks/useIsOffline";
 import useRunAction from "~/hooks/useRunAction";
 
-import useDialNumber from "./useDialNumber";
+import useDialNumber from "~/hooks/useDialNumber";
 
 /** What can be done with the message of `row`. It is closed without a row, or when nothing can. */
 export default function MessageSheet({ row, canFlag, onClose }) {

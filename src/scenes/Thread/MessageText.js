@@ -5,7 +5,7 @@ import Text from "~/components/Text";
 import useCompany from "~/hooks/useCompany";
 import { createStyles } from "~/theme";
 
-import useDialNumber from "./useDialNumber";
+import useDialNumber from "~/hooks/useDialNumber";
 
 /** The text as typed, with each phone number as a link to the dialler. */
 export default function MessageText({ text }) {

@@ -12,7 +12,7 @@ import EmptyThread from "./EmptyThread";
 import MessageList from "./MessageList";
 import MessageSheet from "./MessageSheet";
 import TaskHeader from "./TaskHeader";
-import useDialNumber from "./useDialNumber";
+import useDialNumber from "~/hooks/useDialNumber";
 import useThread from "./useThread";
 
 export default function Thread({ route }) {

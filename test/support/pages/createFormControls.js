@@ -1,15 +1,20 @@
 import { fireEvent } from "@testing-library/react-native";
 
-/** Actions that wait for their element on the phone's visible screen. */
+/**
+ * Actions that wait for their element on the phone's visible screen, but not for
+ * its handler, whose promise stays pending while a dialog is open.
+ */
 export default function createFormControls(phone) {
+  async function pressElement(query) {
+    fireEvent.press(await query);
+  }
+
   return {
-    fillField: async (testID, text) =>
-      fireEvent.changeText(await phone.screen.findByTestId(testID), text),
-    pressButton: async (testID) =>
-      fireEvent.press(await phone.screen.findByTestId(testID)),
-    pressText: async (text) =>
-      fireEvent.press(await phone.screen.findByText(text)),
-    pressLabel: async (label) =>
-      fireEvent.press(await phone.screen.findByLabelText(label)),
+    async fillField(testID, text) {
+      fireEvent.changeText(await phone.screen.findByTestId(testID), text);
+    },
+    pressButton: (testID) => pressElement(phone.screen.findByTestId(testID)),
+    pressText: (text) => pressElement(phone.screen.findByText(text)),
+    pressLabel: (label) => pressElement(phone.screen.findByLabelText(label)),
   };
 }

@@ -1,7 +1,8 @@
 import { useTranslation } from "react-i18next";
 
 import { useToast } from "~/components/FeedbackProvider";
-import useAdapters from "~/hooks/useAdapters";
+
+import useAdapters from "./useAdapters";
 
 /** Returns `dialNumber(phone)`, which opens the dialler or says that the device has none. */
 export default function useDialNumber() {
@@ -11,7 +12,7 @@ export default function useDialNumber() {
 
   return async function dialNumber(phone) {
     if (!(await links.dialNumber(phone))) {
-      showToast(t("chat.thread.noDialler", { phone }));
+      showToast(t("common.noDialler", { phone }));
     }
   };
 }
