@@ -33,7 +33,9 @@ export default function createServices({ adapters, firebase }) {
       const scope = await session.getState().getRestoredScope();
       if (scope) {
         await scope.stores.tracks.getState().handleBackgroundFixes(fixes);
-      } else {
+      } else if (
+        ["signedOut", "notEnabled"].includes(session.getState().phase)
+      ) {
         // The task's registration outlives the session that started it.
         await adapters.location.stopBackgroundUpdates();
       }

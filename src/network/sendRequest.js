@@ -34,7 +34,11 @@ const REASONS_BY_CODE = {
 };
 
 export function toNetworkError(error) {
-  if (error instanceof TimeoutError) {
+  // The SDK calls without a token when it could not reach Auth to refresh it.
+  if (
+    error instanceof TimeoutError ||
+    error.code === "functions/unauthenticated"
+  ) {
     return new NetworkError("unreachable", error.message);
   }
   const reason =

@@ -49,7 +49,7 @@ export default function createSyncStatus({
   }
 
   function updateStatus() {
-    const { itemCount, failedCount } = queue.state.getState();
+    const { actionCount: itemCount, failedCount } = queue.state.getState();
     const queryStatuses = Object.values(liveQueries.statuses.getState());
     const phase = getSyncPhase({
       isOnline: connection.isOnline(),

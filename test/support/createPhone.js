@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { setTimeout as delay } from "node:timers/promises";
 
 import { deleteApp } from "firebase/app";
 
@@ -9,6 +10,8 @@ import createEmulatorClient from "../../dev/createEmulatorClient";
 import createFakeAdapters from "../../dev/fakes/createFakeAdapters";
 import { unmountPhone, unmountTree } from "./phoneTree";
 import waitUntil from "./waitUntil";
+
+const DELETE_APP_TIMEOUT_MS = 1000;
 
 const phones = [];
 
@@ -65,7 +68,11 @@ export default function createPhone({ ports, ...deviceOptions } = {}) {
       phone.adapters.killProcess();
       unmountPhone(id);
       phone.services.dispose();
-      await deleteApp(phone.firebase.app);
+      // Deleting waits for Auth, which never finishes a storage call of a killed process.
+      await Promise.race([
+        deleteApp(phone.firebase.app),
+        delay(DELETE_APP_TIMEOUT_MS),
+      ]);
     },
 
     /** Kills the process and starts a new one on the same device. */

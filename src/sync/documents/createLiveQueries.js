@@ -64,6 +64,7 @@ export default function createLiveQueries({
       },
       onError(error) {
         listener.failureCount += 1;
+        listener.documentsByPath = new Map();
         const delayMs = getBackoffDelayMs(
           listener.failureCount,
           MAX_RESUBSCRIBE_DELAY_MS,

@@ -1,7 +1,7 @@
 import getBackoffDelayMs from "~/lib/async/getBackoffDelayMs";
 import { isTransientError } from "~/network/NetworkError";
 
-import selectBatch from "./selectBatch";
+import selectBatch, { MAX_BATCH_SIZE } from "./selectBatch";
 
 const MAX_RETRY_DELAY_MS = 30_000;
 
@@ -21,6 +21,8 @@ export default function createLaneRunner({
   const isolatedIds = new Set();
   let activeRequest = null;
   let activeFlush = null;
+  // Shrinks after a timeout, so that a slow link still gets requests through.
+  let maxBatchSize = MAX_BATCH_SIZE;
   let isDisposed = false;
 
   function selectNextBatch() {
@@ -31,6 +33,7 @@ export default function createLaneRunner({
       items: queue.iterateItems(),
       operations,
       lane,
+      maxBatchSize,
       // A deadline and not only a timer, because timers do not run in the background.
       isWaiting: ({ id }) => retriesByItemId.get(id)?.dueAt > performance.now(),
       mustSendAlone: ({ id }) => isolatedIds.has(id),
@@ -56,6 +59,7 @@ export default function createLaneRunner({
 
   async function handleFailure(items, error) {
     if (isTransientError(error)) {
+      maxBatchSize = Math.ceil(maxBatchSize / 2);
       scheduleRetry(items[0].id);
       if (error.reason === "unreachable") {
         onUnreachable();
@@ -73,6 +77,7 @@ export default function createLaneRunner({
     activeRequest = { items, controller };
     try {
       await sendItems(items, controller.signal);
+      maxBatchSize = Math.min(maxBatchSize * 2, MAX_BATCH_SIZE);
       for (const { id } of items) {
         clearRetry(id);
         isolatedIds.delete(id);

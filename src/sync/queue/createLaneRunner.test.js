@@ -77,6 +77,15 @@ test("stops after five refusals and keeps the item with its reason", async () =>
   ]);
 });
 
+test("halves a batch until it fits a slow link", async () => {
+  const names = Array(40).fill("a");
+  const { sentNames } = await runQueue(
+    names,
+    ({ length }) => length > 10 && new NetworkError("unreachable", "timeout"),
+  );
+  expect(sentNames).toEqual(names);
+});
+
 test("delivers the other items of a batch that has one refused item", async () => {
   const { sentNames } = await runQueue(
     ["a", "refused", "c"],

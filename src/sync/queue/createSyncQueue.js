@@ -25,9 +25,11 @@ export function hasItemFailed(item) {
 export default function createSyncQueue({ storage, clock, view, operations }) {
   const itemsById = new Map();
   const failedIds = new Set();
+  const idsByListKey = new Map();
   const runSerially = createSerialRunner();
   const state = createStore(() => ({
     itemCount: 0,
+    actionCount: 0,
     failedCount: 0,
     revision: 0,
     progressById: {},
@@ -39,6 +41,11 @@ export default function createSyncQueue({ storage, clock, view, operations }) {
       itemId: item.id,
       writes: operations[item.type].getWrites?.(item.payload) ?? [],
     };
+  }
+
+  /** Items with one list key are one action to the user, such as the updates of a track. */
+  function getListKey({ id, type, payload }) {
+    return operations[type].getListKey?.(payload) ?? id;
   }
 
   function isReadableItem(item) {
@@ -53,6 +60,7 @@ export default function createSyncQueue({ storage, clock, view, operations }) {
   function publishState() {
     state.setState(({ revision }) => ({
       itemCount: itemsById.size,
+      actionCount: idsByListKey.size,
       failedCount: failedIds.size,
       revision: revision + 1,
     }));
@@ -60,7 +68,12 @@ export default function createSyncQueue({ storage, clock, view, operations }) {
 
   /** Updates the item in memory and returns its `syncState`. */
   function setItem(item) {
+    const listKey = getListKey(item);
     itemsById.set(item.id, item);
+    idsByListKey.set(
+      listKey,
+      (idsByListKey.get(listKey) ?? new Set()).add(item.id),
+    );
     if (hasItemFailed(item)) {
       failedIds.add(item.id);
       return "failed";
@@ -70,9 +83,14 @@ export default function createSyncQueue({ storage, clock, view, operations }) {
   }
 
   function forgetItems(items) {
-    for (const { id } of items) {
-      itemsById.delete(id);
-      failedIds.delete(id);
+    for (const item of items) {
+      const listKey = getListKey(item);
+      itemsById.delete(item.id);
+      failedIds.delete(item.id);
+      idsByListKey.get(listKey)?.delete(item.id);
+      if (idsByListKey.get(listKey)?.size === 0) {
+        idsByListKey.delete(listKey);
+      }
     }
     publishState();
   }
@@ -100,6 +118,7 @@ export default function createSyncQueue({ storage, clock, view, operations }) {
 
   return {
     state,
+    getListKey,
     getItem: (itemId) => itemsById.get(itemId),
     getItems: () => [...itemsById.values()],
     iterateItems: () => itemsById.values(),

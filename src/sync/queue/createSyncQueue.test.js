@@ -8,6 +8,7 @@ import createSyncQueue from "./createSyncQueue";
 
 const PATH = "notes/a";
 const operations = {
+  appendPoints: { getListKey: () => "track" },
   editNote: { getWrites: (data) => [{ type: "merge", path: PATH, data }] },
 };
 
@@ -82,6 +83,16 @@ test("adds nothing for an id that is still queued", async () => {
     queue.enqueueWrite("editNote", {}, "a"),
   ]);
   expect(queue.getItems()).toHaveLength(1);
+});
+
+test("counts the items of one list key as one action", async () => {
+  const { queue } = await openQueue();
+  await Promise.all(
+    ["appendPoints", "appendPoints", "editNote"].map((type) =>
+      queue.enqueueWrite(type, {}),
+    ),
+  );
+  expect(queue.state.getState().actionCount).toBe(2);
 });
 
 test.each([

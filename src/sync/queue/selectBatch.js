@@ -1,6 +1,6 @@
 import { hasItemFailed } from "./createSyncQueue";
 
-const MAX_BATCH_SIZE = 50;
+export const MAX_BATCH_SIZE = 50;
 // The rules may look up one document per group, and a transaction allows 20 lookups.
 const MAX_BATCH_GROUP_COUNT = 12;
 
@@ -14,6 +14,7 @@ export default function selectBatch({
   lane,
   isWaiting,
   mustSendAlone,
+  maxBatchSize = MAX_BATCH_SIZE,
 }) {
   const blockedGroups = new Set();
   const batchGroups = new Set();
@@ -39,7 +40,7 @@ export default function selectBatch({
     batch.push(item);
     groups.forEach((group) => batchGroups.add(group));
     if (
-      batch.length === MAX_BATCH_SIZE ||
+      batch.length === maxBatchSize ||
       batchGroups.size >= MAX_BATCH_GROUP_COUNT
     ) {
       break;

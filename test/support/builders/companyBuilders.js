@@ -23,6 +23,7 @@ export function buildUser(overrides = {}) {
     companyId: "company",
     name: "Maya Reyes",
     email: "maya@northside.example",
+    previousNames: [],
     phone: null,
     role: "employee",
     active: true,
