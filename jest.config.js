@@ -1,3 +1,5 @@
+const os = require("node:os");
+
 const expoPreset = require("jest-expo/jest-preset");
 
 const TIME_ZONE = require("./test/support/timeZone");
@@ -66,6 +68,11 @@ function withEmulators(project, ...setupFilesAfterEnv) {
 
 module.exports = {
   testTimeout: 120_000,
+  // Tests mostly wait for the emulators, so two cores still run two workers.
+  maxWorkers: Math.min(4, Math.max(2, os.availableParallelism() - 1)),
+  workerIdleMemoryLimit: "1GB",
+  // Firestore's gRPC channels outlive a killed phone.
+  forceExit: true,
   projects: [
     {
       ...nativeProject,
@@ -97,6 +104,11 @@ module.exports = {
       ...withEmulators(nodeProject),
       displayName: "browser",
       testMatch: ["<rootDir>/test/browser/**/*.test.js"],
+    },
+    {
+      ...nodeProject,
+      displayName: "indexes",
+      testMatch: ["<rootDir>/test/indexes/*.test.js"],
     },
   ],
 };

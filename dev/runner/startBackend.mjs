@@ -40,12 +40,13 @@ export async function checkBackendPrerequisites() {
 export async function startBackend({
   addCleanup,
   host = LOOPBACK_HOST,
+  functionsSource,
   onMail,
 }) {
   const devBackend = await startDevBackend({ host, onMail });
   addCleanup(devBackend.stop);
 
-  const emulators = startEmulators({ host });
+  const emulators = startEmulators({ host, functionsSource });
   addCleanup(emulators.stop);
   await reportProgress("Starting the Firebase emulators", emulators.ready);
   return emulators;

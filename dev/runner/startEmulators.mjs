@@ -8,10 +8,10 @@ import startProcess from "./startProcess.mjs";
 // Generated on each start, because the CLI takes hosts and ports only from a file.
 const CONFIG_FILE_NAME = "firebase.dev.json";
 
-function buildConfig(host) {
+function buildConfig(host, functionsSource) {
   return {
     firestore: { rules: "firestore.rules" },
-    functions: { source: "dev/functions" },
+    functions: { source: functionsSource },
     emulators: {
       auth: { host, port: PORTS.auth },
       firestore: {
@@ -28,10 +28,13 @@ function buildConfig(host) {
 }
 
 /** Starts the Auth, Firestore and Functions emulators. Returns the handle of startProcess. */
-export default function startEmulators({ host }) {
+export default function startEmulators({
+  host,
+  functionsSource = "dev/functions",
+}) {
   fs.writeFileSync(
     path.join(ROOT_DIRECTORY, CONFIG_FILE_NAME),
-    JSON.stringify(buildConfig(host), null, 2),
+    JSON.stringify(buildConfig(host, functionsSource), null, 2),
   );
 
   return startProcess({

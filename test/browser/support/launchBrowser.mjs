@@ -2,7 +2,7 @@ import { chromium } from "playwright-core";
 
 import { findChromium } from "../../../dev/runner/prerequisites.mjs";
 
-export default function launchBrowser() {
+export default function launchBrowser(extraArgs = []) {
   return chromium.launch({
     executablePath: findChromium(),
     args: [
@@ -10,6 +10,7 @@ export default function launchBrowser() {
       "--disable-component-update",
       "--disable-sync",
       "--disable-quic",
+      ...extraArgs,
     ],
   });
 }
