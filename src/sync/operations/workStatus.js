@@ -14,6 +14,7 @@ function buildPresence({ status, at, lat, lng, accuracyM }) {
 
 export default {
   setWorkStatus: {
+    isBatchable: true,
     getGroupKeys: () => ["workStatus"],
     getWrites: ({ entryId, entry }) => [
       {
