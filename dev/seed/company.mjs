@@ -10,7 +10,7 @@ export default function buildCompany({ companyId, timeline }) {
     countryCode: "US",
     // The schedule follows this machine's clock, so the server's text does too.
     timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
-    dispatchPhone: "+16175550100",
+    dispatchPhone: "+1 617 555 0100",
     active: true,
     seatLimit: 12,
     createdAt: timeline.toInstant("09:00", -90),

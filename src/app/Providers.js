@@ -13,10 +13,13 @@ import i18n from "~/i18n";
 import { FormattersProvider } from "~/lib/format";
 import { ThemeProvider } from "~/theme";
 
+import useSessionKey from "./useSessionKey";
+
 export default function Providers({ services, children }) {
   const [locale] = useState(() => services.adapters.device.getLocale());
   const themeMode = useStore(services.preferences, (state) => state.themeMode);
   const scope = useStore(services.session, (state) => state.scope);
+  const sessionKey = useSessionKey(scope);
 
   return (
     <GestureHandlerRootView style={styles.root}>
@@ -27,7 +30,7 @@ export default function Providers({ services, children }) {
               <FormattersProvider locale={locale}>
                 <ThemeProvider mode={themeMode}>
                   {/* Sheets render in FeedbackProvider's portal. The key closes them when the scope ends. */}
-                  <UserScopeContext key={scope ? "user" : "none"} value={scope}>
+                  <UserScopeContext key={sessionKey} value={scope}>
                     <FeedbackProvider>{children}</FeedbackProvider>
                   </UserScopeContext>
                 </ThemeProvider>

@@ -33,8 +33,8 @@ export default function MainNavigator({ onReady }) {
             borderTopRightRadius: 0,
             borderBottomRightRadius: 0,
           },
-          // On iOS the stack's back gesture starts at the same edge.
-          swipeEnabled: false,
+          // On iOS the stack's back gesture starts at the same edge. A swipe still closes the menu.
+          swipeEdgeWidth: 0,
         }}
       >
         <Drawer.Screen name="Main" component={MainStack} />

@@ -45,6 +45,15 @@ describe("statuses", () => {
     expect(statusKinds.Coffee).toBe("break");
   });
 
+  it("removes one after a confirmation", async () => {
+    await admin.pressLabel("Edit Lunch");
+    await admin.pressButton("remove-status");
+    await admin.confirmDialog();
+
+    const saved = await waitForCompany(({ statuses }) => statuses.length < 4);
+    expect(saved.statuses).toEqual(["On the way", "Working", "Off duty"]);
+  });
+
   it("reorders them", async () => {
     await admin.pressLabel("Move Working up");
 

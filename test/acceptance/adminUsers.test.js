@@ -30,7 +30,7 @@ describe("people", () => {
     await admin.fillField("user-name", "Maya Reyes-Kim");
     await admin.fillField("user-phone", "617 555 0142");
     await admin.submitForm();
-    await phone.screen.findByLabelText("Waiting to send");
+    await phone.screen.findByLabelText("Waiting to sync");
 
     phone.setOnline(true);
 

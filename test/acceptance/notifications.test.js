@@ -62,6 +62,16 @@ test("opens the thread of a notification that cold-starts the app", async () => 
   );
 });
 
+test("opens Tracks from the notification of a recording that ended", async () => {
+  const phone = await openWithPush();
+
+  phone.adapters.notifications.tapNotification({ data: { type: "recording" } });
+
+  expect(
+    await phone.screen.findByRole("heading", { name: "Tracks" }),
+  ).toBeOnTheScreen();
+});
+
 test("shows no banner for the thread on screen", async () => {
   const phone = await openWithPush();
   await createChatPage(phone).openThread(company.employee.id);

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { useToast } from "~/components/FeedbackProvider";
+import useAdapters from "~/hooks/useAdapters";
 import useLeaveGuard from "~/hooks/useLeaveGuard";
 import useSchemaForm from "~/hooks/useSchemaForm";
 
@@ -10,6 +11,7 @@ import useSchemaForm from "~/hooks/useSchemaForm";
  */
 export default function useEditorForm({ onSave, ...formOptions }) {
   const navigation = useNavigation();
+  const { haptics } = useAdapters();
   const showToast = useToast();
   const form = useSchemaForm({
     ...formOptions,
@@ -18,6 +20,7 @@ export default function useEditorForm({ onSave, ...formOptions }) {
   const allowLeaving = useLeaveGuard(form.isDirty);
 
   function closeEditor(message) {
+    haptics.playFeedback("success");
     allowLeaving();
     // The user can leave while a request is in flight.
     if (navigation.isFocused()) {

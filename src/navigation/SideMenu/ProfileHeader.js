@@ -65,6 +65,8 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     gap: spacing.md,
     padding: spacing.lg,
     backgroundColor: colors.header,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
   },
   identity: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   names: { flex: 1 },

@@ -111,7 +111,7 @@ export default function AdminStatuses() {
         <Banner
           isRounded
           icon="clock-outline"
-          message={t("admin.syncState.pending")}
+          message={t("admin.statuses.pending")}
         />
       ) : null}
       <Sheet

@@ -6,7 +6,7 @@ import ListRow from "~/components/ListRow";
 import useCurrentUser from "~/hooks/useCurrentUser";
 import useIsOffline from "~/hooks/useIsOffline";
 
-import PasswordSectionDialog from "./PasswordSectionDialog";
+import PasswordDialog from "./PasswordDialog";
 
 export default function PasswordSection() {
   const { t } = useTranslation();
@@ -25,10 +25,7 @@ export default function PasswordSection() {
         testID="open-password-dialog"
       />
       {isDialogOpen ? (
-        <PasswordSectionDialog
-          email={email}
-          onClose={() => setIsDialogOpen(false)}
-        />
+        <PasswordDialog email={email} onClose={() => setIsDialogOpen(false)} />
       ) : null}
     </Card>
   );

@@ -1,10 +1,5 @@
 import groupBy from "~/lib/report/groupBy";
-import operations from "~/sync/operations";
 import { hasItemFailed } from "~/sync/queue/createSyncQueue";
-
-function getListKey({ id, type, payload }) {
-  return operations[type].getListKey?.(payload) ?? id;
-}
 
 function buildSection(titleKey, itemGroups) {
   const rows = itemGroups.map((items) => ({ id: items[0].id, items }));
@@ -12,7 +7,7 @@ function buildSection(titleKey, itemGroups) {
 }
 
 /** Failed items first, each alone; then pending ones, with a track's updates as one row. */
-export default function buildRows(items) {
+export default function buildRows(items, getListKey) {
   const pendingItems = items.filter((item) => !hasItemFailed(item));
   return [
     ...buildSection(

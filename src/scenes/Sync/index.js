@@ -12,6 +12,7 @@ import useIsOffline from "~/hooks/useIsOffline";
 import useNow from "~/hooks/useNow";
 import useRefreshControl from "~/hooks/useRefreshControl";
 import useUserScope from "~/hooks/useUserScope";
+import skipMissingItems from "~/lib/skipMissingItems";
 import { hasItemFailed } from "~/sync/queue/createSyncQueue";
 import { createStyles } from "~/theme";
 
@@ -47,10 +48,10 @@ export default function Sync() {
   return (
     <Screen footer={footer} testID="sync-screen">
       <FlashList
-        data={buildRows(items)}
+        data={buildRows(items, queue.getListKey)}
         keyExtractor={({ id }) => id}
         getItemType={({ titleKey }) => (titleKey ? "title" : "item")}
-        renderItem={({ item }) =>
+        renderItem={skipMissingItems(({ item }) =>
           item.titleKey ? (
             <SectionTitle title={t(item.titleKey)} style={styles.row} />
           ) : (
@@ -59,8 +60,8 @@ export default function Sync() {
               nowMs={nowMs}
               style={styles.row}
             />
-          )
-        }
+          ),
+        )}
         ListHeaderComponent={
           <Card>
             <SyncIndicator testID="sync-summary" />

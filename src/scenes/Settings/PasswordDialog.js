@@ -9,7 +9,7 @@ import PasswordForm from "~/containers/PasswordForm";
 import useServices from "~/hooks/useServices";
 
 /** Firebase changes a password only after a recent sign-in, which a mailed code provides. */
-export default function PasswordSectionDialog({ email, onClose }) {
+export default function PasswordDialog({ email, onClose }) {
   const { t } = useTranslation();
   const showToast = useToast();
   const { requestCode, signInWithToken, setPassword } =
