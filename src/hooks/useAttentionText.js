@@ -27,7 +27,7 @@ function describeLateTask({ task }, { t, formatters, nowMs }) {
   };
 }
 
-function describeSilentUser({ user }, { t, formatters, nowMs }) {
+function describeMissingPosition({ user }, { t, formatters, nowMs }) {
   return {
     title: t("board.attention.noPosition"),
     summaryParts: [
@@ -77,7 +77,10 @@ function describeFlag({ flag }, context) {
   };
 }
 
-const DESCRIBERS = { late: describeLateTask, noPosition: describeSilentUser };
+const DESCRIBERS = {
+  late: describeLateTask,
+  noPosition: describeMissingPosition,
+};
 
 /** Returns the `title`, one-line `summary` and longer `detail` of an attention item. */
 export default function useAttentionText(item, nowMs) {

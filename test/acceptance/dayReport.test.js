@@ -17,29 +17,32 @@ describe("a recorded day", () => {
     task = await seedWorkday(company, REPORT_DAY);
   });
 
-  async function openReport(user) {
+  async function openRoute(user, routeName, params) {
     const phone = await openApp(user);
     await phone.screen.findByTestId("open-menu");
-    phone.services.navigationRef.navigate("DayReport", {
-      userId: company.employee.id,
-      day: REPORT_DAY,
-    });
+    phone.services.navigationRef.navigate(routeName, params);
     await phone.screen.findByText("Stopped 50 min");
     return phone;
   }
 
   test("shows an employee their totals", async () => {
-    const { screen } = await openReport(company.employee);
+    const { screen } = await openRoute(company.employee, "DayReport", {
+      day: REPORT_DAY,
+    });
 
     expect(
       await screen.findByLabelText("On duty: 2 h 30 min"),
     ).toBeOnTheScreen();
     expect(screen.getByLabelText("Working: 2 h")).toBeOnTheScreen();
-    expect(screen.getByLabelText("Distance: 12.3 km")).toBeOnTheScreen();
+    expect(await screen.findByLabelText("Distance: 12.3 km")).toBeOnTheScreen();
   });
 
   test("shows a dispatcher a task's plan, actual times and evidence", async () => {
-    const { screen } = await openReport(company.dispatcher);
+    const { screen } = await openRoute(company.dispatcher, "Employee", {
+      userId: company.employee.id,
+      day: REPORT_DAY,
+      screen: "EmployeeReport",
+    });
 
     const card = within(screen.getByTestId(`report-task-${task.id}`));
     for (const text of [
@@ -49,7 +52,7 @@ describe("a recorded day", () => {
       "45 min",
       "Started on site",
     ]) {
-      expect(card.getByText(text)).toBeOnTheScreen();
+      expect(await card.findByText(text)).toBeOnTheScreen();
     }
   });
 });

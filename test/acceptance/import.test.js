@@ -98,7 +98,7 @@ test("uses the pin that the dispatcher sets where only the street is known", asy
     content: "title,date,address\nA,2027-03-02,9999 Prospect St",
   });
   await pressText(/Only the street was found/);
-  fireEvent(await phone.screen.findByTestId("import-pin-map"), "press", {
+  fireEvent(await phone.screen.findByTestId("pin-map"), "press", {
     lat: 42.37,
     lng: -71.1,
   });
@@ -106,6 +106,21 @@ test("uses the pin that the dispatcher sets where only the street is known", asy
   await pressText("Import 1 task");
 
   expect(await listImportedTasks()).toMatchObject([{ lat: 42.37, lng: -71.1 }]);
+});
+
+test("shows the pins on a map, where one can be removed", async () => {
+  await chooseFile({ content: TASK_FILE });
+  await pressText("Map");
+  fireEvent.press(
+    await phone.screen.findByLabelText("Fix boiler, 45 Prospect Street"),
+  );
+  await pressText("Import without a pin");
+  await pressText("Import 2 tasks");
+
+  expect((await listImportedTasks())[1]).toMatchObject({
+    address: "45 Prospect Street",
+    lat: null,
+  });
 });
 
 test("resumes a failed save", async () => {

@@ -32,6 +32,9 @@ async function captureImport(phone) {
   await captureWhenShown(phone, "Which date is", "import-date-question");
   await findVisibleText(phone, "Day first").click();
   await captureWhenShown(phone, "Annual boiler service", "import-preview");
+  await phone.page.getByTestId("import-toggle-map").click();
+  await phone.captureState("import-map");
+  await phone.page.getByTestId("import-toggle-map").click();
   await phone.page.getByTestId("filter-skipped").click();
   await captureWhenShown(phone, "is not a date", "import-skipped");
   await phone.page.getByTestId("filter-check").click();

@@ -3,18 +3,18 @@ import { View } from "react-native";
 
 import Text from "~/components/Text";
 import useNow from "~/hooks/useNow";
+import usePlannedTimeFormatter from "~/hooks/usePlannedTimeFormatter";
 import { useFormatters } from "~/lib/format";
-import { hasPin, hasTimeWindow } from "~/lib/tasks/dayRules";
+import { hasPin } from "~/lib/tasks/dayRules";
 
 /** The time that the candidates are checked against, and how they are ordered. */
 export default function TaskSummary({ task }) {
   const { t } = useTranslation();
-  const { formatDay, formatTimeRange } = useFormatters();
+  const { formatDay } = useFormatters();
+  const formatPlannedTime = usePlannedTimeFormatter();
   const when = t("common.format.dateTime", {
     day: formatDay(task.scheduledDate, useNow()),
-    time: hasTimeWindow(task)
-      ? formatTimeRange(task.plannedStart, task.plannedEnd)
-      : t("board.anyTime"),
+    time: formatPlannedTime(task),
   });
 
   return (

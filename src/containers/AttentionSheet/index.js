@@ -5,17 +5,16 @@ import { View } from "react-native";
 
 import Button from "~/components/Button";
 import ButtonRow from "~/components/ButtonRow";
-import { useToast } from "~/components/FeedbackProvider";
 import Sheet from "~/components/Sheet";
 import Text from "~/components/Text";
 import AssigneeSheet from "~/containers/AssigneeSheet";
 import useActions from "~/hooks/useActions";
-import useAdapters from "~/hooks/useAdapters";
 import useAttentionText from "~/hooks/useAttentionText";
 import useDispatchActions from "~/hooks/useDispatchActions";
 import useMember from "~/hooks/useMember";
 import useMemberContact from "~/hooks/useMemberContact";
 import useNow from "~/hooks/useNow";
+import useReviewItems from "~/hooks/useReviewItems";
 import useRunAction from "~/hooks/useRunAction";
 import useTask from "~/hooks/useTask";
 import listRemedies from "~/lib/dispatch/listRemedies";
@@ -28,10 +27,9 @@ export default function AttentionSheet({ item, isTaskShown, onClose }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const { haptics } = useAdapters();
-  const showToast = useToast();
+  const reviewItems = useReviewItems();
   const runAction = useRunAction();
-  const { reviewAttentionItem } = useActions("dispatch");
+  const { reviewFlag } = useActions("dispatch");
   const { task } = useTask(item.taskId);
   const actions = useDispatchActions(task);
   const member = useMember(item.userId);
@@ -39,30 +37,32 @@ export default function AttentionSheet({ item, isTaskShown, onClose }) {
   const { title, summary, detail } = useAttentionText(item, useNow());
   const [isAssigning, setIsAssigning] = useState(false);
   const isReviewed = Boolean(item.flag?.reviewedAt);
+  const unreviewedFlag = isReviewed ? null : item.flag;
 
   const closeAndRun = (action) => () => {
     onClose();
     action();
   };
 
-  /** A remedy that settles the task also reviews its flag. */
+  /** Reviews the flag when `remedy` resolves to true. */
   async function reviewIfDone(remedy) {
-    if ((await remedy) && item.flag && !isReviewed) {
-      await runAction(() => reviewAttentionItem(item));
+    if ((await remedy) && unreviewedFlag) {
+      await runAction(() => reviewFlag(unreviewedFlag));
     }
   }
 
-  async function reviewItem() {
-    if (await runAction(() => reviewAttentionItem(item))) {
-      haptics.playFeedback("success");
-      showToast(t("board.attention.reviewedToast"));
-    }
+  function openEditor(section) {
+    navigation.navigate("TaskEditor", {
+      taskId: task.id,
+      flagId: unreviewedFlag?.id,
+      section,
+    });
   }
 
   const handlersByRemedy = {
     reassign: () => setIsAssigning(true),
-    reschedule: closeAndRun(actions.editTask),
-    edit: closeAndRun(actions.editTask),
+    reschedule: closeAndRun(() => openEditor("when")),
+    edit: closeAndRun(() => openEditor()),
     waive: closeAndRun(() => reviewIfDone(actions.waiveScan())),
     cancel: closeAndRun(() => reviewIfDone(actions.cancelTask())),
     open: closeAndRun(() =>
@@ -130,7 +130,7 @@ export default function AttentionSheet({ item, isTaskShown, onClose }) {
         <Button
           icon="check"
           label={t("board.attention.review")}
-          onPress={closeAndRun(reviewItem)}
+          onPress={closeAndRun(() => reviewItems([item]))}
           testID="mark-reviewed"
         />
       )}

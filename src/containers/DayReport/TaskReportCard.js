@@ -5,18 +5,20 @@ import Card from "~/components/Card";
 import Pill from "~/components/Pill";
 import TaskStatusPill from "~/components/TaskStatusPill";
 import Text from "~/components/Text";
+import usePlannedTimeFormatter from "~/hooks/usePlannedTimeFormatter";
 import { useFormatters } from "~/lib/format";
-import { MINUTE_MS } from "~/lib/time";
+import { MINUTE_MS, toDateKey } from "~/lib/time";
 import { createStyles } from "~/theme";
 
 import listEvidence from "./listEvidence";
 
 const MAX_ON_TIME_DELAY_MS = 10 * MINUTE_MS;
 
-export default function TaskReportCard({ taskReport, onPress }) {
+export default function TaskReportCard({ taskReport, day, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const formatters = useFormatters();
+  const formatPlannedTime = usePlannedTimeFormatter();
   const { task, visit, startDelayMs, stopMs } = taskReport;
   const evidence =
     visit || stopMs > 0 ? listEvidence(taskReport, t, formatters) : [];
@@ -24,6 +26,16 @@ export default function TaskReportCard({ taskReport, onPress }) {
     startDelayMs === null
       ? null
       : describePunctuality(startDelayMs, t, formatters);
+
+  /** Prefixes `time` with its date when that is not the report's `day`. */
+  function addOtherDate(dateKey, time) {
+    return dateKey === day
+      ? time
+      : t("common.format.dateTime", {
+          day: formatters.formatDate(dateKey),
+          time,
+        });
+  }
 
   return (
     <Card onPress={onPress} testID={`report-task-${task.id}`}>
@@ -36,11 +48,14 @@ export default function TaskReportCard({ taskReport, onPress }) {
       <View style={styles.times}>
         <TimeRow
           label={t("report.planned")}
-          value={describePlan(task, t, formatters)}
+          value={addOtherDate(task.scheduledDate, formatPlannedTime(task))}
         />
         <TimeRow
           label={t("report.actual")}
-          value={describeVisit(taskReport, t, formatters)}
+          value={addOtherDate(
+            visit ? toDateKey(visit.from) : day,
+            describeVisit(taskReport, t, formatters),
+          )}
           note={punctuality}
         />
         {visit ? (
@@ -59,22 +74,6 @@ export default function TaskReportCard({ taskReport, onPress }) {
       ) : null}
     </Card>
   );
-}
-
-function describePlan(
-  { plannedStart, plannedEnd },
-  t,
-  { formatTime, formatTimeRange },
-) {
-  if (plannedStart !== null && plannedEnd !== null) {
-    return formatTimeRange(plannedStart, plannedEnd);
-  }
-  if (plannedStart !== null) {
-    return t("report.from", { time: formatTime(plannedStart) });
-  }
-  return plannedEnd === null
-    ? t("report.anyTime")
-    : t("report.until", { time: formatTime(plannedEnd) });
 }
 
 function describeVisit(

@@ -98,8 +98,13 @@ export default function DayReport({ userId, day }) {
         <TaskReportCard
           key={taskReport.task.id}
           taskReport={taskReport}
+          day={day}
           onPress={() =>
-            navigation.navigate("TaskDetail", { taskId: taskReport.task.id })
+            navigation.navigate(
+              "TaskDetail",
+              { taskId: taskReport.task.id },
+              { pop: true },
+            )
           }
         />
       ))}
@@ -107,7 +112,7 @@ export default function DayReport({ userId, day }) {
         <StopsCard
           stops={stops}
           onPressStop={({ trackId }) =>
-            navigation.navigate("TrackMap", { trackId })
+            navigation.navigate("TrackMap", { trackId }, { pop: true })
           }
         />
       ) : null}

@@ -95,6 +95,6 @@ export default function useDayReport(userId, day) {
   return {
     report,
     isConfirmed: sources.every((source) => source.isConfirmed),
-    hasError: sources.some((source) => source.hasError),
+    hasError: sources.some((source) => source.hasError || source.isDenied),
   };
 }

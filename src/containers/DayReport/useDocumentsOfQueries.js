@@ -47,5 +47,8 @@ export default function useDocumentsOfQueries(queries) {
     hasError: useStore(liveQueries.statuses, () =>
       listStatuses().includes("failed"),
     ),
+    isDenied: useStore(liveQueries.statuses, () =>
+      listStatuses().includes("denied"),
+    ),
   };
 }

@@ -1,4 +1,4 @@
-// An attention item is `{ id, kind, userId, taskId }`, plus the `flag`, late `task` or silent `user` that it stands for.
+// An attention item is `{ id, kind, userId, taskId }`, plus its source: a `flag`, a late `task` or a `user` without a position.
 import { getLatenessMs } from "~/lib/tasks/dayRules";
 
 export function toFlagItem(flag) {
@@ -29,12 +29,12 @@ function toNoPositionItem(user) {
 }
 
 /**
- * Lists what a dispatcher should look at: flags, newest first, then silent
- * phones, the late ones of `tasks`, and `overdueTasks`, most recent first.
+ * Returns the unreviewed items in this order: `flags`, newest first,
+ * `usersWithoutPosition`, the late `tasks`, and `overdueTasks`, most recent first.
  */
 export function listAttentionItems({
   flags,
-  silentUsers,
+  usersWithoutPosition,
   tasks,
   overdueTasks,
   reviewedAtById,
@@ -44,7 +44,7 @@ export function listAttentionItems({
     .sort((left, right) => right.at - left.at)
     .map(toFlagItem);
   const computedItems = [
-    ...silentUsers.map(toNoPositionItem),
+    ...usersWithoutPosition.map(toNoPositionItem),
     ...tasks.filter((task) => getLatenessMs(task, nowMs) > 0).map(toLateItem),
     ...overdueTasks.map(toLateItem).reverse(),
   ];

@@ -16,7 +16,7 @@ const LATE_TASK = buildDayTask("late", buildWindow("08:00", "08:30"));
 function listItems(sources) {
   return listAttentionItems({
     flags: [],
-    silentUsers: [],
+    usersWithoutPosition: [],
     tasks: [],
     overdueTasks: [],
     reviewedAtById: {},
@@ -25,13 +25,13 @@ function listItems(sources) {
   });
 }
 
-test("lists flags newest first, then silent phones, then late tasks", () => {
+test("lists flags newest first, then users without a position, then late tasks", () => {
   const items = listItems({
     flags: [
       { id: "old", kind: "problem", at: 1 },
       { id: "new", kind: "wrongTag", at: 2 },
     ],
-    silentUsers: [buildMember("ann")],
+    usersWithoutPosition: [buildMember("ann")],
     tasks: [LATE_TASK, buildDayTask("onTime", buildWindow("10:00", "11:00"))],
   });
 
@@ -63,7 +63,7 @@ test.each([
   [true, "08:44", true],
   [false, "08:00", false],
 ])(
-  "with isRecording %s and a position from %s, silence at 09:00 is %s",
+  "with isRecording %s and a position from %s, isRecordingWithoutPosition at 09:00 is %s",
   (isRecording, timeKey, isExpected) => {
     const user = buildMember("ann", {
       isRecording,

@@ -18,8 +18,6 @@ export default function buildTeam(members, tasks) {
         member,
         tasks: tasksByAssigneeId.get(member.id) ?? [],
       })),
-    unassignedTasks: (tasksByAssigneeId.get(null) ?? []).filter(
-      ({ status }) => status !== "cancelled",
-    ),
+    unassignedTasks: tasksByAssigneeId.get(null) ?? [],
   };
 }

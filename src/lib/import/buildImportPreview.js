@@ -8,8 +8,8 @@ import findAssignee from "./findAssignee";
 /**
  * Returns one item per row of the file, in file order. An item's `state` is
  * "invalid", "duplicate" (of an earlier row), "imported" (before), "check" (it
- * has an open question about its assignee or pin) or "ready". The last two have
- * the `task` to create, which an open question leaves unassigned or without a pin.
+ * has an unresolved assignee or pin) or "ready". The last two have
+ * the `task` to create, which lacks the unresolved value.
  *
  * `answers` holds the user's choices by the text that they concern:
  * `assigneeIds` (a user id or null) and `pins` (`{ lat, lng }` or null).
@@ -52,7 +52,8 @@ export default function buildImportPreview(
     if (reason) {
       return { ...item, state: "invalid", errors: [{ reason, values: {} }] };
     }
-    const state = assignee.isOpen || location.isOpen ? "check" : "ready";
+    const state =
+      assignee.isUnresolved || location.isUnresolved ? "check" : "ready";
     return { ...item, state, assignee, location, task };
   }
 
@@ -71,26 +72,31 @@ export default function buildImportPreview(
 
 function resolveAssignee(text, users, assigneeIds) {
   if (text === null) {
-    return { user: null, candidates: [], isOpen: false };
+    return { user: null, candidates: [], isUnresolved: false };
   }
   const { user, candidates } = findAssignee(text, users);
   return assigneeIds.has(text)
     ? {
         user: users.find(({ id }) => id === assigneeIds.get(text)) ?? null,
         candidates,
-        isOpen: false,
+        isUnresolved: false,
       }
-    : { user, candidates, isOpen: !user };
+    : { user, candidates, isUnresolved: !user };
 }
 
-// A wrong pin sends a technician astray and flags their arrival, so only an exact match is used unasked.
+// A wrong pin misdirects navigation and flags the arrival, so only an exact match needs no confirmation.
 function resolveLocation(address, matchesByAddress, pins) {
   const match = matchesByAddress.get(address) ?? null;
   if (pins.has(address)) {
-    return { match, pin: pins.get(address), isOpen: false };
+    return { match, pin: pins.get(address), isUnresolved: false };
   }
   const pin = match?.isExact ? match : null;
-  return { match, pin, isOpen: address !== null && !pin };
+  return { match, pin, isUnresolved: address !== null && !pin };
+}
+
+/** The pin of an item's `location`, or else its inexact match. A town's centre is never a site, so it gives null. */
+export function getSuggestedPin({ pin, match }) {
+  return pin ?? (match?.precision === "town" ? null : match);
 }
 
 function buildTask(row, assignee, pin) {

@@ -136,6 +136,13 @@ describe("repeats", () => {
     ).toBe("imported");
   });
 
+  // react-native-uuid's v5 differs from RFC 9562, so an upgrade of it can change the ids.
+  test("keeps the id that earlier releases gave a row", () => {
+    expect(
+      getImportedTaskId("a", { title: "Fix boiler", date: "2027-01-13" }),
+    ).toBe("a-37356432-6435-5335-b631-363638323064");
+  });
+
   test("gives the same row another id in another company", () => {
     expect(getImportedTaskId("a", { title: "A" })).not.toBe(
       getImportedTaskId("b", { title: "A" }),

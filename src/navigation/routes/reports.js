@@ -1,4 +1,4 @@
-import { DISPATCH_ROLES, ROLES } from "@crewline/functions/domain/roles";
+import { DISPATCH_ROLES } from "@crewline/functions/domain/roles";
 
 import DayReport from "~/scenes/DayReport";
 import Export from "~/scenes/Export";
@@ -8,9 +8,9 @@ export default [
   {
     name: "DayReport",
     component: DayReport,
-    roles: ROLES,
+    roles: ["employee"],
     titleKey: "report.title",
-    menu: { icon: "chart-box-outline", roles: ["employee"] },
+    menu: { icon: "chart-box-outline" },
   },
   {
     name: "Import",

@@ -1,17 +1,15 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import Screen from "~/components/Screen";
-import SearchField from "~/components/SearchField";
 import TopTabs from "~/components/TopTabs";
 import DayControls from "~/containers/DayControls";
 import useHeaderOptions from "~/hooks/useHeaderOptions";
 import useSelectedDay from "~/hooks/useSelectedDay";
-import { createStyles } from "~/theme";
 
 import { BoardContext } from "./BoardContext";
 import MapTab from "./MapTab";
+import SearchBar from "./SearchBar";
 import TeamTab from "./TeamTab";
 import TimelineTab from "./TimelineTab";
 import useBoardData from "./useBoardData";
@@ -24,7 +22,6 @@ const TABS = [
 
 export default function Board() {
   const { t } = useTranslation();
-  const styles = useStyles();
   const selection = useSelectedDay();
   const { day, isToday } = selection;
   const [isSearchOpen, setIsSearchOpen] = useState(false);
@@ -40,7 +37,7 @@ export default function Board() {
     subtitle: selection.label,
     actions: [
       {
-        icon: isSearchOpen ? "magnify-close" : "magnify",
+        icon: isSearchOpen ? "close" : "magnify",
         label: t(isSearchOpen ? "board.search.close" : "board.search.open"),
         onPress: toggleSearch,
         testID: "toggle-search",
@@ -53,15 +50,11 @@ export default function Board() {
     <Screen testID="board-screen">
       <DayControls selection={selection} />
       {isSearchOpen ? (
-        <View style={styles.search}>
-          <SearchField
-            autoFocus
-            value={searchText}
-            onChangeText={setSearchText}
-            placeholder={t("board.search.placeholder")}
-            testID="board-search"
-          />
-        </View>
+        <SearchBar
+          value={searchText}
+          onChangeText={setSearchText}
+          onClose={toggleSearch}
+        />
       ) : null}
       <BoardContext value={board}>
         <TopTabs
@@ -75,11 +68,3 @@ export default function Board() {
     </Screen>
   );
 }
-
-const useStyles = createStyles(({ colors, spacing }) => ({
-  search: {
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.sm,
-    backgroundColor: colors.surface,
-  },
-}));

@@ -33,7 +33,9 @@ export default function LatestRoute({ userId }) {
       isFlush
       title={t("board.employee.latestTrack")}
       accessibilityLabel={t("board.employee.openTrack")}
-      onPress={() => navigation.navigate("TrackMap", { trackId })}
+      onPress={() =>
+        navigation.navigate("TrackMap", { trackId }, { pop: true })
+      }
       testID="latest-route"
     >
       <MapView

@@ -56,7 +56,13 @@ export default function TasksTab({ navigation }) {
           day={number ? day : task.scheduledDate}
           nowMs={nowMs}
           caption={caption}
-          onPress={() => navigation.navigate("TaskDetail", { taskId: task.id })}
+          onPress={() =>
+            navigation.navigate(
+              "TaskDetail",
+              { taskId: task.id },
+              { pop: true },
+            )
+          }
         />
       </View>
     );

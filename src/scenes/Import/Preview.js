@@ -1,28 +1,22 @@
-import { FlashList } from "@shopify/flash-list";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
-import Banner from "~/components/Banner";
 import Button from "~/components/Button";
-import EmptyState from "~/components/EmptyState";
+import Fab from "~/components/Fab";
 import { useConfirm } from "~/components/FeedbackProvider";
 import FilterChips from "~/components/FilterChips";
 import Screen from "~/components/Screen";
-import SkeletonList from "~/components/SkeletonList";
 import useActions from "~/hooks/useActions";
-import useCompany from "~/hooks/useCompany";
-import useDocuments from "~/hooks/useDocuments";
 import useIsOffline from "~/hooks/useIsOffline";
 import useUserStore from "~/hooks/useUserStore";
 import buildImportPreview from "~/lib/import/buildImportPreview";
-import { getCompanyUsersQuery } from "~/network/queries/users";
-import { createStyles } from "~/theme";
+import { hasPin } from "~/lib/tasks/dayRules";
 
-import AssigneeSheet from "./AssigneeSheet";
 import ImportFooter from "./ImportFooter";
-import PinDialog from "./PinDialog";
-import RowCard from "./RowCard";
+import PinsMap, { hasSuggestedPin } from "./PinsMap";
+import RowAssigneeSheet from "./RowAssigneeSheet";
+import RowList from "./RowList";
+import RowPinPicker from "./RowPinPicker";
 
 const STATES_BY_FILTER = {
   all: ["ready", "check", "invalid", "duplicate", "imported"],
@@ -31,31 +25,34 @@ const STATES_BY_FILTER = {
   ready: ["ready"],
 };
 
+function selectItems(items, filter) {
+  return items.filter(({ state }) => STATES_BY_FILTER[filter].includes(state));
+}
+
 export default function Preview() {
   const { t } = useTranslation();
-  const styles = useStyles();
   const confirm = useConfirm();
   const isOffline = useIsOffline();
   const { saveTasks } = useActions("import");
   const checkedFile = useUserStore("import", (state) => state.checkedFile);
   const answers = useUserStore("import", (state) => state.answers);
-  const { documents: users, isLoading } = useDocuments(
-    getCompanyUsersQuery(useCompany().id),
-  );
+  const members = useUserStore("dispatch", (state) => state.members);
+  const [isMapSelected, setIsMapSelected] = useState(false);
   const [filter, setFilter] = useState("all");
   const [assigneeItem, setAssigneeItem] = useState(null);
   const [pinItem, setPinItem] = useState(null);
 
   const items = useMemo(
-    () => buildImportPreview(checkedFile, users, answers),
-    [answers, checkedFile, users],
+    () => buildImportPreview(checkedFile, members, answers),
+    [answers, checkedFile, members],
   );
-  const selectItems = (name) =>
-    items.filter(({ state }) => STATES_BY_FILTER[name].includes(state));
   const tasks = items.flatMap(({ task }) => task ?? []);
+  const shownItems = useMemo(() => selectItems(items, filter), [filter, items]);
+  const hasPins = shownItems.some(hasSuggestedPin);
+  const isMapShown = isMapSelected && hasPins;
 
   async function handleImport() {
-    const count = selectItems("check").length;
+    const count = selectItems(items, "check").length;
     const isConfirmed =
       count === 0 ||
       (await confirm({
@@ -71,9 +68,6 @@ export default function Preview() {
     }
   }
 
-  if (isLoading) {
-    return <SkeletonList />;
-  }
   return (
     <Screen
       header={
@@ -83,7 +77,7 @@ export default function Preview() {
           options={Object.keys(STATES_BY_FILTER).map((value) => ({
             value,
             label: t(`import.filter.${value}`),
-            count: selectItems(value).length,
+            count: selectItems(items, value).length,
           }))}
         />
       }
@@ -98,63 +92,41 @@ export default function Preview() {
         </ImportFooter>
       }
     >
-      <FlashList
-        key={filter}
-        data={selectItems(filter)}
-        keyExtractor={({ rowNumber }) => String(rowNumber)}
-        renderItem={({ item }) => (
-          <RowCard
-            item={item}
-            onPressAssignee={setAssigneeItem}
-            onPressAddress={setPinItem}
-          />
-        )}
-        ItemSeparatorComponent={Separator}
-        ListHeaderComponent={
-          checkedFile.ignoredColumns.length > 0 ? (
-            <Banner
-              isRounded
-              tone="warning"
-              message={t("import.ignoredColumns", {
-                columns: checkedFile.ignoredColumns.join(", "),
-              })}
-              style={styles.banner}
-            />
-          ) : null
-        }
-        ListEmptyComponent={
-          <EmptyState
-            isCompact
-            icon="check-all"
-            title={t(`import.emptyFilter.${filter}`)}
-          />
-        }
-        contentContainerStyle={styles.list}
-      />
+      {isMapShown ? (
+        <PinsMap key={filter} items={shownItems} onPressItem={setPinItem} />
+      ) : (
+        <RowList
+          key={filter}
+          items={shownItems}
+          ignoredColumns={checkedFile.ignoredColumns}
+          emptyTitle={t(`import.emptyFilter.${filter}`)}
+          onPressAssignee={setAssigneeItem}
+          onPressAddress={setPinItem}
+        />
+      )}
+      {hasPins ? (
+        <Fab
+          variant="tonal"
+          icon={isMapShown ? "format-list-bulleted" : "map-outline"}
+          label={t(isMapShown ? "import.showList" : "import.showMap")}
+          onPress={() => setIsMapSelected(!isMapSelected)}
+          testID="import-toggle-map"
+        />
+      ) : null}
       {assigneeItem ? (
-        <AssigneeSheet
+        <RowAssigneeSheet
           item={assigneeItem}
-          users={users}
+          users={members}
           onClose={() => setAssigneeItem(null)}
         />
       ) : null}
       {pinItem ? (
-        <PinDialog
+        <RowPinPicker
           item={pinItem}
-          tasks={tasks}
+          fallbackCenter={tasks.find(hasPin)}
           onClose={() => setPinItem(null)}
         />
       ) : null}
     </Screen>
   );
 }
-
-function Separator() {
-  return <View style={useStyles().separator} />;
-}
-
-const useStyles = createStyles(({ spacing }) => ({
-  list: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  banner: { marginBottom: spacing.md },
-  separator: { height: spacing.md },
-}));

@@ -5,6 +5,7 @@ import Banner from "~/components/Banner";
 import Button from "~/components/Button";
 import EmptyState from "~/components/EmptyState";
 import Screen from "~/components/Screen";
+import useTodayKey from "~/hooks/useTodayKey";
 import useUserStore from "~/hooks/useUserStore";
 
 import ChooseFileButton from "./ChooseFileButton";
@@ -17,6 +18,8 @@ export default function Result() {
     (task) => task.assigneeId === null,
   ).length;
   const [firstDay] = tasks.map((task) => task.scheduledDate).sort();
+  // Without a day, the Board follows the date at midnight.
+  const boardDay = firstDay === useTodayKey() ? undefined : firstDay;
 
   return (
     <Screen
@@ -25,7 +28,7 @@ export default function Result() {
         <>
           <Button
             label={t("import.openBoard")}
-            onPress={() => navigation.popTo("Board", { day: firstDay })}
+            onPress={() => navigation.popTo("Board", { day: boardDay })}
           />
           <ChooseFileButton variant="text" />
         </>

@@ -6,6 +6,7 @@ import Icon from "~/components/Icon";
 import Pill from "~/components/Pill";
 import Text from "~/components/Text";
 import Touchable from "~/components/Touchable";
+import usePlannedTimeFormatter from "~/hooks/usePlannedTimeFormatter";
 import { useFormatters } from "~/lib/format";
 import { createStyles } from "~/theme";
 
@@ -20,16 +21,14 @@ const PILLS_BY_STATE = {
 export default function RowCard({ item, onPressAssignee, onPressAddress }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatDate, formatTime, formatTimeRange } = useFormatters();
+  const { formatDate } = useFormatters();
+  const formatPlannedTime = usePlannedTimeFormatter();
   const { rowNumber, state, row, task, assignee, location, errors = [] } = item;
 
-  const times = [task?.plannedStart, task?.plannedEnd].filter(Boolean);
   const details = [
     t("import.row", { rowNumber }),
     row && formatDate(row.date),
-    times.length === 2
-      ? formatTimeRange(...times)
-      : times.map(formatTime).join(),
+    task && formatPlannedTime(task),
   ];
 
   return (
@@ -65,7 +64,7 @@ export default function RowCard({ item, onPressAssignee, onPressAddress }) {
       {task && row.assignee ? (
         <Question
           icon="account-outline"
-          isOpen={assignee.isOpen}
+          isUnresolved={assignee.isUnresolved}
           {...describeAssignee(item, t)}
           onPress={() => onPressAssignee(item)}
         />
@@ -73,7 +72,7 @@ export default function RowCard({ item, onPressAssignee, onPressAddress }) {
       {task && row.address ? (
         <Question
           icon={location.pin ? "map-marker-outline" : "map-marker-off-outline"}
-          isOpen={location.isOpen}
+          isUnresolved={location.isUnresolved}
           {...describeLocation(item, t)}
           onPress={() => onPressAddress(item)}
         />
@@ -83,7 +82,7 @@ export default function RowCard({ item, onPressAssignee, onPressAddress }) {
 }
 
 function describeAssignee({ row, assignee }, t) {
-  if (!assignee.isOpen) {
+  if (!assignee.isUnresolved) {
     return { title: assignee.user?.name ?? t("import.unassigned") };
   }
   return {
@@ -95,8 +94,8 @@ function describeAssignee({ row, assignee }, t) {
   };
 }
 
-function describeLocation({ row, location: { match, pin, isOpen } }, t) {
-  if (isOpen) {
+function describeLocation({ row, location: { match, pin, isUnresolved } }, t) {
+  if (isUnresolved) {
     return {
       title: row.address,
       hint: t(`import.pinHint.${match?.precision ?? "none"}`, {
@@ -104,7 +103,7 @@ function describeLocation({ row, location: { match, pin, isOpen } }, t) {
       }),
     };
   }
-  if (pin && pin === match) {
+  if (pin === match && match?.isExact) {
     return { title: match.label };
   }
   return {
@@ -113,14 +112,14 @@ function describeLocation({ row, location: { match, pin, isOpen } }, t) {
   };
 }
 
-function Question({ icon, title, hint, isOpen, onPress }) {
+function Question({ icon, title, hint, isUnresolved, onPress }) {
   const styles = useStyles();
-  const color = isOpen ? "warning" : "secondary";
+  const color = isUnresolved ? "warning" : "secondary";
 
   return (
     <Touchable
       onPress={onPress}
-      style={[styles.question, isOpen && styles.openQuestion]}
+      style={[styles.question, isUnresolved && styles.unresolved]}
     >
       <Icon name={icon} size={20} color={color} />
       <View style={styles.fill}>
@@ -153,7 +152,7 @@ const useStyles = createStyles(({ radii, sizes, spacing, tones }) => ({
     paddingVertical: 6,
     borderRadius: radii.field,
   },
-  openQuestion: {
+  unresolved: {
     marginTop: spacing.xs,
     backgroundColor: tones.warning.container,
   },

@@ -50,6 +50,7 @@ function AddressFields({ form, onMatchesLayout }) {
         }
       />
       <PinField
+        address={address}
         pin={pin}
         isUnconfirmed={isPinUnconfirmed({ subtype: "address", address, pin })}
         error={errors.pin?.message}

@@ -7,13 +7,18 @@ import Button from "~/components/Button";
 import FieldError from "~/components/FieldError";
 import Text from "~/components/Text";
 import Touchable from "~/components/Touchable";
+import PinPicker from "~/containers/PinPicker";
+import { buildPinMarker, getPinRegion } from "~/containers/PinPicker/pinMap";
 import useAdapters from "~/hooks/useAdapters";
 import { createStyles, useTheme } from "~/theme";
 
-import { buildPinMarker, getPinRegion } from "./pinMap";
-import PinPicker from "./PinPicker";
-
-export default function PinField({ pin, isUnconfirmed, error, onChange }) {
+export default function PinField({
+  address,
+  pin,
+  isUnconfirmed,
+  error,
+  onChange,
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { dark } = useTheme();
@@ -85,6 +90,7 @@ export default function PinField({ pin, isUnconfirmed, error, onChange }) {
       )}
       {isPicking ? (
         <PinPicker
+          address={address.trim()}
           initialPin={pin}
           onConfirm={onChange}
           onClose={() => setIsPicking(false)}
@@ -103,6 +109,6 @@ const useStyles = createStyles(({ radii, spacing }) => ({
     marginRight: -spacing.sm,
     marginBottom: -spacing.sm,
   },
-  hint: { flex: 1 },
+  hint: { flex: 1, paddingVertical: spacing.sm },
   missing: { gap: spacing.xs },
 }));

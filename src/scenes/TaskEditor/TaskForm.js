@@ -34,13 +34,18 @@ export default function TaskForm({ mode, sourceTask, params }) {
   const editedTask = mode === "edit" ? sourceTask : null;
   const initialValues = useInitialValues({ mode, sourceTask, params });
 
-  function scrollToFirstError(errors) {
-    const section = Object.keys(FIELDS_BY_SECTION).find((name) =>
-      FIELDS_BY_SECTION[name].some((field) => field in errors),
-    );
+  function scrollToSection(section) {
     scrollRef.current?.scrollTo({
       y: sectionYsRef.current[section] - spacing.lg,
     });
+  }
+
+  function scrollToFirstError(errors) {
+    scrollToSection(
+      Object.keys(FIELDS_BY_SECTION).find((name) =>
+        FIELDS_BY_SECTION[name].some((field) => field in errors),
+      ),
+    );
   }
 
   /** Moves the address field to the top, so that the keyboard leaves its matches visible. */
@@ -51,11 +56,16 @@ export default function TaskForm({ mode, sourceTask, params }) {
   }
 
   function handleSectionLayout(section, { nativeEvent }) {
+    const isFirstLayout = !(section in sectionYsRef.current);
     sectionYsRef.current[section] = nativeEvent.layout.y;
+    if (isFirstLayout && section === params.section) {
+      scrollToSection(section);
+    }
   }
 
   const form = useEditorForm({
     editedTask,
+    flagId: params.flagId,
     initialValues,
     onInvalid: scrollToFirstError,
   });

@@ -14,9 +14,10 @@ import {
 
 import useFieldErrorMessage from "./useFieldErrorMessage";
 
-/** The editor's form. It updates `editedTask`, or creates tasks when that is null. */
+/** The editor's form. It updates `editedTask`, or creates tasks when that is null. Saving a change reviews the flag `flagId`. */
 export default function useEditorForm({
   editedTask,
+  flagId,
   initialValues,
   onInvalid,
 }) {
@@ -25,7 +26,7 @@ export default function useEditorForm({
   const { haptics } = useAdapters();
   const showToast = useToast();
   const getMessage = useFieldErrorMessage();
-  const { createTasks, updateTask } = useActions("dispatch");
+  const { createTasks, updateTask, reviewFlag } = useActions("dispatch");
 
   function resolveValues(values) {
     const errors = Object.entries(findFormErrors(values, initialValues)).map(
@@ -47,7 +48,8 @@ export default function useEditorForm({
     showToast(t("editor.created", { count: schedules.length }), {
       action: {
         label: t("editor.open"),
-        onPress: () => navigation.navigate("TaskDetail", { taskId }),
+        onPress: () =>
+          navigation.navigate("TaskDetail", { taskId }, { pop: true }),
       },
     });
   }
@@ -56,6 +58,9 @@ export default function useEditorForm({
     const fields = toTaskFields(values, initialValues);
     if (editedTask) {
       await updateTask(editedTask, fields);
+      if (flagId && form.isDirty) {
+        await reviewFlag({ id: flagId, taskTitle: editedTask.title });
+      }
       showToast(t("editor.saved"));
     } else {
       await saveNewTasks(fields, listSchedules(values));

@@ -20,19 +20,26 @@ function isSameMember(left, right) {
   return (
     left.id === right.id &&
     left.name === right.name &&
+    left.email === right.email &&
     left.role === right.role &&
     left.active === right.active
   );
 }
 
-/** Returns `members` itself unless someone joined, left or changed name, role or access. */
+/** Returns `members` itself unless someone joined, left or changed name, e-mail, role or access. */
 function updateMembers(members, users) {
   const isUnchanged =
     members.length === users.length &&
     users.every((user, index) => isSameMember(user, members[index]));
   return isUnchanged
     ? members
-    : users.map(({ id, name, role, active }) => ({ id, name, role, active }));
+    : users.map(({ id, name, email, role, active }) => ({
+        id,
+        name,
+        email,
+        role,
+        active,
+      }));
 }
 
 export default function createDispatchStore(scope) {
@@ -58,7 +65,7 @@ export default function createDispatchStore(scope) {
     users: [],
     // `users` without their status and position, so lists built on it ignore those updates.
     members: [],
-    // Late tasks and silent phones have no document to mark, so their reviews stay on this phone.
+    // Late tasks and missing positions have no document to mark, so their reviews stay on this phone.
     reviewedAtById: {},
     ...createTaskActions(scope),
 
@@ -97,15 +104,15 @@ export default function createDispatchStore(scope) {
       });
     },
 
-    async reviewAttentionItem({ id, flag }) {
-      if (flag) {
-        await get().reviewFlag(flag);
-        return;
+    async reviewAttentionItems(items) {
+      const reviewedAtById = { ...get().reviewedAtById };
+      for (const { id, flag } of items) {
+        if (flag) {
+          await get().reviewFlag(flag);
+        } else {
+          reviewedAtById[id] = adapters.clock.getNow();
+        }
       }
-      const reviewedAtById = {
-        ...get().reviewedAtById,
-        [id]: adapters.clock.getNow(),
-      };
       await storage.writeValue(SECTIONS.prompts, REVIEWS_KEY, reviewedAtById);
       set({ reviewedAtById });
     },

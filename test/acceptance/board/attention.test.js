@@ -100,3 +100,48 @@ test("clears a late task by rescheduling it", async () => {
 
   expect(await board.waitForTotal("Need attention: 0")).toBeVisible();
 });
+
+describe("a reported problem", () => {
+  const detail = { problemKind: "noAccess", note: null };
+
+  test("is reviewed by reassigning its task", async () => {
+    const { task, flag } = await addFlaggedTask("problem", detail);
+    const { board } = await openBoard(company.dispatcher);
+
+    await board.openAttentionItem("problem");
+    await board.chooseRemedy("reassign");
+    await board.chooseCandidate(company.colleague);
+
+    await waitForReview(flag);
+    expect((await company.readTask(task.id)).assigneeId).toBe(
+      company.colleague.id,
+    );
+  });
+
+  test("is reviewed by rescheduling its task", async () => {
+    const { flag } = await addFlaggedTask("problem", detail);
+    const { board, editor } = await openBoard(company.dispatcher);
+
+    await board.openAttentionItem("problem");
+    await board.chooseRemedy("reschedule");
+    await editor.chooseTimeSlot("start", "13:00");
+    await editor.saveTask();
+
+    expect(await waitForReview(flag)).toBe(company.dispatcher.id);
+  });
+});
+
+test("marks a long list reviewed at once", async () => {
+  await Promise.all(
+    Array.from({ length: 5 }, () =>
+      company.addTask({ scheduledDate: "2027-01-08" }),
+    ),
+  );
+  const { board } = await openBoard(company.dispatcher);
+  await board.waitForTotal("Need attention: 5");
+
+  await board.markAllReviewed();
+  await board.confirmDialog();
+
+  expect(await board.waitForTotal("Need attention: 0")).toBeVisible();
+});

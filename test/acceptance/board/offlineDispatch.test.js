@@ -39,7 +39,7 @@ test("keeps the review of a late task over a restart", async () => {
   const phone = createPhone({ now: NOW_MS });
   const { stores } = await phone.signIn(company.dispatcher);
 
-  await stores.dispatch.getState().reviewAttentionItem({ id: "late:task" });
+  await stores.dispatch.getState().reviewAttentionItems([{ id: "late:task" }]);
   await phone.restart();
 
   const scope = await phone.waitForUserScope();

@@ -8,6 +8,7 @@ import {
   getTime,
 } from "../../support/builders/dispatchBuilders";
 import { ADDRESS_FIELDS } from "../../support/builders/taskBuilders";
+import openApp from "../../support/openApp";
 import openBoard from "../../support/openBoard";
 import { seedCompany } from "../../support/seedCompany";
 import waitUntil from "../../support/waitUntil";
@@ -54,6 +55,29 @@ describe("Team", () => {
 
     await phone.screen.findByTestId(`task-card-${task.id}`);
     expect(board.listTaskIds()).toEqual([task.id]);
+  });
+
+  test("leads the admin of a company without field staff to its set-up", async () => {
+    await updateUser(company.employee, { active: false });
+    await updateUser(company.colleague, { active: false });
+    const phone = await openApp(company.admin);
+
+    expect(await phone.screen.findByTestId("empty-team")).toHaveTextContent(
+      /Set up your company/,
+    );
+  });
+
+  test("says offline that a day is not stored, and shows it on reconnecting", async () => {
+    const scheduledDate = "2027-01-20";
+    await company.addTask({ scheduledDate });
+    const { phone, board } = await openBoard(company.dispatcher);
+    await phone.setOnline(false);
+
+    await board.chooseDay(scheduledDate);
+    await phone.screen.findByTestId("day-unavailable");
+    await phone.setOnline(true);
+
+    expect(await board.waitForTotal("Tasks done: 0 / 1")).toBeVisible();
   });
 });
 
@@ -102,6 +126,22 @@ describe("Map", () => {
     expect(
       phone.screen.getByLabelText(/^Tom Berg, 2\d min ago, may have moved$/),
     ).toBeVisible();
+  });
+
+  test("opens a task from its pin", async () => {
+    const task = await company.addTask({
+      ...ADDRESS_FIELDS,
+      scheduledDate: DAY,
+    });
+    const { phone, board } = await openBoard(company.dispatcher);
+
+    await board.openTab("map");
+    await board.pressMarker(`${task.title}, New`);
+    await board.openTaskCard(task);
+
+    expect(await phone.screen.findByTestId("task-detail")).toHaveTextContent(
+      new RegExp(task.title),
+    );
   });
 });
 

@@ -4,7 +4,7 @@ import createFormControls from "./createFormControls";
 import pickDate from "./pickDate";
 
 export default function createBoardPage(phone) {
-  const { fillField, pressButton } = createFormControls(phone);
+  const { fillField, pressButton, pressLabel } = createFormControls(phone);
   const findWithin = async (testID) =>
     within(await phone.screen.findByTestId(testID));
   const listIds = (prefix) =>
@@ -23,7 +23,9 @@ export default function createBoardPage(phone) {
     chooseCandidate: ({ id }) => pressButton(`candidate-${id}`),
     chooseRemedy: (name) => pressButton(`remedy-${name}`),
     markReviewed: () => pressButton("mark-reviewed"),
+    markAllReviewed: () => pressButton("review-all"),
     confirmDialog: () => pressButton("confirm-dialog-confirm"),
+    pressMarker: pressLabel,
     pressBar: ({ id }) => pressButton(`gantt-bar-${id}`),
     openEmployeeTab: (name) => pressButton(`employee-tab-${name}`),
     showAllAttentionItems: () => pressButton("toggle-attention"),

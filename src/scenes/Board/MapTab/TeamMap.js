@@ -61,7 +61,7 @@ export default function TeamMap() {
 
   const shownTasks = filter === "people" ? NO_MARKERS : taskMarkers;
   const shownPeople = filter === "tasks" ? NO_MARKERS : personMarkers;
-  const isCrowded = shownPeople.length > MAX_UNCLUSTERED_PERSON_COUNT;
+  const shouldClusterPeople = shownPeople.length > MAX_UNCLUSTERED_PERSON_COUNT;
   const shownMarkers = useMemo(
     () => [...shownTasks, ...shownPeople],
     [shownPeople, shownTasks],
@@ -86,8 +86,8 @@ export default function TeamMap() {
         ref={mapRef}
         accessibilityLabel={t("board.map.label")}
         initialCoordinates={shownMarkers}
-        markers={isCrowded ? shownMarkers : shownTasks}
-        fixedMarkers={isCrowded ? NO_MARKERS : shownPeople}
+        markers={shouldClusterPeople ? shownMarkers : shownTasks}
+        fixedMarkers={shouldClusterPeople ? NO_MARKERS : shownPeople}
         padding={{
           top: FILTERS_HEIGHT,
           bottom: isSelectionShown ? cardHeight : 0,

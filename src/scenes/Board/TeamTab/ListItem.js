@@ -30,6 +30,15 @@ export default function ListItem({
       return (
         <SectionTitle
           title={t(`board.sections.${item.section}`, { count: item.count })}
+          action={
+            item.section === "attention" && item.isCollapsible
+              ? {
+                  label: t("board.attention.reviewAll"),
+                  onPress: handlers.reviewAllItems,
+                  testID: "review-all",
+                }
+              : undefined
+          }
           style={styles.title}
         />
       );

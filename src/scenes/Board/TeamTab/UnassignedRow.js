@@ -5,22 +5,18 @@ import Button from "~/components/Button";
 import ListRow from "~/components/ListRow";
 import SyncMark from "~/components/SyncMark";
 import Text from "~/components/Text";
-import { useFormatters } from "~/lib/format";
-import { hasTimeWindow } from "~/lib/tasks/dayRules";
+import usePlannedTimeFormatter from "~/hooks/usePlannedTimeFormatter";
 
 export default function UnassignedRow({ task, onPress, onAssign }) {
   const { t } = useTranslation();
-  const { formatTimeRange } = useFormatters();
-  const time = hasTimeWindow(task)
-    ? formatTimeRange(task.plannedStart, task.plannedEnd)
-    : t("board.anyTime");
+  const formatPlannedTime = usePlannedTimeFormatter();
 
   return (
     <ListRow
       title={task.title}
       subtitle={
         <Text variant="caption" numberOfLines={2}>
-          {[time, task.address].filter(Boolean).join(" · ")}
+          {[formatPlannedTime(task), task.address].filter(Boolean).join(" · ")}
         </Text>
       }
       trailing={<SyncMark syncState={task.syncState} />}

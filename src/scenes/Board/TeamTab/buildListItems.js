@@ -1,9 +1,17 @@
+import { isTaskOpen } from "@crewline/functions/domain/tasks/statuses";
+
 import { compareTasks } from "~/lib/tasks/dayRules";
 
 const COLLAPSED_ROW_COUNT = 3;
 
-function buildTitle(section, count) {
-  return { type: "title", key: `title-${section}`, section, count };
+function buildTitle(section, count, isCollapsible = false) {
+  return {
+    type: "title",
+    key: `title-${section}`,
+    section,
+    count,
+    isCollapsible,
+  };
 }
 
 function buildMemberItem({ member, tasks }) {
@@ -40,7 +48,7 @@ function buildCardSection(section, values, isExpanded) {
     });
   }
   return [
-    buildTitle(section, values.length),
+    buildTitle(section, values.length, isCollapsible),
     ...rows.map((row, index) => ({
       ...row,
       segment: { isFirst: index === 0, isLast: index === rows.length - 1 },
@@ -58,7 +66,7 @@ export function buildOverviewItems({ team, attentionItems, expandedSections }) {
     ),
     ...buildCardSection(
       "unassigned",
-      team.unassignedTasks,
+      team.unassignedTasks.filter(isTaskOpen),
       expandedSections.unassigned,
     ),
     ...(team.rows.length === 0 ? [{ type: "emptyTeam", key: "empty" }] : []),

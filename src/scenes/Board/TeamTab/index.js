@@ -6,6 +6,7 @@ import AttentionSheet from "~/containers/AttentionSheet";
 import useDispatchActions from "~/hooks/useDispatchActions";
 import useNow from "~/hooks/useNow";
 import useRefreshControl from "~/hooks/useRefreshControl";
+import useReviewItems from "~/hooks/useReviewItems";
 import skipMissingItems from "~/lib/skipMissingItems";
 import { createStyles } from "~/theme";
 
@@ -27,6 +28,7 @@ export default function TeamTab() {
   const [openItem, setOpenItem] = useState(null);
   const [taskToAssign, setTaskToAssign] = useState(null);
   const { assignTask } = useDispatchActions(taskToAssign);
+  const reviewItems = useReviewItems();
   const attentionItems = useAttentionItems({
     tasks: dayState.tasks,
     isToday,
@@ -37,6 +39,7 @@ export default function TeamTab() {
     openTask,
     openEmployee,
     openAttentionItem: setOpenItem,
+    reviewAllItems: () => reviewItems(attentionItems),
     assignTask: setTaskToAssign,
     toggleSection: (section) =>
       setExpandedSections({

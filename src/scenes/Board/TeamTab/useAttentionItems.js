@@ -34,7 +34,7 @@ export default function useAttentionItems({ tasks, isToday, nowMs }) {
     "dispatch",
     (state) => state.reviewedAtById,
   );
-  const silentUsers = useUserStore(
+  const usersWithoutPosition = useUserStore(
     "dispatch",
     useShallow(({ users }) =>
       users.filter(
@@ -49,10 +49,18 @@ export default function useAttentionItems({ tasks, isToday, nowMs }) {
         ...(isToday
           ? { flags, tasks, overdueTasks }
           : selectOtherDay({ tasks, flags, nowMs })),
-        silentUsers,
+        usersWithoutPosition,
         reviewedAtById,
         nowMs,
       }),
-    [flags, isToday, nowMs, overdueTasks, reviewedAtById, silentUsers, tasks],
+    [
+      flags,
+      isToday,
+      nowMs,
+      overdueTasks,
+      reviewedAtById,
+      usersWithoutPosition,
+      tasks,
+    ],
   );
 }

@@ -26,8 +26,19 @@ function useWorkArea() {
   return pins.length > 0 ? pins : users.map(getLastPosition).filter(Boolean);
 }
 
-/** A full-screen map. Mount it to open it. */
-export default function PinPicker({ initialPin, onConfirm, onClose }) {
+/**
+ * A full-screen map for the pin of `address`. Mount it to open it. Without
+ * `initialPin` it opens on `initialRegion`, or else on the company's work area.
+ * `skipLabel` adds a button that confirms null.
+ */
+export default function PinPicker({
+  address,
+  initialPin,
+  initialRegion,
+  skipLabel,
+  onConfirm,
+  onClose,
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -35,10 +46,11 @@ export default function PinPicker({ initialPin, onConfirm, onClose }) {
   const { MapView } = useAdapters();
   const workArea = useWorkArea();
   const [pin, setPin] = useState(initialPin);
+  const region = initialPin ? getPinRegion(initialPin) : initialRegion;
 
-  function confirmPin() {
+  function confirmPin(confirmedPin) {
     onClose();
-    onConfirm(pin);
+    onConfirm(confirmedPin);
   }
 
   const header = (
@@ -50,8 +62,8 @@ export default function PinPicker({ initialPin, onConfirm, onClose }) {
         onPress={onClose}
       />
       <View style={styles.titles}>
-        <Text variant="title" color="onHeader" role="heading">
-          {t("editor.pin.pickerTitle")}
+        <Text variant="title" color="onHeader" role="heading" numberOfLines={2}>
+          {address || t("editor.pin.pickerTitle")}
         </Text>
         <Text variant="small" color="onHeader">
           {t(pin ? "editor.pin.moveHint" : "editor.pin.setHint")}
@@ -60,12 +72,21 @@ export default function PinPicker({ initialPin, onConfirm, onClose }) {
     </View>
   );
   const footer = (
-    <Button
-      label={t("editor.pin.confirm")}
-      isDisabled={!pin}
-      onPress={confirmPin}
-      testID="confirm-pin"
-    />
+    <>
+      <Button
+        label={t("editor.pin.confirm")}
+        isDisabled={!pin}
+        onPress={() => confirmPin(pin)}
+        testID="confirm-pin"
+      />
+      {skipLabel ? (
+        <Button
+          variant="text"
+          label={skipLabel}
+          onPress={() => confirmPin(null)}
+        />
+      ) : null}
+    </>
   );
   const markerProps = {
     accessibilityLabel: t("editor.pin.marker"),
@@ -79,8 +100,8 @@ export default function PinPicker({ initialPin, onConfirm, onClose }) {
         <MapView
           isDark={dark}
           accessibilityLabel={t("editor.pin.pickerLabel")}
-          initialRegion={initialPin ? getPinRegion(initialPin) : undefined}
-          initialCoordinates={initialPin ? undefined : workArea}
+          initialRegion={region}
+          initialCoordinates={region ? undefined : workArea}
           markers={pin ? [buildPinMarker(pin, markerProps)] : []}
           onPress={setPin}
           onLongPress={setPin}
@@ -100,6 +121,12 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     paddingHorizontal: spacing.xs,
     backgroundColor: colors.header,
   },
-  titles: { flex: 1, justifyContent: "center", minHeight: 56 },
+  titles: {
+    flex: 1,
+    justifyContent: "center",
+    minHeight: 56,
+    paddingRight: spacing.md,
+    paddingVertical: spacing.xs,
+  },
   map: { flex: 1 },
 }));

@@ -5,7 +5,7 @@ import useActions from "~/hooks/useActions";
 import { isAssignable } from "~/lib/dispatch/presence";
 import { useFormatters } from "~/lib/format";
 
-export default function AssigneeSheet({
+export default function RowAssigneeSheet({
   item: { row, assignee },
   users,
   onClose,
@@ -42,7 +42,7 @@ export default function AssigneeSheet({
           tone: "neutral",
         },
       ]}
-      value={assignee.isOpen ? undefined : (assignee.user?.id ?? null)}
+      value={assignee.isUnresolved ? undefined : (assignee.user?.id ?? null)}
       onSelect={(userId) => chooseAssignee(row.assignee, userId)}
       testID="import-assignee-sheet"
     />
