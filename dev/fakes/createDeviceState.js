@@ -10,7 +10,7 @@ export default function createDeviceState({
   position = CAMBRIDGE_POSITION,
   permissionStatus = "granted",
   platform = "android",
-  locale = { languageTag: "en-US", uses24hourClock: true },
+  locale = { languageTag: "en-US", uses24hourClock: true, firstWeekday: 2 },
   settings = new Map(),
   storedValues = new Map(),
   storedFiles = new Map(),

@@ -87,7 +87,7 @@ describe("location", () => {
       const { location } = phone[methodName]();
       location.setBackgroundHandler(handleFixes);
       await location.setPosition(POINT);
-      expect(await location.isBackgroundRegistered()).toBe(true);
+      expect(location.getBackgroundOptions()).not.toBeNull();
       expect(handleFixes).toHaveBeenCalledTimes(expectedCallCount);
     },
   );

@@ -16,8 +16,8 @@ export default function createFakeLinks() {
       return isDiallerAvailable;
     },
     openAppSettings: () => openSettingsPage("app"),
-    async openDirections({ lat, lng }) {
-      openedDirections.push({ lat, lng });
+    async openDirections({ lat, lng, address }) {
+      openedDirections.push(lat === null ? { address } : { lat, lng });
     },
 
     openSettingsPage,

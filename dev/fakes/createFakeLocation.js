@@ -125,7 +125,6 @@ export default function createFakeLocation({
       settings.set("backgroundOptions", null);
       settings.set("isBackgroundRunning", false);
     },
-    isBackgroundRegistered: async () => getBackgroundOptions() !== null,
 
     setBackgroundHandler(handler) {
       handleBackgroundFixes = handler;

@@ -7,6 +7,7 @@ import {
   useAudioRecorder,
   useAudioRecorderState,
 } from "expo-audio";
+import { useKeepAwake } from "expo-keep-awake";
 
 import describeMediaFile from "./describeMediaFile";
 
@@ -15,6 +16,8 @@ const STATUS_INTERVAL_MS = 250;
 const END_TOLERANCE_S = 0.1;
 
 function useRecorder() {
+  // The screen lock would move the app to the background, which ends the recording.
+  useKeepAwake();
   const recorder = useAudioRecorder(RecordingPresets.HIGH_QUALITY);
   const { isRecording, durationMillis } = useAudioRecorderState(
     recorder,

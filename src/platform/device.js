@@ -10,10 +10,11 @@ export default {
   appVersion: Constants.expoConfig.version,
   platform: Platform.OS,
 
-  getLocale: () => ({
-    languageTag: getLocales()[0].languageTag,
-    uses24hourClock: getCalendars()[0].uses24hourClock ?? true,
-  }),
+  getLocale() {
+    const [{ languageTag }] = getLocales();
+    const [{ uses24hourClock, firstWeekday }] = getCalendars();
+    return { languageTag, uses24hourClock, firstWeekday };
+  },
 
   hideSplashScreen: () => SplashScreen.hide(),
 };

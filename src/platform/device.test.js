@@ -5,17 +5,18 @@ import device from "./device";
 jest.mock("expo-constants", () => ({ expoConfig: { version: "1.2.3" } }));
 jest.mock("expo-localization", () => ({
   getLocales: () => [{ languageTag: "de-DE" }, { languageTag: "en-US" }],
-  getCalendars: () => [{ uses24hourClock: false }],
+  getCalendars: () => [{ uses24hourClock: false, firstWeekday: 1 }],
 }));
 jest.mock("expo-splash-screen", () => ({
   preventAutoHideAsync: jest.fn(),
   hide: jest.fn(),
 }));
 
-test("returns the preferred language and the clock format", () => {
+test("returns the preferred language, the clock format and the first weekday", () => {
   expect(device.getLocale()).toEqual({
     languageTag: "de-DE",
     uses24hourClock: false,
+    firstWeekday: 1,
   });
 });
 

@@ -18,11 +18,22 @@ export default {
 
   openAppSettings: () => Linking.openSettings(),
 
-  async openDirections({ lat, lng, dialogTitle, dialogMessage, cancelText }) {
+  /** Navigates to `address` when `lat` is null. */
+  async openDirections({
+    lat,
+    lng,
+    address,
+    dialogTitle,
+    dialogMessage,
+    cancelText,
+  }) {
+    // Strings, because showLocation rejects the number 0 as a missing coordinate.
+    const destination =
+      lat === null
+        ? { address }
+        : { latitude: String(lat), longitude: String(lng) };
     await showLocation({
-      // Strings, because showLocation rejects the number 0 as a missing coordinate.
-      latitude: String(lat),
-      longitude: String(lng),
+      ...destination,
       directionsMode: "car",
       appsWhiteList: NAVIGATION_APPS,
       alwaysIncludeGoogle: true,

@@ -25,3 +25,16 @@ test("opens directions to a point on the prime meridian", async () => {
     expect.stringContaining("destination=51.4779,0"),
   );
 });
+
+test("opens directions to the encoded address of a task without a pin", async () => {
+  Linking.canOpenURL.mockImplementation(async (url) => url.includes("google"));
+  Linking.openURL.mockResolvedValue();
+  await links.openDirections({
+    lat: null,
+    lng: null,
+    address: "5 Elm & Oak #2",
+  });
+  expect(Linking.openURL).toHaveBeenLastCalledWith(
+    expect.stringContaining("destination=5%20Elm%20%26%20Oak%20%232"),
+  );
+});

@@ -38,9 +38,6 @@ const resolveFixOrNull = (positionRequest) =>
     () => null,
   );
 
-const isBackgroundRegistered = () =>
-  Location.hasStartedLocationUpdatesAsync(LOCATION_TASK_NAME);
-
 export default {
   async getPermissions() {
     const foreground = await Location.getForegroundPermissionsAsync();
@@ -124,10 +121,8 @@ export default {
 
   async stopBackgroundUpdates() {
     // Stopping an unregistered task throws.
-    if (await isBackgroundRegistered()) {
+    if (await Location.hasStartedLocationUpdatesAsync(LOCATION_TASK_NAME)) {
       await Location.stopLocationUpdatesAsync(LOCATION_TASK_NAME);
     }
   },
-
-  isBackgroundRegistered,
 };

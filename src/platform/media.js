@@ -4,7 +4,7 @@ import * as ImagePicker from "expo-image-picker";
 
 import describeMediaFile from "./describeMediaFile";
 
-const DEFAULT_MAX_EDGE_PX = 2048;
+const MAX_EDGE_PX = 2048;
 const JPEG_QUALITY = 0.8;
 
 function normalizePickerResult({ canceled, assets }) {
@@ -67,13 +67,13 @@ export default {
   pickFile: ({ mimeTypes = ["*/*"] } = {}) =>
     launchDocumentPicker("file", mimeTypes),
 
-  /** Re-encodes a photo as a JPEG whose longer edge is at most maxEdgePx. */
-  async resizePhoto(file, { maxEdgePx = DEFAULT_MAX_EDGE_PX } = {}) {
+  /** Re-encodes a photo as a JPEG whose longer edge is at most MAX_EDGE_PX. */
+  async resizePhoto(file) {
     const context = ImageManipulator.manipulate(file.uri);
     const { width, height } = await context.renderAsync();
-    if (Math.max(width, height) > maxEdgePx) {
+    if (Math.max(width, height) > MAX_EDGE_PX) {
       context.resize(
-        width > height ? { width: maxEdgePx } : { height: maxEdgePx },
+        width > height ? { width: MAX_EDGE_PX } : { height: MAX_EDGE_PX },
       );
     }
     const image = await context.renderAsync();

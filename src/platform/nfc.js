@@ -1,8 +1,22 @@
 import { openSettings } from "expo-linking";
 import { Platform } from "react-native";
-import NfcManager, { NfcError, NfcTech } from "react-native-nfc-manager";
+import NfcManager, {
+  NfcAdapter,
+  NfcError,
+  NfcTech,
+} from "react-native-nfc-manager";
 
 const TAG_TECHNOLOGIES = [NfcTech.NfcA, NfcTech.NfcV, NfcTech.IsoDep];
+// Without reader mode, Android delivers a tag as an intent, which pauses the activity.
+// The app then counts as being in the background and aborts the scan.
+const ANDROID_READER_OPTIONS = {
+  isReaderModeEnabled: true,
+  readerModeFlags:
+    NfcAdapter.FLAG_READER_NFC_A |
+    NfcAdapter.FLAG_READER_NFC_B |
+    NfcAdapter.FLAG_READER_NFC_V |
+    NfcAdapter.FLAG_READER_SKIP_NDEF_CHECK,
+};
 
 let isManagerStarted = false;
 // Overlapping technology requests fail, so each scan waits for the previous one's release.
@@ -30,6 +44,7 @@ async function readTag({ promptMessage, signal }) {
   await new Promise((resolve, reject) => {
     signal?.addEventListener("abort", () => reject(new NfcError.UserCancel()));
     NfcManager.requestTechnology(TAG_TECHNOLOGIES, {
+      ...ANDROID_READER_OPTIONS,
       alertMessage: promptMessage,
     }).then(resolve, reject);
   });

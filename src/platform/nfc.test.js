@@ -6,6 +6,7 @@ jest.mock("expo-linking", () => ({}));
 jest.mock("react-native-nfc-manager", () => ({
   __esModule: true,
   default: {},
+  NfcAdapter: {},
   NfcError: { UserCancel: class UserCancel extends Error {} },
   NfcTech: { NfcA: "NfcA", NfcV: "NfcV", IsoDep: "IsoDep" },
 }));
@@ -29,6 +30,12 @@ test("returns the UID of the scanned tag", async () => {
     status: "scanned",
     uid: "04A2246B5C1180",
   });
+});
+
+test("scans in reader mode, so that a tag does not pause the Android activity", async () => {
+  await nfc.scanTag();
+  const [, options] = NfcManager.requestTechnology.mock.lastCall;
+  expect(options.isReaderModeEnabled).toBe(true);
 });
 
 test.each([
