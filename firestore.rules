@@ -33,6 +33,11 @@ service cloud.firestore {
       return isMemberOf(companyId) && getCaller().role in ['dispatcher', 'admin'];
     }
 
+    // A write can be queued before an admin renames its author.
+    function isCallerName(name) {
+      return name == getCaller().name || name in getCaller().get('previousNames', []);
+    }
+
     // ---- Reads ----
 
     function canReadAsOwnerOrDispatcher(ownerField) {
@@ -231,7 +236,7 @@ service cloud.firestore {
                                          'nfcUid', 'nfcMatch', 'problemKind', 'note', 'assigneeName', 'changedFields',
                                          'lat', 'lng', 'accuracyM', 'isMocked', 'distanceM', 'isLate', 'at'])
             && entry.taskId == taskId
-            && isText(entry.userName, 200)
+            && isCallerName(entry.userName)
             && entry.event in ['status', 'nfc', 'form', 'note']
             && hasValidStatuses(entry)
             && (entry.event == 'nfc' ? isText(entry.nfcUid, 64) : entry.nfcUid == null)
@@ -361,10 +366,6 @@ service cloud.firestore {
       }
     }
 
-    match /{parentPath=**}/stops/{stopId} {
-      allow read: if isDispatcherOf(resource.data.companyId);
-    }
-
     // ---- Chat ----
 
     match /threads/{threadId} {
@@ -384,7 +385,7 @@ service cloud.firestore {
             && canWriteInThread(message)
             && message.threadId == threadId
             && threadId == (message.taskId == null ? message.employeeId : message.employeeId + '_' + message.taskId)
-            && isText(message.senderName, 200)
+            && isCallerName(message.senderName)
             && isText(message.text, 4000)
             && message.urgent is bool
             && message.attachments is list && message.attachments.size() <= 10

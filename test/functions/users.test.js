@@ -122,6 +122,15 @@ describe("updateUser", () => {
     });
   });
 
+  it("keeps the previous name, which queued writes still carry", async () => {
+    await updateUser(company.employee, { name: "Maya Berg" });
+
+    expect(await readUser(company.employee)).toMatchObject({
+      name: "Maya Berg",
+      previousNames: ["Maya Reyes"],
+    });
+  });
+
   it("clears a blank phone", async () => {
     const user = await company.addUser({ phone: "+1 617 555 0142" });
 

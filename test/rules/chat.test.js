@@ -1,4 +1,9 @@
-import { AT, buildMessage, buildReceipt } from "./support/fixtures";
+import {
+  AT,
+  buildMessage,
+  buildReceipt,
+  MEMBERSHIP_DOCUMENTS,
+} from "./support/fixtures";
 import setUpRules from "./support/setUpRules";
 
 const MESSAGE_PATH = "threads/owner/messages/message";
@@ -54,6 +59,7 @@ describe("messages", () => {
     ["a taskId that the thread's id lacks", { taskId: "task" }],
     ["another thread's id", { threadId: "colleague" }],
     ["the dispatcher as sender", { senderId: "dispatcher" }],
+    ["the dispatcher's name", { senderName: "Dana Okafor" }],
     ["an urgent flag that is not a boolean", { urgent: "yes" }],
   ])("denies %s", async (_title, overrides) => {
     expect(
@@ -77,6 +83,24 @@ describe("messages", () => {
       expect(await rules.commit(senderId, writes)).toBe("allowed");
     },
   );
+
+  test("allows a message that was queued before its sender was renamed", async () => {
+    await rules.store({
+      "users/owner": {
+        ...MEMBERSHIP_DOCUMENTS["users/owner"],
+        name: "Maya Berg",
+        previousNames: ["Maya Reyes"],
+      },
+    });
+
+    expect(
+      await rules.set(
+        "owner",
+        MESSAGE_PATH,
+        buildMessage({ senderName: "Maya Reyes" }),
+      ),
+    ).toBe("allowed");
+  });
 
   test("denies the whole commit when one message is a repeat", async () => {
     await rules.store({ [MESSAGE_PATH]: buildMessage() });

@@ -35,6 +35,7 @@ describe("history entries", () => {
     ["isLate", { isLate: true }],
     ["another task's id", { taskId: "other" }],
     ["a colleague's id", { userId: "colleague" }],
+    ["a colleague's name", { userName: "Tom Berg" }],
     ["a note of 2,001 characters", { note: "x".repeat(2001) }],
     ["an unknown problem", { problemKind: "weather" }],
     ["a latitude without a longitude", { lat: 42 }],

@@ -105,6 +105,7 @@ describe("users", () => {
     { companyId: "south" },
     { active: false },
     { name: "Dana Okafor" },
+    { previousNames: ["Dana Okafor"] },
     { email: "dana@northside.example" },
     { phone: "+16175550100" },
     { invitationState: "sent" },

@@ -3,6 +3,7 @@ import {
   parsePhoneNumberFromString,
 } from "libphonenumber-js";
 
+import { DIRECTION_MARK_PATTERN } from "../directionMarks.js";
 import DomainError from "../DomainError.js";
 
 /**
@@ -13,10 +14,7 @@ export default function normalizePhone(text, countryCode) {
   if (!text?.trim()) {
     return null;
   }
-  // A number copied from the Contacts app carries invisible direction marks.
-  const visibleText = text
-    .replace(/[\u200e\u200f\u202a-\u202e\u2066-\u2069]/g, "")
-    .trim();
+  const visibleText = text.replace(DIRECTION_MARK_PATTERN, "").trim();
   const phoneNumber = parsePhoneNumberFromString(visibleText, {
     defaultCountry: countryCode,
     extract: false,

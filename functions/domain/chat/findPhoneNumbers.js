@@ -1,7 +1,10 @@
 import { findPhoneNumbersInText, parseDigits } from "libphonenumber-js";
 
+import { DIRECTION_MARK_PATTERN } from "../directionMarks.js";
+
 const MIN_DIGIT_COUNT = 7;
 const MIN_UNPREFIXED_DIGIT_COUNT = 10;
+const MAX_UNPREFIXED_DIGIT_COUNT = 12;
 
 // Digit groups that the library would accept in a country with numbers of many lengths.
 const NON_PHONE_PATTERNS = [
@@ -18,18 +21,18 @@ const NON_PHONE_PATTERNS = [
   // A decimal figure, a range of years, and an amount before its currency.
   /(?<![\d+][ .-]?)(?:\d{1,6}\.\d+|(?:19|20)\d\d[-–/]20\d\d)(?![ .-]?\d)/g,
   /(?<!\d)\d{1,3}(?:[ .,]\d{3}){1,4}(?:[.,]\d\d)? ?[€$£](?!\d)/g,
+  // A ZIP+4 code after its state. On its own, it is also how German numbers are written.
+  /\b[A-Z]{2},? {1,2}\d{5}-\d{4}(?![\d-])/g,
   // An IPv4 address.
   /(?<![\d+]\.?)(?:(?:25[0-5]|2[0-4]\d|1\d\d|[1-9]?\d)\.){3}(?:25[0-5]|2[0-4]\d|1\d\d|[1-9]?\d)(?!\.?\d)/g,
   // A card or account number in four or more groups of four.
   /(?<![\d+] ?)\d{4}(?:[ -]\d{4}){3,}(?: \d{1,3}\b)?/g,
   // A number that its label calls something else.
-  /\b(?:account|acct|code|id|invoice|meter|model|order|part|pin|po|ref|reference|s\/n|serial|sku|sn|ticket|tracking|wo)\b\.?(?: (?:no|nr|number)\b\.?)?(?: is)?[ :#-]{0,3}\d[\d-]*/gi,
+  /\b(?:account|acct|code|ean|id|invoice|meter|model|order|part|pin|po|ref|reference|s\/n|serial|sku|sn|ticket|tracking|wo|zip)\b\.?(?: (?:no|nr|number)\b\.?)?(?: is)?[ :#-]{0,3}\d[\d-]*/gi,
 ];
 
 // Before a second number, these separate; the library would read them as an extension or join both.
 const SEPARATOR_PATTERN = /[,;](?= ?[+(]?\d)/g;
-// Numbers copied from Contacts or typed in right-to-left text carry these marks.
-const DIRECTION_MARK_PATTERN = /[\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 const NON_BREAKING_HYPHEN_PATTERN = /\u2011/g;
 
 /** Blanks out what cannot be part of a number. The length stays the same, and so does every index. */
@@ -43,15 +46,18 @@ function maskText(text) {
   );
 }
 
-/** Rejects what is valid only in theory: a postcode, or a short figure without the country's trunk prefix. */
+/** Rejects what is valid only in theory: a postcode, or a short or long figure without the country's trunk prefix. */
 function isPlausible(rawText, number) {
   const digitCount = parseDigits(rawText).length;
-  const lacksTrunkPrefix =
-    /^\(?0/.test(number.formatNational()) && /^\(?[1-9]/.test(rawText);
-  return (
-    digitCount >=
-    (lacksTrunkPrefix ? MIN_UNPREFIXED_DIGIT_COUNT : MIN_DIGIT_COUNT)
-  );
+  // A number in none of the country's ranges is formatted as bare digits, without the prefix.
+  const needsTrunkPrefix = /^\(?0|^\d+$/.test(number.formatNational());
+  if (needsTrunkPrefix && /^\(?[1-9]/.test(rawText)) {
+    return (
+      digitCount >= MIN_UNPREFIXED_DIGIT_COUNT &&
+      digitCount <= MAX_UNPREFIXED_DIGIT_COUNT
+    );
+  }
+  return digitCount >= MIN_DIGIT_COUNT;
 }
 
 /**

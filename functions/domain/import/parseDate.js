@@ -1,8 +1,9 @@
+import { DAY_MS } from "../time.js";
+
 const MONTH_NAMES =
   "january february march april may june july august september october november december".split(
     " ",
   );
-const DAY_MS = 86_400_000;
 const SPREADSHEET_EPOCH_MS = Date.UTC(1899, 11, 30);
 
 const WEEKDAY_PATTERN = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,?\s+/;

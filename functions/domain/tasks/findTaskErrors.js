@@ -1,8 +1,7 @@
+import { DAY_MS, HOUR_MS } from "../time.js";
 import normalizeTaskFields from "./normalizeTaskFields.js";
 import { DEFAULT_TASK_FIELDS, MAX_LENGTHS, MAX_WINDOW_DAYS } from "./schema.js";
 
-const HOUR_MS = 3_600_000;
-const DAY_MS = 24 * HOUR_MS;
 // The extra hour admits a window of 7 calendar days across a clock change.
 const MAX_WINDOW_MS = MAX_WINDOW_DAYS * DAY_MS + HOUR_MS;
 const MAX_UTC_OFFSET_MS = 14 * HOUR_MS;

@@ -18,6 +18,7 @@ export default async function createMember(context, member) {
   const user = {
     companyId: company.id,
     name: member.name.trim(),
+    previousNames: [],
     email,
     phone: member.phone,
     role: member.role,

@@ -1,3 +1,5 @@
+import { FieldValue } from "firebase-admin/firestore";
+
 import getCompanyDocument from "../callable/getCompanyDocument.js";
 import parsePhone from "./parsePhone.js";
 
@@ -5,10 +7,14 @@ export default async function updateUser(context) {
   const { firestore, transaction, input } = context;
   const { name, phone } = input.changes;
   const path = `users/${input.userId}`;
-  await getCompanyDocument(context, path);
+  const user = await getCompanyDocument(context, path);
 
   transaction.update(firestore.doc(path), {
-    ...(name !== undefined && { name: name.trim() }),
+    ...(name !== undefined && {
+      name: name.trim(),
+      // The rules accept these on messages and history entries that were queued before the change.
+      previousNames: FieldValue.arrayUnion(user.name),
+    }),
     ...(phone !== undefined && { phone: await parsePhone(context, phone) }),
   });
 }

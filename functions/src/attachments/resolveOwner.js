@@ -1,6 +1,7 @@
 import DomainError from "../../domain/DomainError.js";
 import { getFormResponseId } from "../../domain/forms/answers.js";
 import { canDispatch } from "../../domain/roles.js";
+import { wasEverAssignedTo } from "../../domain/tasks/assignees.js";
 import getCompanyDocument from "../callable/getCompanyDocument.js";
 
 /**
@@ -17,7 +18,7 @@ export default function resolveOwner(context, owner) {
 async function resolveFormOwner(context, { taskId }) {
   const { caller, input } = context;
   const task = await getCompanyDocument(context, `tasks/${taskId}`);
-  if (![task.assigneeId, ...task.previousAssigneeIds].includes(caller.id)) {
+  if (!wasEverAssignedTo(task, caller.id)) {
     throw new DomainError(
       "notAllowed",
       `task ${taskId} was never assigned to user ${caller.id}`,

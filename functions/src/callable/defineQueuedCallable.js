@@ -1,7 +1,11 @@
 import { FieldValue } from "firebase-admin/firestore";
 
 import { ID_SCHEMA } from "../../domain/schemaParts.js";
+import { DAY_MS } from "../../domain/time.js";
 import defineCallable from "./defineCallable.js";
+
+// A phone that lost the acknowledgement can stay offline for months before it repeats the call.
+const OPERATION_RETENTION_MS = 365 * DAY_MS;
 
 /**
  * Defines a callable that the app's queue may send more than once.
@@ -39,6 +43,7 @@ function runOnce(context, handleRequest) {
       companyId: caller.companyId,
       result,
       receivedAt: FieldValue.serverTimestamp(),
+      deleteAt: new Date(Date.now() + OPERATION_RETENTION_MS),
     });
     return { ...result, isRepeat: false };
   });

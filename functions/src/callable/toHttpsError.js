@@ -1,3 +1,4 @@
+import { GrpcStatus } from "firebase-admin/firestore";
 import { HttpsError } from "firebase-functions/https";
 import * as logger from "firebase-functions/logger";
 
@@ -11,8 +12,6 @@ const CODES_BY_REASON = {
   notFound: "not-found",
 };
 
-const GRPC_ABORTED = 10;
-
 /**
  * Every error carries `details.reason`. The client SDK reports an unreachable
  * server as `internal` too, and the missing details are what tells them apart.
@@ -23,7 +22,7 @@ export default function toHttpsError(error) {
     const code = CODES_BY_REASON[reason] ?? "failed-precondition";
     return new HttpsError(code, message, { reason, values });
   }
-  if (error.code === GRPC_ABORTED) {
+  if (error.code === GrpcStatus.ABORTED) {
     return new HttpsError("aborted", error.message, { reason: "contention" });
   }
   logger.error(error);

@@ -1,3 +1,5 @@
+import { wasEverAssignedTo } from "../../domain/tasks/assignees.js";
+
 /** The rules do not check a message's `taskId`, so only a task of this employee gives its title. */
 export default async function readTaskTitle(
   firestore,
@@ -8,7 +10,6 @@ export default async function readTaskTitle(
   }
   const task = (await firestore.doc(`tasks/${taskId}`).get()).data();
   const isOwnTask =
-    task?.companyId === companyId &&
-    [task.assigneeId, ...task.previousAssigneeIds].includes(employeeId);
+    task?.companyId === companyId && wasEverAssignedTo(task, employeeId);
   return isOwnTask ? task.title : null;
 }

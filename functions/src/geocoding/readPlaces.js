@@ -9,8 +9,8 @@ import { splitTerms } from "./splitWords.js";
  */
 export default function readPlaces(csvText) {
   const placesByKey = new Map();
-  const getTerms = memoize(splitTerms);
-  const getRegionTerms = memoize((key) =>
+  const getTerms = memoizeFunction(splitTerms);
+  const getRegionTerms = memoizeFunction((key) =>
     splitTerms(listRegionNames(...key.split("\n"))),
   );
 
@@ -86,7 +86,7 @@ function addMissing(terms, newTerms) {
   terms.push(...newTerms.filter((term) => !terms.includes(term)));
 }
 
-function memoize(compute) {
+function memoizeFunction(compute) {
   const resultsByKey = new Map();
   return (key) => {
     if (!resultsByKey.has(key)) {

@@ -1,10 +1,12 @@
-import { FieldValue, GrpcStatus } from "firebase-admin/firestore";
+import { FieldValue } from "firebase-admin/firestore";
 import * as logger from "firebase-functions/logger";
 
+import { DAY_MS } from "../../domain/time.js";
+import createDocumentOnce from "../createDocumentOnce.js";
 import { isActiveMember } from "./recipients.js";
 
-// As long as Cloud Functions retries an event.
-const RETENTION_MS = 7 * 24 * 60 * 60 * 1000;
+// At least as long as Cloud Functions retries an event.
+const RETENTION_MS = 7 * DAY_MS;
 
 export function getNotificationRef(firestore, eventId, userId) {
   return firestore.doc(`notifications/${eventId}_${userId}`);
@@ -30,24 +32,22 @@ export default async function notifyUsers(
       .collection("pushTokens")
       .where("userId", "==", userId)
       .get();
-    try {
-      await getNotificationRef(firestore, eventId, userId).create({
+    const isNew = await createDocumentOnce(
+      getNotificationRef(firestore, eventId, userId),
+      {
         ...push,
         companyId,
         userId,
         pushedTokens: tokens.docs.map((token) => token.get("token")),
         receivedAt: FieldValue.serverTimestamp(),
         deleteAt: new Date(Date.now() + RETENTION_MS),
-      });
-    } catch (error) {
-      if (error.code === GrpcStatus.ALREADY_EXISTS) {
-        return;
-      }
-      throw error;
-    }
-    await Promise.all(
-      tokens.docs.map((token) => sendPush(pushGateway, token, push)),
+      },
     );
+    if (isNew) {
+      await Promise.all(
+        tokens.docs.map((token) => sendPush(pushGateway, token, push)),
+      );
+    }
   }
 
   await Promise.all(userIds.map(notifyUser));

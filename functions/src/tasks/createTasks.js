@@ -5,6 +5,7 @@ import {
   createObjectSchema,
   INSTANT_SCHEMA,
 } from "../../domain/schemaParts.js";
+import { isAssignable } from "../../domain/tasks/assignees.js";
 import buildNewTask from "../../domain/tasks/buildNewTask.js";
 import {
   MAX_TASKS_PER_CALL,
@@ -51,8 +52,8 @@ async function omitExistingTasks({ firestore, transaction }, tasks) {
 
 function writeTask(context, task, assignee) {
   const { firestore, transaction, caller, input } = context;
-  // An assignee who was deactivated while the call was queued leaves the task unassigned.
-  const isAssigned = Boolean(assignee?.active);
+  // An assignee who was deactivated or promoted while the call was queued leaves the task unassigned.
+  const isAssigned = Boolean(assignee) && isAssignable(assignee);
 
   transaction.create(
     firestore.doc(`tasks/${task.id}`),

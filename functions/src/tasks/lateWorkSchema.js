@@ -10,7 +10,7 @@ import { WORKFLOW_STATUSES } from "../../domain/tasks/statuses.js";
 
 const MAX_ENTRY_COUNT = 50;
 
-// Types only, and looser than firestore.rules: this is the last stop of work that they denied.
+// Types only, and looser than firestore.rules: work that fails this schema too cannot be stored at all.
 const TEXT = { type: "string" };
 const NUMBER = { type: "number" };
 const BOOLEAN = { type: "boolean" };

@@ -1,5 +1,6 @@
 import DomainError from "../../domain/DomainError.js";
 import { ROLES } from "../../domain/roles.js";
+import { wasEverAssignedTo } from "../../domain/tasks/assignees.js";
 import getCompanyDocument from "../callable/getCompanyDocument.js";
 import buildFlag from "./buildFlag.js";
 import lateWorkSchema from "./lateWorkSchema.js";
@@ -13,7 +14,7 @@ export default {
   async handleRequest(context) {
     const { firestore, transaction, caller, input } = context;
     const task = await getCompanyDocument(context, `tasks/${input.taskId}`);
-    if (![task.assigneeId, ...task.previousAssigneeIds].includes(caller.id)) {
+    if (!wasEverAssignedTo(task, caller.id)) {
       throw new DomainError(
         "notAllowed",
         `user ${caller.id} was never the assignee of task ${task.id}`,

@@ -1,5 +1,6 @@
 import DomainError from "../../domain/DomainError.js";
 import applyTaskChanges from "../../domain/tasks/applyTaskChanges.js";
+import { isAssignable } from "../../domain/tasks/assignees.js";
 import resolveTaskConflict from "../../domain/tasks/resolveTaskConflict.js";
 import { TASK_CHANGES_SCHEMA } from "../../domain/tasks/schema.js";
 import { isTaskOpen } from "../../domain/tasks/statuses.js";
@@ -39,10 +40,10 @@ function assertReassignable(task, assignee) {
       `task ${task.id} with status ${task.status} cannot be reassigned`,
     );
   }
-  if (assignee && !assignee.active) {
+  if (assignee && !isAssignable(assignee)) {
     throw new DomainError(
       "assigneeInactive",
-      `new assignee of task ${task.id} is not active`,
+      `new assignee of task ${task.id} is not an active employee`,
     );
   }
 }

@@ -1,10 +1,9 @@
-import { GrpcStatus } from "firebase-admin/firestore";
-
 import {
   isSameTagUid,
   normalizeTagUid,
 } from "../../domain/nfc/normalizeTagUid.js";
 import assessArrival from "../../domain/tasks/assessArrival.js";
+import createDocumentOnce from "../createDocumentOnce.js";
 import buildFlag from "./buildFlag.js";
 
 /**
@@ -31,7 +30,7 @@ export default async function verifyHistoryEntry({ firestore }, snapshot) {
   }
   if (flag) {
     const user = await readDocument(firestore, `users/${entry.userId}`);
-    await createOnce(
+    await createDocumentOnce(
       firestore.doc(`flags/${task.id}_${snapshot.id}`),
       buildFlag({ ...flag, task, user, at: entry.at }),
     );
@@ -112,14 +111,4 @@ async function hasMatchingScan({ firestore, task, entry }) {
 async function readDocument(firestore, path) {
   const snapshot = await firestore.doc(path).get();
   return { ...snapshot.data(), id: snapshot.id };
-}
-
-async function createOnce(ref, data) {
-  try {
-    await ref.create(data);
-  } catch (error) {
-    if (error.code !== GrpcStatus.ALREADY_EXISTS) {
-      throw error;
-    }
-  }
 }

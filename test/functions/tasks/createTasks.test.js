@@ -1,5 +1,7 @@
 import { randomUUID } from "node:crypto";
 
+import { DAY_MS } from "@crewline/functions/domain/time";
+
 import { ADDRESS_FIELDS } from "../../support/builders/taskBuilders";
 import { callQueuedFunction } from "../../support/callFunction";
 import { seedCompany } from "../../support/seedCompany";
@@ -76,6 +78,17 @@ test("answers a repeated operationId with the first result", async () => {
   });
 });
 
+test("keeps the record of an operation for over six months", async () => {
+  const operationId = randomUUID();
+
+  await createTasks([buildInput()], { operationId });
+
+  const { deleteAt } = await company.readDocument(
+    `operations/${company.dispatcher.id}_${operationId}`,
+  );
+  expect(deleteAt.toMillis()).toBeGreaterThan(Date.now() + 183 * DAY_MS);
+});
+
 test("skips an id that is stored or repeated", async () => {
   const storedTask = await company.addTask({ title: "Stored" });
   const newTask = buildInput();
@@ -90,14 +103,17 @@ test("skips an id that is stored or repeated", async () => {
   expect(await company.readTask(storedTask.id)).toEqual(storedTask);
 });
 
-test("leaves the task of a deactivated assignee unassigned", async () => {
-  const user = await company.addUser({ active: false });
-  const task = buildInput({ assigneeId: user.id });
+test.each([{ active: false }, { role: "dispatcher" }])(
+  "leaves the task of an assignee with %j unassigned",
+  async (fields) => {
+    const user = await company.addUser(fields);
+    const task = buildInput({ assigneeId: user.id });
 
-  await createTasks([task]);
+    await createTasks([task]);
 
-  expect(await company.readTask(task.id)).toMatchObject({ assigneeId: null });
-});
+    expect(await company.readTask(task.id)).toMatchObject({ assigneeId: null });
+  },
+);
 
 test.each([
   ["titleRequired", { title: "  " }],

@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
 
+import { HOUR_MS } from "@crewline/functions/domain/time";
+
 import { callQueuedFunction } from "../../support/callFunction";
 import { seedCompany } from "../../support/seedCompany";
-
-const HOUR_MS = 3_600_000;
 
 let company;
 
@@ -106,16 +106,19 @@ test.each([
   expect(await company.readTask(task.id)).toEqual(task);
 });
 
-test("refuses a deactivated assignee", async () => {
-  const [task, user] = await Promise.all([
-    company.addTask(),
-    company.addUser({ active: false }),
-  ]);
+test.each([{ active: false }, { role: "dispatcher" }])(
+  "refuses an assignee with %j",
+  async (fields) => {
+    const [task, user] = await Promise.all([
+      company.addTask(),
+      company.addUser(fields),
+    ]);
 
-  await expect(updateTask(task, { assigneeId: user.id })).rejects.toMatchObject(
-    { reason: "assigneeInactive" },
-  );
-});
+    await expect(
+      updateTask(task, { assigneeId: user.id }),
+    ).rejects.toMatchObject({ reason: "assigneeInactive" });
+  },
+);
 
 test("refuses a missing task", async () => {
   await expect(
