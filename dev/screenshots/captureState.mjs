@@ -17,6 +17,8 @@ async function applyVariant(page, { colorScheme, viewport }) {
   await page.setViewportSize(viewport);
   await page.evaluate(() => document.fonts.ready);
   await page.waitForTimeout(ANIMATION_DURATION_MS);
+  // On a busy machine the render of the new theme can outlast that delay.
+  await page.evaluate(() => new Promise(globalThis.requestAnimationFrame));
 }
 
 /** Writes the images side by side into one file. */
@@ -46,10 +48,19 @@ export default async function captureState(
   const getPath = (suffix) =>
     path.join(outputDirectory, `${stateName}${suffix}.png`);
 
+  // A phone has no hover state.
+  await page.mouse.move(0, 0);
+
   const images = [];
   for (const variantName of variantNames) {
     await applyVariant(page, VARIANTS[variantName]);
-    images.push(await page.screenshot({ path: getPath(`.${variantName}`) }));
+    images.push(
+      await page.screenshot({
+        path: getPath(`.${variantName}`),
+        // Completes the CSS transitions that a theme change starts.
+        animations: "disabled",
+      }),
+    );
   }
   if (images.length === 1) return getPath(`.${variantNames[0]}`);
 

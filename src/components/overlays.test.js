@@ -1,6 +1,7 @@
 import { fireEvent, render, screen } from "@testing-library/react-native";
 import { createInstance } from "i18next";
 import { I18nextProvider } from "react-i18next";
+import { Platform } from "react-native";
 
 import common from "~/i18n/locales/en/common.json";
 import { ThemeProvider } from "~/theme";
@@ -44,6 +45,28 @@ test.each([
   await screen.findByRole("button", { name: "Remove task", busy: false });
 
   expect(onAnswer).toHaveBeenCalledWith(isConfirmed);
+});
+
+describe("on Android", () => {
+  let platformProperty;
+
+  beforeEach(() => {
+    platformProperty = jest.replaceProperty(Platform, "OS", "android");
+  });
+  afterEach(() => platformProperty.restore());
+
+  test("a dialog hides the screen from the screen reader until it closes", async () => {
+    renderWithProviders(<DeleteButton onAnswer={jest.fn()} />);
+
+    fireEvent.press(screen.getByText("Remove task"));
+    const cancelButton = await screen.findByText("Cancel");
+    expect(screen.queryByText("Remove task")).toBeNull();
+
+    fireEvent.press(cancelButton);
+    expect(
+      await screen.findByRole("button", { name: "Remove task", busy: false }),
+    ).toBeOnTheScreen();
+  });
 });
 
 describe("OptionSheet", () => {

@@ -1,6 +1,6 @@
 /**
- * Wraps a FlashList's `renderItem`. When `data` shrinks before the list's first
- * paint, FlashList 2 renders the removed indices once more, with no `item`.
+ * Wraps a FlashList's `renderItem`. FlashList 2 keeps its rendered indices in a
+ * mutable map, which can be ahead of `data`; it then passes no `item`.
  */
 export default function skipMissingItems(renderItem) {
   return (info) => (info.item === undefined ? null : renderItem(info));

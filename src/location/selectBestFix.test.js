@@ -37,6 +37,23 @@ test.each([
   expect(selectBestFix([otherFix, expectedFix], NOW_MS)).toBe(expectedFix);
 });
 
+test("skips an accurate fix that is a jump from the others", () => {
+  const outlier = buildFix(0, 2000, { accuracyM: 3 });
+  const expectedFix = buildAgedFix(2, 10);
+
+  expect(
+    selectBestFix([outlier, expectedFix, buildAgedFix(4, 10)], NOW_MS),
+  ).toBe(expectedFix);
+});
+
+test("keeps the newest fix of a drive at 40 m/s", () => {
+  const fixes = [0, -5, -10].map((elapsedS) =>
+    buildFix(elapsedS, elapsedS * 40, { speedMps: 40 }),
+  );
+
+  expect(selectBestFix(fixes, NOW_MS)).toBe(fixes[0]);
+});
+
 test.each([
   ["30 s old", buildAgedFix(30, 50)],
   ["dated 1 s ahead", buildAgedFix(-1, 5)],

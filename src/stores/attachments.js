@@ -12,7 +12,7 @@ import stageFile from "~/sync/uploads/stageFile";
 const CAPTURE_TARGET_ID = "target";
 
 /** Returns what a form answer or a message stores about a staged file. */
-export function toDescriptor({ id, kind, fileName, sizeBytes, durationMs }) {
+function toDescriptor({ id, kind, fileName, sizeBytes, durationMs }) {
   return { id, kind, fileName, sizeBytes, durationMs };
 }
 

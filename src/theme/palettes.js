@@ -42,10 +42,6 @@ export const LIGHT_PALETTE = {
     accuracyFill: "rgba(28, 126, 214, 0.14)",
     accuracyStroke: "rgba(28, 126, 214, 0.45)",
     pinBorder: white,
-    land: "#e8ebf0",
-    road: white,
-    park: "#cfe8d2",
-    water: blue[2],
   },
 };
 
@@ -80,9 +76,5 @@ export const DARK_PALETTE = {
     accuracyFill: "rgba(77, 171, 247, 0.18)",
     accuracyStroke: "rgba(77, 171, 247, 0.5)",
     pinBorder: "#0f151c",
-    land: "#18212b",
-    road: "#2f3d4d",
-    park: "#17332b",
-    water: NAVY,
   },
 };

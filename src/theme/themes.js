@@ -4,7 +4,6 @@ import {
   MD3LightTheme,
 } from "react-native-paper";
 
-import createGoogleMapStyle from "./createGoogleMapStyle";
 import { DARK_PALETTE, LIGHT_PALETTE } from "./palettes";
 import { FONT_FAMILIES, TYPOGRAPHY } from "./typography";
 
@@ -83,7 +82,7 @@ function createTheme(paperTheme, palette) {
     colors: { ...createPaperColors(palette), ...palette.colors },
     fonts: createPaperFonts(),
     tones: createTones(palette.tones),
-    map: { ...palette.map, googleStyle: createGoogleMapStyle(palette) },
+    map: palette.map,
     fontFamilies: FONT_FAMILIES,
     typography: TYPOGRAPHY,
     spacing: { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 },

@@ -112,7 +112,7 @@ test("warns when the draft cannot be stored, and saves it on Retry", async () =>
   const { phone, page } = await openForm([buildField("text")]);
   phone.adapters.keyValueStorage.fillStorage();
   await page.typeAnswer("text", "No leaks");
-  await phone.screen.findByText(/aren’t saved on this phone/);
+  await phone.screen.findByText(/aren't saved on this phone/);
 
   phone.adapters.keyValueStorage.freeStorage();
   fireEvent.press(phone.screen.getByText("Retry"));

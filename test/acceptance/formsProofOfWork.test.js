@@ -4,6 +4,8 @@ import { join } from "node:path";
 import { FIELD_TYPES } from "@crewline/functions/domain/forms/fieldTypes";
 import { fireEvent, within } from "@testing-library/react-native";
 
+import { DAY_MS } from "~/lib/time";
+
 import { buildTemplateField } from "../support/builders/taskBuilders";
 import openApp from "../support/openApp";
 import openTaskDetail from "../support/openTaskDetail";
@@ -46,8 +48,8 @@ async function startTask(types, { hasTag = false } = {}) {
   return { company, task, tag, phone, detail, form };
 }
 
-async function openAnswers(dispatcher, task) {
-  const phone = await openApp(dispatcher);
+async function openAnswers(dispatcher, task, deviceOptions) {
+  const phone = await openApp(dispatcher, deviceOptions);
   phone.services.navigationRef.navigate("TaskDetail", { taskId: task.id });
   return {
     phone,
@@ -139,6 +141,24 @@ test("the dispatcher sees a video as uploading, and plays it once it has arrived
   ).toBeOnTheScreen();
 });
 
+test("the dispatcher sees a discarded upload as not received after a day", async () => {
+  const { company, task, phone, form } = await startTask(["video"]);
+  phone.adapters.files.pauseUploads();
+  await form.addFile("video", "Record video", SAMPLES_BY_KIND.video);
+  await form.pressSubmit();
+  const { values } = await waitUntil(
+    async () => (await company.listDocuments("formResponses"))[0],
+  );
+  const { sender } = await phone.waitForUserScope();
+  await sender.discardItem(values.video[0].id);
+
+  const { answers } = await openAnswers(company.dispatcher, task, {
+    now: Date.now() + 2 * DAY_MS,
+  });
+
+  expect(await answers.findByText(/^Not received/)).toBeOnTheScreen();
+});
+
 test("the dispatcher's first press downloads and plays a recording", async () => {
   const { company, task, form } = await startTask(["audio"]);
   await form.addFile("audio", "Choose file", SAMPLES_BY_KIND.audio);
@@ -152,6 +172,24 @@ test("the dispatcher's first press downloads and plays a recording", async () =>
   expect(phone.adapters.audio.getPlayedUris()).toEqual([
     expect.stringMatching(/cache\/.*voice\.m4a$/),
   ]);
+});
+
+test("a draft can be reopened and submitted after its task was reassigned", async () => {
+  const { company, task, detail, form } = await startTask(["text"]);
+  await form.typeAnswer("text", "Belt replaced");
+  await form.closeForm();
+  await company.updateDocument(`tasks/${task.id}`, {
+    assigneeId: company.colleague.id,
+    previousAssigneeIds: [company.employee.id],
+  });
+
+  await detail.pressButton("Open your unsent form");
+  await form.pressSubmit();
+
+  const response = await waitUntil(
+    async () => (await company.listDocuments("formResponses"))[0],
+  );
+  expect(response.values).toEqual({ text: "Belt replaced" });
 });
 
 test("a wrong tag in a form field is flagged", async () => {

@@ -38,6 +38,7 @@ test('check 6: choosing "Lunch" while "Working" stores an entry and shows on the
   const dispatcherPhone = await openApp(company.dispatcher);
   const { phone, status } = await openStatus();
   await status.findCurrentStatus("Working");
+  phone.adapters.clock.shiftBy(MINUTE_MS);
   await phone.adapters.location.setPosition({
     lat: 42.37,
     lng: -71.11,

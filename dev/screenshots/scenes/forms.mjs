@@ -86,7 +86,7 @@ export default async function captureForms({ openPhone }) {
   await phone.setOnline(false);
   await pressButton("Scan tag");
   await callAdapter("nfc", "presentTag", "04FFEEDDCCBBAA");
-  await page.getByText("Not this task’s tag").waitFor();
+  await page.getByText("Not this task's tag").waitFor();
   await page.getByTestId("nfc-close").click();
   await page
     .getByRole("textbox", { name: "Remarks" })

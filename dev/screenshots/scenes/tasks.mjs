@@ -1,3 +1,5 @@
+import { TAGS } from "../../seed/tags.mjs";
+
 const WRONG_TAG_UID = "04112233445566";
 
 function findVisible(phone, testID) {
@@ -17,6 +19,9 @@ async function captureList(phone) {
     .nth(2)
     .click();
   await phone.captureState("bar-selected");
+  await findVisible(phone, "choose-date").click();
+  await phone.captureState("date-picker");
+  await findVisible(phone, "date-picker").getByText("Cancel").click();
 }
 
 async function captureScan(phone) {
@@ -50,6 +55,15 @@ async function captureScan(phone) {
 async function captureOtherTasks(phone) {
   await openTask(phone, "Boiler pressure check");
   await phone.captureState("detail-accepted");
+  await phone.callAdapter("nfc", "setStatus", "ready");
+  await findVisible(phone, "already-on-site").click();
+  await phone.captureState("scan-required");
+  await findVisible(phone, "confirm-dialog-confirm").click();
+  await phone.page.getByText("Hold phone to tag").waitFor();
+  await phone.callAdapter("nfc", "presentTag", TAGS.boilerRoom.uid);
+  await phone.page.getByText("Tag matches").waitFor();
+  await phone.captureState("scan-match");
+  await findVisible(phone, "nfc-close").click();
   await findVisible(phone, "go-back").click();
   await openTask(phone, "Replace air filters");
   await phone.page.getByTestId("task-answers").waitFor();
@@ -60,10 +74,11 @@ async function captureOtherTasks(phone) {
 /** The demo has tasks up to two days from today, so one end of the week has none. */
 async function captureEmptyDay(phone) {
   const days = phone.page.getByTestId(/^week-day-/);
-  await days.first().click();
-  if (!(await phone.page.getByText("Tasks: 0").isVisible())) {
-    await days.last().click();
-  }
+  const labels = await days.evaluateAll((buttons) =>
+    buttons.map((button) => button.ariaLabel),
+  );
+  const todayIndex = labels.findIndex((label) => label.startsWith("Today"));
+  await (todayIndex < 3 ? days.last() : days.first()).click();
   await phone.page.getByText("No tasks assigned for this day.").waitFor();
   await phone.captureState("empty");
 }
@@ -78,6 +93,9 @@ async function captureDispatcherDetail(phone) {
   await phone.captureState("dispatcher-detail");
   await phone.page.getByTestId("history-entry").last().scrollIntoViewIfNeeded();
   await phone.captureState("dispatcher-history");
+  await findVisible(phone, "open-in-map").click();
+  await findVisible(phone, "pin-card").waitFor();
+  await phone.captureState("dispatcher-map");
 }
 
 export default async function captureTasks({ openPhone }) {

@@ -10,7 +10,6 @@ export default function ChoiceButtons({
   onChange,
   variant = "buttons",
   accessibilityLabel,
-  isDisabled,
   style,
   testID,
 }) {
@@ -23,7 +22,6 @@ export default function ChoiceButtons({
       role: "radio",
       label: option.label,
       icon: isSelected ? "check" : option.icon,
-      isDisabled,
       onPress: () => onChange(option.value),
       testID: option.testID,
     };

@@ -9,16 +9,15 @@ import { getDayRange, toDateKey } from "~/lib/time";
 import { createStyles, useTheme } from "~/theme";
 
 const SUNDAY = 1;
-// Calendar's day cells have a fixed size, so a window narrower than MIN_WINDOW_WIDTH scales it down.
+// Calendar's day cells have a fixed size, so a narrow window scales it down, to 44-point cells at 320.
 const CALENDAR_WIDTH = 336;
 const CALENDAR_HEIGHT = 440;
-const MIN_WINDOW_WIDTH = 384;
 
 function toDate(dateKey) {
   return dateKey ? new Date(getDayRange(dateKey).startMs) : undefined;
 }
 
-/** `value`, `minDate`, `maxDate` and the argument of `onConfirm` are "YYYY-MM-DD". One tap on a day confirms it. */
+/** `value`, `minDate` and the argument of `onConfirm` are "YYYY-MM-DD". One tap on a day confirms it. */
 export default function DatePickerDialog({
   isOpen,
   onClose,
@@ -26,14 +25,14 @@ export default function DatePickerDialog({
   onConfirm,
   title,
   minDate,
-  maxDate,
   testID = "date-picker",
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { spacing } = useTheme();
   const { languageTag, firstWeekday } = usePickerLocale();
-  const scale = Math.min(1, useWindowDimensions().width / MIN_WINDOW_WIDTH);
+  const { width } = useWindowDimensions();
+  const scale = Math.min(1, (width - 2 * spacing.xs) / CALENDAR_WIDTH);
 
   function handleChange({ date }) {
     onClose();
@@ -48,6 +47,7 @@ export default function DatePickerDialog({
       actions={
         <Button variant="text" label={t("common.cancel")} onPress={onClose} />
       }
+      hasNarrowMargins={width < CALENDAR_WIDTH + 2 * spacing.lg}
       testID={testID}
     >
       <View
@@ -64,7 +64,7 @@ export default function DatePickerDialog({
           locale={languageTag}
           startWeekOnMonday={firstWeekday !== SUNDAY}
           date={toDate(value)}
-          validRange={{ startDate: toDate(minDate), endDate: toDate(maxDate) }}
+          validRange={{ startDate: toDate(minDate) }}
           onChange={handleChange}
         />
       </View>

@@ -11,6 +11,7 @@ export default function Dialog({
   title,
   message,
   actions,
+  hasNarrowMargins = false,
   testID,
   children,
 }) {
@@ -29,6 +30,7 @@ export default function Dialog({
       <View
         style={[
           styles.frame,
+          hasNarrowMargins && styles.narrowMargins,
           { marginTop: insets.top, marginBottom: insets.bottom },
         ]}
       >
@@ -65,6 +67,7 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     padding: spacing.lg,
     pointerEvents: "box-none",
   },
+  narrowMargins: { paddingHorizontal: spacing.xs },
   dialog: {
     width: "100%",
     maxWidth: 400,

@@ -1,3 +1,5 @@
+import { useEffect } from "react";
+import { AccessibilityInfo, Platform } from "react-native";
 import { Snackbar } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -10,6 +12,11 @@ export default function Toast({ text, action, onDismiss }) {
   const styles = useStyles();
   const { sizes, spacing } = useTheme();
   const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    // Snackbar is a live region, which only TalkBack announces.
+    if (Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(text);
+  }, [text]);
 
   return (
     <Snackbar

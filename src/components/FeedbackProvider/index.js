@@ -8,6 +8,10 @@ import {
 import { Portal } from "react-native-paper";
 
 import ConfirmDialog from "~/components/ConfirmDialog";
+import {
+  BaseLayer,
+  OverlayStackProvider,
+} from "~/components/Overlay/OverlayStack";
 
 import Toast from "./Toast";
 
@@ -42,23 +46,27 @@ export default function FeedbackProvider({ children }) {
   return (
     <ToastContext value={showToast}>
       <ConfirmContext value={confirm}>
-        <Portal.Host>{children}</Portal.Host>
-        {toast ? (
-          <Toast
-            key={toast.id}
-            text={toast.text}
-            action={toast.action}
-            onDismiss={() => setToast(null)}
-          />
-        ) : null}
-        {confirmation ? (
-          <ConfirmDialog
-            isOpen
-            {...confirmation}
-            onConfirm={() => settleConfirmation(true)}
-            onClose={() => settleConfirmation(false)}
-          />
-        ) : null}
+        <OverlayStackProvider>
+          <Portal.Host>
+            <BaseLayer>{children}</BaseLayer>
+          </Portal.Host>
+          {toast ? (
+            <Toast
+              key={toast.id}
+              text={toast.text}
+              action={toast.action}
+              onDismiss={() => setToast(null)}
+            />
+          ) : null}
+          {confirmation ? (
+            <ConfirmDialog
+              isOpen
+              {...confirmation}
+              onConfirm={() => settleConfirmation(true)}
+              onClose={() => settleConfirmation(false)}
+            />
+          ) : null}
+        </OverlayStackProvider>
       </ConfirmContext>
     </ToastContext>
   );

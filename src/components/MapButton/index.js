@@ -1,16 +1,11 @@
 import IconButton from "~/components/IconButton";
 import { createStyles } from "~/theme";
 
-export default function MapButton({ isActive = false, style, ...buttonProps }) {
+export default function MapButton({ style, ...buttonProps }) {
   const styles = useStyles();
 
   return (
-    <IconButton
-      color={isActive ? "primary" : "text"}
-      isSelected={isActive}
-      style={[styles.button, style]}
-      {...buttonProps}
-    />
+    <IconButton color="text" style={[styles.button, style]} {...buttonProps} />
   );
 }
 

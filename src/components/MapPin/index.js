@@ -9,36 +9,34 @@ export default function MapPin({
   icon,
   tone = "primary",
   isSelected = false,
-  isMuted = false,
   style,
   testID,
 }) {
   const styles = useStyles();
   const { tones } = useTheme();
-  const pinTone = isMuted ? "neutral" : tone;
 
   return (
     <View
       testID={testID}
       style={[
         styles.frame,
-        isSelected && { borderColor: tones[pinTone].text },
+        isSelected && { borderColor: tones[tone].text },
         style,
       ]}
     >
       <IconCircle
         label={label}
         icon={icon}
-        tone={pinTone}
+        tone={tone}
         size={isSelected ? 40 : 34}
-        isSolid={!isMuted}
-        style={[styles.pin, isMuted && styles.muted]}
+        isSolid
+        style={styles.pin}
       />
     </View>
   );
 }
 
-const useStyles = createStyles(({ colors, map, radii }) => ({
+const useStyles = createStyles(({ map, radii }) => ({
   frame: {
     width: 44,
     height: 44,
@@ -49,5 +47,4 @@ const useStyles = createStyles(({ colors, map, radii }) => ({
     borderRadius: radii.pill,
   },
   pin: { borderWidth: 3, borderColor: map.pinBorder },
-  muted: { borderWidth: 2, borderColor: colors.outline },
 }));

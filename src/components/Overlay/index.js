@@ -1,28 +1,19 @@
-import { useEffect, useEffectEvent } from "react";
-import {
-  BackHandler,
-  Keyboard,
-  Platform,
-  StyleSheet,
-  View,
-} from "react-native";
+import { useEffect } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { Portal } from "react-native-paper";
 
-/** The layer that hosts a Sheet or Dialog: it covers the navigator, ends at the keyboard and handles Android back. */
+import useHardwareBack from "~/components/useHardwareBack";
+
+import { useOverlayLayer } from "./OverlayStack";
+
+/** The layer that hosts a Sheet or Dialog: it covers the navigator, ends at the keyboard, holds the screen reader's focus and handles Android back. */
 export default function Overlay({ onClose, children }) {
-  const handleBackPress = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
+  const importance = useOverlayLayer();
+  useHardwareBack(onClose);
 
   useEffect(() => {
     Keyboard.dismiss();
-    if (Platform.OS !== "android") return undefined;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () =>
-      handleBackPress(),
-    );
-    return () => subscription.remove();
   }, []);
 
   return (
@@ -30,6 +21,7 @@ export default function Overlay({ onClose, children }) {
       <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
         <View
           accessibilityViewIsModal
+          importantForAccessibility={importance}
           onAccessibilityEscape={onClose}
           style={styles.content}
         >

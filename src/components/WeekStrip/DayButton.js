@@ -26,14 +26,17 @@ export default function DayButton({
         isToday ? `${t("common.today")}, ${fullDate}` : fullDate
       }
       aria-selected={isSelected}
-      style={[
-        styles.day,
-        isToday && styles.today,
-        isSelected && styles.selected,
-      ]}
+      style={styles.day}
       testID={`week-day-${dateKey}`}
       {...touchableProps}
     >
+      <View
+        style={[
+          styles.highlight,
+          isToday && styles.today,
+          isSelected && styles.selected,
+        ]}
+      />
       <Text
         variant="small"
         color={color}
@@ -53,11 +56,19 @@ export default function DayButton({
 const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   day: {
     flex: 1,
-    maxWidth: 56,
+    maxWidth: 60,
     minHeight: sizes.touchTarget,
     alignItems: "center",
     justifyContent: "center",
     paddingVertical: 6,
+    borderRadius: radii.field,
+  },
+  highlight: {
+    position: "absolute",
+    top: 0,
+    bottom: 0,
+    left: 3,
+    right: 3,
     borderRadius: radii.field,
   },
   today: { backgroundColor: colors.primaryContainer },

@@ -64,8 +64,8 @@ const useStyles = createStyles(({ colors, spacing }) => ({
   strip: {
     flexDirection: "row",
     justifyContent: "space-between",
-    gap: spacing.xs,
-    paddingHorizontal: spacing.md,
+    // Seven days are then at least 44 points wide in a 320-point window.
+    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm,
     backgroundColor: colors.surface,
   },

@@ -13,6 +13,7 @@ import { createStyles } from "~/theme";
 export default function AttachmentRow({
   attachment,
   gallery,
+  sentAt,
   onRemove,
   style,
 }) {
@@ -43,6 +44,7 @@ export default function AttachmentRow({
         )}
         <AttachmentStatus
           attachment={attachment}
+          sentAt={sentAt}
           style={kind === "audio" && styles.belowPlayer}
         />
       </View>

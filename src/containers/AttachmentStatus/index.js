@@ -6,22 +6,32 @@ import Icon from "~/components/Icon";
 import ProgressBar from "~/components/ProgressBar";
 import Text from "~/components/Text";
 import useActions from "~/hooks/useActions";
+import useNow from "~/hooks/useNow";
 import useUploadState from "~/hooks/useUploadState";
 import { useFormatters } from "~/lib/format";
+import { DAY_MS } from "~/lib/time";
 import { createStyles } from "~/theme";
+
+// The server is not told when a sender discards an upload or loses the phone.
+const MAX_UPLOAD_DELAY_MS = DAY_MS;
 
 const APPEARANCE_BY_PHASE = {
   queued: { icon: "clock-outline", color: "secondary" },
   uploading: { color: "secondary" },
   failed: { icon: "alert-circle", color: "danger" },
   remote: { icon: "cloud-upload-outline", color: "warning" },
+  overdue: { icon: "cloud-alert-outline", color: "danger" },
   done: { icon: "check", color: "secondary" },
   unknown: { color: "secondary" },
 };
 
-/** The state of a file's upload, with its progress or Retry. `isQuiet` shows nothing for a finished one. */
+/**
+ * The state of a file's upload, with its progress or Retry. `sentAt` is when its
+ * form or message was sent. `isQuiet` shows nothing for a finished upload.
+ */
 export default function AttachmentStatus({
   attachment,
+  sentAt,
   isQuiet = false,
   style,
 }) {
@@ -29,7 +39,11 @@ export default function AttachmentStatus({
   const styles = useStyles();
   const { formatBytes } = useFormatters();
   const { retryUpload } = useActions("attachments");
-  const { phase, progress = 0 } = useUploadState(attachment);
+  const nowMs = useNow();
+  const { phase: uploadPhase, progress = 0 } = useUploadState(attachment);
+  const isOverdue =
+    uploadPhase === "remote" && nowMs - sentAt > MAX_UPLOAD_DELAY_MS;
+  const phase = isOverdue ? "overdue" : uploadPhase;
   if (isQuiet && (phase === "done" || phase === "unknown")) return null;
 
   const { fileName, sizeBytes } = attachment;
@@ -50,7 +64,6 @@ export default function AttachmentStatus({
           <Button
             variant="text"
             isCompact
-
             label={t("common.retry")}
             accessibilityLabel={t("attachments.upload.retry", { fileName })}
             onPress={() => retryUpload(attachment)}

@@ -30,14 +30,19 @@ export default function FormAnswers({ response }) {
           ]}
         >
           <Text variant="caption">{field.label}</Text>
-          <Answer field={field} value={values[field.key]} gallery={gallery} />
+          <Answer
+            field={field}
+            value={values[field.key]}
+            gallery={gallery}
+            submittedAt={response.submittedAt}
+          />
         </View>
       ))}
     </View>
   );
 }
 
-function Answer({ field, value, gallery }) {
+function Answer({ field, value, gallery, submittedAt }) {
   const { t } = useTranslation();
   const { formatDecimalInput } = useFormatters();
 
@@ -50,6 +55,7 @@ function Answer({ field, value, gallery }) {
         key={attachment.id}
         attachment={attachment}
         gallery={gallery}
+        sentAt={submittedAt}
       />
     ));
   }

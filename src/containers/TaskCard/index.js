@@ -23,7 +23,6 @@ function TaskCard({
   caption,
   isHighlighted,
   onPress,
-  onLongPress,
   style,
 }) {
   const styles = useStyles();
@@ -37,7 +36,6 @@ function TaskCard({
     <Card
       isHighlighted={isHighlighted}
       onPress={onPress && (() => onPress(task))}
-      onLongPress={onLongPress && (() => onLongPress(task))}
       style={[styles.card, style]}
       testID={`task-card-${task.id}`}
     >

@@ -32,7 +32,9 @@ export default function TrackRow({ track, nowMs, style }) {
 
   return (
     <Card
-      onPress={() => navigation.navigate("TrackMap", { trackId: track.id })}
+      onPress={() =>
+        navigation.navigate("TrackMap", { trackId: track.id }, { pop: true })
+      }
       style={[styles.card, style]}
       testID={`track-row-${track.id}`}
     >

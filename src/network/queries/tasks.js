@@ -8,7 +8,7 @@ const OFFLINE_FUTURE_DAY_COUNT = 14;
 // `scheduledDate` is in the dispatcher's time zone, so it can be one day off the phone's.
 const ZONE_MARGIN_DAY_COUNT = 1;
 
-export const MAX_OVERDUE_TASK_COUNT = 200;
+const MAX_OVERDUE_TASK_COUNT = 200;
 
 /** Without `assigneeId` the query covers the company, which only dispatchers may read. */
 function buildTasksQuery({ companyId, assigneeId }, filters) {

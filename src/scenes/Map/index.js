@@ -1,9 +1,11 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import Screen from "~/components/Screen";
+import useHardwareBack from "~/components/useHardwareBack";
 import ClusteredMap from "~/containers/ClusteredMap";
 import LocationBanner from "~/containers/LocationBanner";
 import useActions from "~/hooks/useActions";
@@ -27,6 +29,7 @@ import usePointEditing from "./usePointEditing";
 export default function MapScene({ route }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const isEmployee = useCurrentUser().role === "employee";
   const { requestAccess } = useActions("permissions");
@@ -61,6 +64,11 @@ export default function MapScene({ route }) {
     Keyboard.dismiss();
     selectPin(null);
   }
+
+  // From the card of the task that opened the map, back returns to that task.
+  const isCardDismissable =
+    selectedPin !== null && selectedPin !== pinsState.requestedPin;
+  useHardwareBack(() => selectPin(null), isFocused && isCardDismissable);
 
   useEffect(() => {
     if (isEmployee) requestAccess("location");

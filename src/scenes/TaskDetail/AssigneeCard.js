@@ -20,10 +20,14 @@ export default function AssigneeCard({ task }) {
             .filter(Boolean)
             .join(" · ")}
           onPress={() =>
-            navigation.navigate("Employee", {
-              userId: task.assigneeId,
-              day: task.scheduledDate,
-            })
+            navigation.navigate(
+              "Employee",
+              {
+                userId: task.assigneeId,
+                day: task.scheduledDate,
+              },
+              { pop: true },
+            )
           }
         />
       ) : (

@@ -44,10 +44,14 @@ export default function AssigneeView({ task }) {
   const openProblem = () => setSheetName("problem");
   const openForm = () => navigation.navigate("FormFill", { taskId: task.id });
   const openChat = () =>
-    navigation.navigate("Thread", {
-      employeeId: task.assigneeId,
-      taskId: task.id,
-    });
+    navigation.navigate(
+      "Thread",
+      {
+        employeeId: task.assigneeId,
+        taskId: task.id,
+      },
+      { pop: true },
+    );
 
   const actions = useStatusActions(task, { onScanRequired: openScanToStart });
   const problemForm = useProblemForm(task.id, { onSent: closeSheet });

@@ -31,10 +31,14 @@ export default function DispatcherView({ task }) {
   const [sheetName, setSheetName] = useState(null);
   const closeSheet = () => setSheetName(null);
   const openChat = () =>
-    navigation.navigate("Thread", {
-      employeeId: task.assigneeId,
-      taskId: task.id,
-    });
+    navigation.navigate(
+      "Thread",
+      {
+        employeeId: task.assigneeId,
+        taskId: task.id,
+      },
+      { pop: true },
+    );
 
   useHeaderOptions({
     actions: [

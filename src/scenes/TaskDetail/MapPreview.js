@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -12,7 +13,7 @@ import { createStyles, useTheme } from "~/theme";
 const HEIGHT = 120;
 const REGION_DELTA = 0.003;
 
-export default function MapPreview({ task, number }) {
+function MapPreview({ task, number }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { dark } = useTheme();
@@ -23,7 +24,7 @@ export default function MapPreview({ task, number }) {
   return (
     <Touchable
       accessibilityLabel={t("taskDetail.openInMap")}
-      onPress={() => navigation.navigate("Map", { taskId: id })}
+      onPress={() => navigation.navigate("Map", { taskId: id }, { pop: true })}
       testID="open-in-map"
     >
       <MapView
@@ -63,6 +64,9 @@ export default function MapPreview({ task, number }) {
     </Touchable>
   );
 }
+
+// Task detail renders on each fix, and the native map redraws a marker whose `view` is new.
+export default memo(MapPreview);
 
 const useStyles = createStyles(({ spacing }) => ({
   map: { height: HEIGHT },

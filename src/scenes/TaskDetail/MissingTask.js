@@ -1,12 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
+import Button from "~/components/Button";
 import EmptyState from "~/components/EmptyState";
 import ErrorState from "~/components/ErrorState";
 import Screen from "~/components/Screen";
 import SkeletonList from "~/components/SkeletonList";
 import useHeaderOptions from "~/hooks/useHeaderOptions";
 import useUserScope from "~/hooks/useUserScope";
+import useUserStore from "~/hooks/useUserStore";
 
 const ICONS = {
   deleted: "trash-can-outline",
@@ -22,10 +24,18 @@ function getReason({ isDeleted, isDenied, isUnavailable }) {
 }
 
 /** Takes the states of `useTask`. */
-export default function MissingTask({ isLoading, hasError, ...taskState }) {
+export default function MissingTask({
+  taskId,
+  isLoading,
+  hasError,
+  ...taskState
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { refreshData } = useUserScope();
+  const hasDraft = useUserStore("forms", ({ draftsByTaskId }) =>
+    Boolean(draftsByTaskId[taskId]),
+  );
   const reason = getReason(taskState);
   useHeaderOptions({ actions: [] });
 
@@ -47,7 +57,16 @@ export default function MissingTask({ isLoading, hasError, ...taskState }) {
           title={t(`taskDetail.missing.${reason}.title`)}
           message={t(`taskDetail.missing.${reason}.message`)}
           action={{ label: t("common.back"), onPress: navigation.goBack }}
-        />
+        >
+          {hasDraft ? (
+            <Button
+              variant="text"
+              icon="clipboard-text-outline"
+              label={t("taskDetail.missing.openDraft")}
+              onPress={() => navigation.navigate("FormFill", { taskId })}
+            />
+          ) : null}
+        </EmptyState>
       )}
     </Screen>
   );

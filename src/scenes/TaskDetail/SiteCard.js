@@ -4,9 +4,8 @@ import { View } from "react-native";
 import Button from "~/components/Button";
 import ButtonRow from "~/components/ButtonRow";
 import Card from "~/components/Card";
-import { useToast } from "~/components/FeedbackProvider";
 import Text from "~/components/Text";
-import useAdapters from "~/hooks/useAdapters";
+import useDialNumber from "~/hooks/useDialNumber";
 import useDirections from "~/hooks/useDirections";
 import { useFormatters } from "~/lib/format";
 import { hasPin } from "~/lib/tasks/dayRules";
@@ -19,25 +18,22 @@ export default function SiteCard({ task, number, distanceM, onOpenChat }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatDistanceKm } = useFormatters();
-  const { links } = useAdapters();
-  const showToast = useToast();
+  const dialNumber = useDialNumber();
   const openDirections = useDirections();
   const { address, contactName, contactPhone, description } = task;
   const contact = [contactName, contactPhone].filter(Boolean).join(" · ");
 
-  async function callContact() {
-    if (!(await links.dialNumber(contactPhone))) {
-      showToast(t("taskDetail.noDialler", { phone: contactPhone }));
-    }
-  }
-
   const buttons = [
-    hasPin(task) && {
+    (hasPin(task) || address) && {
       id: "navigate",
       icon: "directions",
       onPress: () => openDirections(task),
     },
-    contactPhone && { id: "call", icon: "phone", onPress: callContact },
+    contactPhone && {
+      id: "call",
+      icon: "phone",
+      onPress: () => dialNumber(contactPhone),
+    },
     onOpenChat && {
       id: "chat",
       icon: "message-text-outline",

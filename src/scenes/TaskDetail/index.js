@@ -10,7 +10,7 @@ export default function TaskDetail({ route }) {
   const { task, ...taskState } = useTask(route.params.taskId);
 
   if (!task) {
-    return <MissingTask {...taskState} />;
+    return <MissingTask taskId={route.params.taskId} {...taskState} />;
   }
   return role === "employee" ? (
     <AssigneeView task={task} />

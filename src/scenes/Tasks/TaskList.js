@@ -13,6 +13,7 @@ import SectionTitle from "~/components/SectionTitle";
 import TaskCard from "~/containers/TaskCard";
 import useRefreshControl from "~/hooks/useRefreshControl";
 import { useFormatters } from "~/lib/format";
+import skipMissingItems from "~/lib/skipMissingItems";
 import getDistanceToTaskM from "~/lib/tasks/getDistanceToTaskM";
 import { createStyles, useTheme } from "~/theme";
 
@@ -112,7 +113,7 @@ export default function TaskList({
     <FlashList
       ref={listRef}
       data={rows}
-      renderItem={renderRow}
+      renderItem={skipMissingItems(renderRow)}
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}
       maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}

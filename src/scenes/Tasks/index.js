@@ -56,13 +56,13 @@ export default function Tasks() {
     subtitle: isToday ? null : formatFullDate(day),
     actions: [
       !isToday && {
-        icon: "calendar-today",
+        icon: "restore",
         label: t("common.backToToday"),
         onPress: () => changeDay(todayKey),
         testID: "back-to-today",
       },
       {
-        icon: "calendar-month",
+        icon: "calendar-month-outline",
         label: t("common.chooseDate"),
         onPress: () => setIsPickerOpen(true),
         testID: "choose-date",

@@ -10,7 +10,7 @@ export default function StopCard({ stop, style }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const openTask = () =>
-    navigation.navigate("TaskDetail", { taskId: stop.task.id });
+    navigation.navigate("TaskDetail", { taskId: stop.task.id }, { pop: true });
 
   return (
     <Card style={[styles.card, style]}>

@@ -1,5 +1,6 @@
 import { isTaskOpen } from "@crewline/functions/domain/tasks/statuses";
 
+import { selectTasksOfDay } from "~/lib/tasks/dayRules";
 import {
   getFormTemplateQuery,
   getNfcTagQuery,
@@ -7,21 +8,26 @@ import {
 import {
   getOfflineTasksQuery,
   getOverdueTasksQuery,
+  getTaskHistoryQuery,
 } from "~/network/queries/tasks";
 import { getQueryKey } from "~/sync/documents/createLiveQueries";
 
-function listReferenceQueries(tasks) {
-  return tasks
-    .filter(isTaskOpen)
+function listReferenceQueries(tasks, todayKey) {
+  const openTasks = tasks.filter(isTaskOpen);
+  const historyQueries = selectTasksOfDay(openTasks, todayKey).map(
+    ({ companyId, id }) => getTaskHistoryQuery(companyId, id),
+  );
+  const catalogQueries = openTasks
     .flatMap(({ formTemplateId, nfcTagId }) => [
       formTemplateId && getFormTemplateQuery(formTemplateId),
       nfcTagId && getNfcTagQuery(nfcTagId),
     ])
     .filter(Boolean);
+  return [...catalogQueries, ...historyQueries];
 }
 
-/** Watches the tasks of `query`, and the templates and tags that its open tasks name. */
-function watchTasksWithReferences(scope, query) {
+/** Watches the tasks of `query`, the templates and tags that its open tasks name, and the history of today's open tasks. */
+function watchTasksWithReferences(scope, query, todayKey) {
   const unwatchersByKey = new Map();
 
   function watchReferences(queries) {
@@ -42,7 +48,7 @@ function watchTasksWithReferences(scope, query) {
   }
 
   const unsubscribe = scope.subscribeToDocuments(query, (tasks) =>
-    watchReferences(listReferenceQueries(tasks)),
+    watchReferences(listReferenceQueries(tasks, todayKey)),
   );
   return () => {
     unsubscribe();
@@ -57,6 +63,6 @@ export default function watchOfflineTasks(scope, todayKey) {
   const unwatchers = [
     getOfflineTasksQuery(owner, todayKey),
     getOverdueTasksQuery(owner, todayKey),
-  ].map((query) => watchTasksWithReferences(scope, query));
+  ].map((query) => watchTasksWithReferences(scope, query, todayKey));
   return () => unwatchers.forEach((unwatch) => unwatch());
 }

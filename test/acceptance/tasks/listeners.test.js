@@ -22,6 +22,22 @@ test("keeps the template of next week's task in the offline copy", async () => {
   ).toMatchObject({ name: template.name });
 });
 
+test("keeps the history of today's task in the offline copy before it is opened", async () => {
+  const company = await seedCompany();
+  const task = await company.addTask();
+  const entry = await company.addDocument(`tasks/${task.id}/history`, {
+    event: "created",
+  });
+
+  const { offlineCopy } = await createPhone().signIn(company.employee);
+
+  expect(
+    await waitUntil(() =>
+      offlineCopy.getDocument(`tasks/${task.id}/history/${entry.id}`),
+    ),
+  ).toMatchObject({ event: "created" });
+});
+
 test.each(["employee", "dispatcher"])(
   "the day queries of the %s read that day's tasks and no others",
   async (role) => {
