@@ -41,6 +41,12 @@ export default function createLiveQueries({
 
   /** A document that left this result but is in another is left for that listener to update. */
   function storeResult(listener, documentsByPath) {
+    // A lagging listener's unchanged document must not replace an acknowledged write.
+    const changedEntries = [...documentsByPath].filter(
+      ([path, document]) =>
+        document !== listener.documentsByPath.get(path) ||
+        !offlineCopy.getDocument(path),
+    );
     listener.documentsByPath = documentsByPath;
     const removedEntries = offlineCopy
       .listCandidates(listener.query)
@@ -50,7 +56,7 @@ export default function createLiveQueries({
           matchesFilters(document, listener.query) && !isPathWatched(path),
       )
       .map(([path]) => [path, undefined]);
-    offlineCopy.setDocuments([...documentsByPath, ...removedEntries]);
+    offlineCopy.setDocuments([...changedEntries, ...removedEntries]);
   }
 
   function startListener(key, listener) {

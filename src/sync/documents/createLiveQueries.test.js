@@ -55,6 +55,17 @@ test("keeps a document that another listener holds", () => {
   expect(listPaths()).toContain("tasks/a");
 });
 
+test("a result in which a document is unchanged keeps its acknowledged write", () => {
+  const { offlineCopy, liveQueries, listeners } = createFixture();
+  liveQueries.watchQuery(OPEN_QUERY);
+  listeners[0].onResult(new Map([OPEN_ENTRY]));
+  offlineCopy.setDocuments([["tasks/a", { id: "a", status: "accepted" }]]);
+
+  listeners[0].onResult(new Map([OPEN_ENTRY]));
+
+  expect(offlineCopy.getDocument("tasks/a").status).toBe("accepted");
+});
+
 test("removes a document that the user may no longer read", () => {
   const { liveQueries, listeners, listPaths } = createFixture();
   liveQueries.watchQuery(SINGLE_QUERY);
