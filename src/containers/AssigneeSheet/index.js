@@ -1,8 +1,8 @@
+import { isAssignable } from "@crewline/functions/domain/tasks/assignees";
 import { useTranslation } from "react-i18next";
 
 import Sheet from "~/components/Sheet";
 import useUserStore from "~/hooks/useUserStore";
-import { isAssignable } from "~/lib/dispatch/presence";
 
 import CandidateList from "./CandidateList";
 

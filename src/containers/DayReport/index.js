@@ -63,6 +63,10 @@ export default function DayReport({ userId, day }) {
     );
   }
 
+  // Before the server has answered, 0 means "not loaded".
+  const formatTotal = (total, format) =>
+    total > 0 || isConfirmed ? format(total) : t("report.unknownTotal");
+
   return (
     <View style={styles.report} testID="day-report">
       {isOffline && !isConfirmed ? (
@@ -73,11 +77,11 @@ export default function DayReport({ userId, day }) {
           stats={[
             {
               label: t("report.onDuty"),
-              value: formatDuration(statuses.durationMs),
+              value: formatTotal(statuses.durationMs, formatDuration),
             },
             {
               label: t("report.distance"),
-              value: formatDistanceKm(report.distanceM),
+              value: formatTotal(report.distanceM, formatDistanceKm),
             },
             {
               label: t("report.tasksDone"),

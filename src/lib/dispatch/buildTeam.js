@@ -1,6 +1,6 @@
-import groupBy from "~/lib/report/groupBy";
+import { isAssignable } from "@crewline/functions/domain/tasks/assignees";
 
-import { isAssignable } from "./presence";
+import groupBy from "~/lib/report/groupBy";
 
 /**
  * Splits a day's `tasks` into `rows` of `{ member, tasks }`, in the order of

@@ -1,3 +1,5 @@
+import { isAssignable } from "@crewline/functions/domain/tasks/assignees";
+
 import { MINUTE_MS } from "~/lib/time";
 
 export const MAX_FRESH_POSITION_AGE_MS = 15 * MINUTE_MS;
@@ -18,10 +20,6 @@ export function isPositionFresh({ lastPositionAt }, nowMs) {
 
 export function isRecordingWithoutPosition(user, nowMs) {
   return user.active && user.isRecording && !isPositionFresh(user, nowMs);
-}
-
-export function isAssignable({ active, role }) {
-  return active && role === "employee";
 }
 
 export function isOnDuty(user, statusKinds) {

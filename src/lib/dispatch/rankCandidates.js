@@ -1,3 +1,4 @@
+import { isAssignable } from "@crewline/functions/domain/tasks/assignees";
 import { isTaskOpen } from "@crewline/functions/domain/tasks/statuses";
 import { getDistance } from "geolib";
 
@@ -6,7 +7,7 @@ import { hasPin, hasTimeWindow } from "~/lib/tasks/dayRules";
 import { toDateKey } from "~/lib/time";
 
 import findOverlaps from "./findOverlaps";
-import { getLastPosition, isAssignable, isPositionFresh } from "./presence";
+import { getLastPosition, isPositionFresh } from "./presence";
 
 /** The gap between open tasks that holds the window of `task`. A null bound is open. */
 function findFreeRange(task, openTasks) {

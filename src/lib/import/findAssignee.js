@@ -1,4 +1,5 @@
-import { isAssignable } from "~/lib/dispatch/presence";
+import { isAssignable } from "@crewline/functions/domain/tasks/assignees";
+
 import { matchesSearch } from "~/lib/format";
 
 /**

@@ -1,3 +1,4 @@
+import { isAssignable } from "@crewline/functions/domain/tasks/assignees";
 import { FlashList } from "@shopify/flash-list";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -13,7 +14,6 @@ import useOverdueTasks from "~/hooks/useOverdueTasks";
 import useRefreshControl from "~/hooks/useRefreshControl";
 import useTasksOfDay from "~/hooks/useTasksOfDay";
 import useUserStore from "~/hooks/useUserStore";
-import { isAssignable } from "~/lib/dispatch/presence";
 import { useFormatters } from "~/lib/format";
 import skipMissingItems from "~/lib/skipMissingItems";
 import { countTasks } from "~/lib/tasks/dayRules";

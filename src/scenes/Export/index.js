@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import Banner from "~/components/Banner";
 import Button from "~/components/Button";
 import Card from "~/components/Card";
 import RadioRow from "~/components/RadioRow";
@@ -28,7 +29,7 @@ export default function Export() {
   const [period, setPeriod] = useState({ fromDay: todayKey, toDay: todayKey });
   const { fromDay, toDay } = period;
   const isTooLong = getDayDifference(fromDay, toDay) >= MAX_DAY_COUNT;
-  const { records, error, retryLoading } = useExportRecords(
+  const { records, error, hasUnsentChanges, retryLoading } = useExportRecords(
     kind,
     isTooLong ? null : period,
   );
@@ -75,6 +76,9 @@ export default function Export() {
             : null
         }
       />
+      {hasUnsentChanges && records ? (
+        <Banner isRounded tone="warning" message={t("export.unsentChanges")} />
+      ) : null}
       {isTooLong ? null : (
         <Summary
           kind={kind}

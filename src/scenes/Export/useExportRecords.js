@@ -3,20 +3,23 @@ import { useEffect, useMemo, useState } from "react";
 
 import useActions from "~/hooks/useActions";
 import useIsOffline from "~/hooks/useIsOffline";
+import useSyncStatus from "~/hooks/useSyncStatus";
 
 /**
- * Loads the tasks or workdays of `period`, again on each return to the screen or
- * to the network. Returns `{ records, error, retryLoading }`; a null `period` loads nothing.
+ * Loads the tasks or workdays of `period` from the server, again on each return
+ * to the screen or to the network, and when the queue becomes empty. A null
+ * `period` loads nothing.
  */
 export default function useExportRecords(kind, period) {
   const { fetchTasks, fetchWorkdays } = useActions("export");
   const isOffline = useIsOffline();
+  const hasUnsentChanges = useSyncStatus(({ itemCount }) => itemCount > 0);
   const isFocused = useIsFocused();
   const [attemptCount, setAttemptCount] = useState(0);
   const [result, setResult] = useState(null);
   const request = useMemo(
-    () => ({ kind, period, attemptCount }),
-    [attemptCount, kind, period],
+    () => ({ kind, period, attemptCount, hasUnsentChanges }),
+    [attemptCount, hasUnsentChanges, kind, period],
   );
 
   useEffect(() => {
@@ -38,6 +41,7 @@ export default function useExportRecords(kind, period) {
   return {
     records,
     error,
+    hasUnsentChanges,
     retryLoading: () => setAttemptCount(attemptCount + 1),
   };
 }

@@ -1,8 +1,8 @@
+import { isAssignable } from "@crewline/functions/domain/tasks/assignees";
 import { useTranslation } from "react-i18next";
 
 import OptionSheet from "~/components/OptionSheet";
 import useActions from "~/hooks/useActions";
-import { isAssignable } from "~/lib/dispatch/presence";
 import { useFormatters } from "~/lib/format";
 
 export default function RowAssigneeSheet({

@@ -1,8 +1,8 @@
+import { isAssignable } from "@crewline/functions/domain/tasks/assignees";
 import { useState } from "react";
 
 import useAdapters from "~/hooks/useAdapters";
 import useUserScope from "~/hooks/useUserScope";
-import { isAssignable } from "~/lib/dispatch/presence";
 import {
   createDuplicateValues,
   createNewTaskValues,

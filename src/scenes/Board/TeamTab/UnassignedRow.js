@@ -39,4 +39,6 @@ export default function UnassignedRow({ task, onPress, onAssign }) {
   );
 }
 
-const styles = StyleSheet.create({ button: { minWidth: 80 } });
+const styles = StyleSheet.create({
+  button: { minWidth: 80, marginVertical: 4 },
+});

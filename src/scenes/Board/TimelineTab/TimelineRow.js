@@ -1,3 +1,4 @@
+import { isAssignable } from "@crewline/functions/domain/tasks/assignees";
 import { memo, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, View } from "react-native";
@@ -7,7 +8,6 @@ import HourGrid from "~/components/Gantt/HourGrid";
 import NowLine from "~/components/Gantt/NowLine";
 import TaskBar from "~/components/Gantt/TaskBar";
 import getSlotStart from "~/lib/dispatch/getSlotStart";
-import { isAssignable } from "~/lib/dispatch/presence";
 import { getLanesHeight, layoutBars } from "~/lib/gantt";
 import { createStyles } from "~/theme";
 
