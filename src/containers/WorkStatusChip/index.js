@@ -6,6 +6,9 @@ import useCompany from "~/hooks/useCompany";
 import useCurrentUser from "~/hooks/useCurrentUser";
 import { useFormatters } from "~/lib/format";
 
+// A long status or large text then truncates instead of leaving its row.
+const CHIP_STYLE = { flexShrink: 1, maxWidth: "100%" };
+
 /** The signed-in user's work status. */
 export default function WorkStatusChip({ onPress, hasTime = false, testID }) {
   const { t } = useTranslation();
@@ -26,6 +29,7 @@ export default function WorkStatusChip({ onPress, hasTime = false, testID }) {
       onPress={onPress}
       accessibilityLabel={label}
       hitSlop={12}
+      style={CHIP_STYLE}
       testID={testID}
     >
       <WorkStatusPill kind={statusKinds[currentStatus]} label={label} />
