@@ -1,7 +1,10 @@
-import { addMessage } from "../support/chatHelpers";
-import { seedCompany } from "../support/seedCompany";
+import { buildMessage } from "../support/builders/chatBuilders";
+import { adminFirestore, seedCompany } from "../support/seedCompany";
 import waitUntil from "../support/waitUntil";
 import setUpBrowser from "./support/setUpBrowser";
+
+// react-native-web reports the end of a scroll 100 ms after its last event.
+const SCROLL_SETTLE_MS = 500;
 
 const openPhone = setUpBrowser();
 
@@ -52,50 +55,76 @@ test("two windows hold a conversation with an attachment and an offline spell", 
   }
 });
 
-test("opens at the newest message and loads older ones without moving the rest", async () => {
-  const company = await seedCompany();
-  const { employee } = company;
-  await Promise.all(
-    Array.from({ length: 36 }, (_, index) =>
-      addMessage(company, {
+/** One batch, so that the triggers compute one summary and the listeners get one snapshot. */
+async function addNumberedMessages({ id: companyId, employee }, messageCount) {
+  const messages = adminFirestore.collection(`threads/${employee.id}/messages`);
+  const batch = adminFirestore.batch();
+  for (let index = 0; index < messageCount; index += 1) {
+    batch.set(messages.doc(), {
+      ...buildMessage({
         sender: employee,
         text: `Message ${index}`,
         receivedAt: new Date(Date.UTC(2027, 0, 4, 15, index)),
       }),
-    ),
-  );
-  const { page, thread } = await openThread(employee, employee.id);
-  const getMessage = (index) =>
-    thread.getByText(`Message ${index}`, { exact: true });
-  await getMessage(35).waitFor();
+      companyId,
+    });
+  }
+  await batch.commit();
+}
+
+/** Holds back each page of older messages until the returned function is called. */
+async function delayOlderPages(page) {
   await page.evaluate(() => {
     const { network } = globalThis.crewline.services.getUserScope();
     const { fetchDocuments } = network;
     const release = new Promise((resolve) => {
-      globalThis.releasePage = resolve;
+      globalThis.releasePages = resolve;
     });
     network.fetchDocuments = (query) =>
       release.then(() => fetchDocuments(query));
   });
+  return () => page.evaluate(() => globalThis.releasePages());
+}
 
-  // The list measures its rows as they come into view, so its end moves.
-  await waitUntil(
-    async () => {
-      await thread.getByTestId("message-list").evaluate((list) => {
-        for (const node of [list, ...list.querySelectorAll("div")]) {
-          if (getComputedStyle(node).overflowY === "auto") {
-            node.scrollTop = node.scrollHeight;
-          }
-        }
-      });
-      return getMessage(6).isVisible();
-    },
-    { timeoutMs: 20_000 },
-  );
-  await page.waitForTimeout(500);
-  const expectedY = (await getMessage(8).boundingBox()).y;
-  await page.evaluate(() => globalThis.releasePage());
-  await getMessage(5).waitFor();
+/** Resolves to the offset from before the scroll. */
+function scrollToTop(thread) {
+  return thread.getByTestId("message-list").evaluate((list) => {
+    const scroller = Array.from(list.querySelectorAll("div"))
+      .concat(list)
+      .find((node) => getComputedStyle(node).overflowY === "auto");
+    const { scrollTop } = scroller;
+    scroller.scrollTop = 0;
+    return scrollTop;
+  });
+}
 
-  expect((await getMessage(8).boundingBox()).y).toBeCloseTo(expectedY, 0);
+test("opens at the newest message and loads older ones without moving the rest", async () => {
+  const company = await seedCompany();
+  const { employee } = company;
+  // Signed in first, because each message's trigger slows the emulators.
+  const phone = await openPhone({ user: employee });
+  const releasePages = await delayOlderPages(phone.page);
+  await addNumberedMessages(company, 33);
+  await phone.navigate("Thread", { employeeId: employee.id });
+  const thread = phone.page.getByTestId("thread-screen");
+  const getMessage = (index) =>
+    thread.getByText(`Message ${index}`, { exact: true });
+  const getMessageY = async (index) =>
+    (await getMessage(index).boundingBox()).y;
+  const { y: composerY } = await thread
+    .getByTestId("message-input")
+    .boundingBox();
+  await waitUntil(async () => (await getMessageY(32)) < composerY);
+
+  // The list measures its rows as they come into view, which corrects its offset.
+  await waitUntil(async () => {
+    const offset = await scrollToTop(thread);
+    await phone.page.waitForTimeout(SCROLL_SETTLE_MS);
+    return offset === 0 && getMessage(4).isVisible();
+  });
+  const expectedY = await getMessageY(8);
+  await releasePages();
+  await getMessage(2).waitFor();
+
+  expect(await getMessageY(8)).toBeCloseTo(expectedY, 0);
 });

@@ -3,6 +3,7 @@ import { Pressable, View } from "react-native";
 
 import Icon from "~/components/Icon";
 import Text from "~/components/Text";
+import { getMessageTime } from "~/lib/chat/buildMessageRows";
 import { createStyles } from "~/theme";
 
 import MessageAttachments from "./MessageAttachments";
@@ -64,7 +65,10 @@ export default function Bubble({
         <Heading senderName={isOwn ? null : senderName} isUrgent={isUrgent} />
       ) : null}
       {attachments.length > 0 ? (
-        <MessageAttachments attachments={attachments} />
+        <MessageAttachments
+          attachments={attachments}
+          sentAt={getMessageTime(message)}
+        />
       ) : null}
       {text ? <MessageText text={text} /> : null}
       <MessageStatus

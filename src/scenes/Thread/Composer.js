@@ -11,6 +11,7 @@ import IconButton from "~/components/IconButton";
 import Text from "~/components/Text";
 import AudioRecorderSheet from "~/containers/AudioRecorderSheet";
 import useActions from "~/hooks/useActions";
+import useAdapters from "~/hooks/useAdapters";
 import useRunAction from "~/hooks/useRunAction";
 import useUserStore from "~/hooks/useUserStore";
 import { EMPTY_DRAFT } from "~/stores/chat/createDraftActions";
@@ -44,6 +45,7 @@ function LengthCounter({ remainingCount }) {
 export default function Composer({ address }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { haptics } = useAdapters();
   const runAction = useRunAction();
   const { attachFile, detachFile, sendDraft, updateDraft } = useActions("chat");
   const draft = useUserStore(
@@ -54,6 +56,11 @@ export default function Composer({ address }) {
   const text = normalizeMessageText(draft.text);
   const remainingCount = MAX_MESSAGE_LENGTH - text.length;
   const hasContent = text !== "" || draft.files.length > 0;
+
+  async function sendMessage() {
+    await sendDraft(address);
+    haptics.playFeedback(draft.isUrgent ? "impact" : "selection");
+  }
 
   return (
     <>
@@ -74,7 +81,7 @@ export default function Composer({ address }) {
             icon="send"
             accessibilityLabel={t("chat.composer.send")}
             isDisabled={remainingCount < 0}
-            onPress={() => runAction(() => sendDraft(address))}
+            onPress={() => runAction(sendMessage)}
             testID="send-message"
           />
         ) : (

@@ -7,14 +7,19 @@ import AudioPlayer from "~/containers/AudioPlayer";
 import { createStyles } from "~/theme";
 
 /** Photos and videos are tiles of a fixed shape, so a finished download moves no message. */
-export default function MessageAttachments({ attachments }) {
+export default function MessageAttachments({ attachments, sentAt }) {
   const styles = useStyles();
 
   function renderAttachment(attachment) {
     const { id, kind } = attachment;
     if (kind === "file") {
       return (
-        <AttachmentRow key={id} attachment={attachment} style={styles.row} />
+        <AttachmentRow
+          key={id}
+          attachment={attachment}
+          sentAt={sentAt}
+          style={styles.row}
+        />
       );
     }
     const isAudio = kind === "audio";
@@ -29,7 +34,7 @@ export default function MessageAttachments({ attachments }) {
             style={styles.tile}
           />
         )}
-        <AttachmentStatus attachment={attachment} isQuiet />
+        <AttachmentStatus attachment={attachment} sentAt={sentAt} isQuiet />
       </View>
     );
   }

@@ -51,6 +51,5 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
     paddingRight: 0,
     lineHeight: LINE_HEIGHT,
     textAlignVertical: "center",
-    fieldSizing: "content",
   },
 }));

@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
 
@@ -10,7 +10,14 @@ import { createStyles, useTheme } from "~/theme";
 
 import MessageRow from "./MessageRow";
 
-const MAX_NEWEST_OFFSET = 80;
+const MAX_NEWEST_DISTANCE = 160;
+
+const POSITION_OPTIONS = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: 0.2,
+  // The list shrinks on each frame of the keyboard's own animation.
+  animateAutoScrollToBottom: false,
+};
 
 const getRowKey = ({ message }) => message.id;
 const getRowType = ({ message }) => message.attachments[0]?.kind ?? "text";
@@ -19,7 +26,8 @@ function OlderState({ paging }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
-  if (!paging.hasOlder) return null;
+  // The same height, so that the last page moves no message.
+  if (!paging.hasOlder) return <View style={styles.older} />;
 
   return (
     <View style={styles.older}>
@@ -40,14 +48,19 @@ function OlderState({ paging }) {
   );
 }
 
-/** Inverted: it opens at the newest message, and an older page is appended without moving the rest. */
+/** `rows` are newest first. The list opens at its end, and follows new messages while the reader is there. */
 export default function MessageList({ rows, paging, onSelect }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const listRef = useRef(null);
   const [isAtNewest, setIsAtNewest] = useState(true);
-  const scrollToNewest = () =>
-    listRef.current.scrollToOffset({ offset: 0, animated: true });
+  const scrollToNewest = () => listRef.current.scrollToEnd({ animated: true });
+
+  // The oldest row's separators depend on the next page, so it waits for that page.
+  const listedRows = useMemo(
+    () => rows.slice(0, paging.hasOlder ? -1 : undefined).reverse(),
+    [paging.hasOlder, rows],
+  );
 
   const [{ message: newestMessage, deliveryState }] = rows;
   const justSentId = deliveryState === "pending" ? newestMessage.id : null;
@@ -55,26 +68,34 @@ export default function MessageList({ rows, paging, onSelect }) {
     if (justSentId) scrollToNewest();
   }, [justSentId]);
 
+  function handleScroll({ nativeEvent }) {
+    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
+    const endDistance =
+      contentSize.height - layoutMeasurement.height - contentOffset.y;
+    setIsAtNewest(endDistance < MAX_NEWEST_DISTANCE);
+  }
+
   return (
     <>
       <FlashList
         ref={listRef}
-        inverted
-        data={rows}
+        data={listedRows}
         keyExtractor={getRowKey}
         getItemType={getRowType}
         renderItem={skipMissingItems(({ item }) => (
-          <MessageRow {...item} onSelect={onSelect} />
+          <MessageRow
+            {...item}
+            isNewest={item.message === newestMessage}
+            onSelect={onSelect}
+          />
         ))}
-        // A new message comes into view at the newest end, and moves nothing for a reader further up.
-        maintainVisibleContentPosition={{ disabled: isAtNewest }}
-        onScroll={({ nativeEvent }) =>
-          setIsAtNewest(nativeEvent.contentOffset.y < MAX_NEWEST_OFFSET)
-        }
-        onEndReached={paging.loadOlder}
-        onEndReachedThreshold={0.5}
-        ListFooterComponent={<OlderState paging={paging} />}
+        maintainVisibleContentPosition={POSITION_OPTIONS}
+        onScroll={handleScroll}
+        onStartReached={paging.loadOlder}
+        onStartReachedThreshold={0.5}
+        ListHeaderComponent={<OlderState paging={paging} />}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
         contentContainerStyle={styles.list}
         testID="message-list"
       />
@@ -92,7 +113,7 @@ export default function MessageList({ rows, paging, onSelect }) {
 }
 
 const useStyles = createStyles(({ radii, shadows, sizes, spacing }) => ({
-  list: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  list: { paddingHorizontal: spacing.lg },
   older: { justifyContent: "center", minHeight: sizes.touchTarget },
   jump: {
     position: "absolute",

@@ -38,11 +38,16 @@ function UnreadSeparator() {
   );
 }
 
-function MessageRow({ dayKey, startsUnread, ...bubbleProps }) {
+function MessageRow({ dayKey, startsUnread, isNewest, ...bubbleProps }) {
   const styles = useStyles();
 
   return (
-    <View style={bubbleProps.startsRun ? styles.runStart : styles.runPart}>
+    <View
+      style={[
+        bubbleProps.startsRun ? styles.runStart : styles.runPart,
+        isNewest && styles.newest,
+      ]}
+    >
       {dayKey ? <DaySeparator dayKey={dayKey} /> : null}
       {startsUnread ? <UnreadSeparator /> : null}
       {/* A recycled row must not keep the player of its previous message. */}
@@ -56,6 +61,7 @@ export default memo(MessageRow);
 const useStyles = createStyles(({ colors, radii, spacing, tones }) => ({
   runStart: { gap: spacing.sm, paddingTop: 10 },
   runPart: { paddingTop: spacing.xs },
+  newest: { paddingBottom: spacing.md },
   day: {
     alignSelf: "center",
     paddingHorizontal: 10,

@@ -14,6 +14,7 @@ export default function createMessageActions(scope, drafts) {
   const { adapters, queue, sender, stores, view, getUser } = scope;
   // A message with files must not be overtaken by the text that follows it.
   const runSerially = createSerialRunner();
+  const lastMessageIdsByThreadId = new Map();
 
   function listUnsentMessages(address) {
     const query = getRecentMessagesQuery(getUser().companyId, address);
@@ -24,7 +25,10 @@ export default function createMessageActions(scope, drafts) {
 
   /** Later than every unsent message of the thread, also after the clock was set back. */
   function getNextSentAt(address) {
-    const [newest] = listUnsentMessages(address);
+    // While the last message is queued, a long backlog need not be sorted again.
+    const lastId = lastMessageIdsByThreadId.get(getThreadId(address));
+    const newest =
+      queue.getItem(lastId)?.payload.message ?? listUnsentMessages(address)[0];
     return Math.max(adapters.clock.getNow(), (newest?.sentAt ?? 0) + 1);
   }
 
@@ -58,6 +62,7 @@ export default function createMessageActions(scope, drafts) {
       sentAt: getNextSentAt(address),
     };
     await queue.enqueueWrite("sendMessage", { messageId, message }, messageId);
+    lastMessageIdsByThreadId.set(threadId, messageId);
   }
 
   /** Queues a message, unless it is blank. `files` are staged files. */

@@ -49,7 +49,7 @@ export default function createChatPage(phone) {
     listMessageTexts: () =>
       within(phone.screen.getByTestId("message-list"))
         .getAllByTestId("bubble-text")
-        .sort((left, right) => getListOffset(right) - getListOffset(left))
+        .sort((left, right) => getListOffset(left) - getListOffset(right))
         .map(({ props }) => props.children.at(-1)),
   };
 }
