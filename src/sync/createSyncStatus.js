@@ -3,7 +3,7 @@ import { createStore } from "zustand/vanilla";
 import { MINUTE_MS } from "~/lib/time";
 import { SECTIONS } from "~/storage/storageKeys";
 
-export function getSyncPhase({
+function getSyncPhase({
   isOnline,
   itemCount,
   failedCount,
