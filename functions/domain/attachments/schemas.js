@@ -1,4 +1,4 @@
-import { allowNull, createObjectSchema, ID_SCHEMA } from "../schemaParts.js";
+import { createObjectSchema, ID_SCHEMA } from "../schemaParts.js";
 import { CONTENT_TYPE_PATTERN } from "./contentTypes.js";
 import {
   ATTACHMENT_KINDS,
@@ -11,13 +11,6 @@ const FILE_PROPERTIES = {
   fileName: { type: "string", minLength: 1, maxLength: MAX_FILE_NAME_LENGTH },
   sizeBytes: { type: "integer", minimum: 0 },
 };
-
-/** How a form answer or a message refers to a file. */
-export const ATTACHMENT_DESCRIPTOR_SCHEMA = createObjectSchema({
-  id: ID_SCHEMA,
-  ...FILE_PROPERTIES,
-  durationMs: allowNull({ type: "integer", minimum: 0 }),
-});
 
 const OWNER_SCHEMA = {
   oneOf: [

@@ -1,4 +1,4 @@
-export const MEDIA_FIELD_TYPES = ["photo", "audio", "video"];
+const MEDIA_FIELD_TYPES = ["photo", "audio", "video"];
 
 export const FIELD_TYPES = [
   "text",

@@ -8,7 +8,7 @@ import {
   MAX_TEMPLATE_NAME_LENGTH,
 } from "./limits.js";
 
-export const FIELD_SCHEMA = createObjectSchema({
+const FIELD_SCHEMA = createObjectSchema({
   // A key is a react-hook-form name, in which a dot would start a nested path.
   key: { type: "string", pattern: "^[A-Za-z0-9][\\w-]{0,63}$" },
   label: { type: "string", maxLength: MAX_LABEL_LENGTH },
@@ -21,7 +21,7 @@ export const FIELD_SCHEMA = createObjectSchema({
   },
 });
 
-export const FIELDS_SCHEMA = {
+const FIELDS_SCHEMA = {
   type: "array",
   items: FIELD_SCHEMA,
   maxItems: MAX_FIELD_COUNT,

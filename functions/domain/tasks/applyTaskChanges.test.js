@@ -2,9 +2,9 @@ import {
   ADDRESS_FIELDS,
   buildTask,
 } from "../../../test/support/builders/taskBuilders";
+import { HOUR_MS } from "../time.js";
 import applyTaskChanges from "./applyTaskChanges.js";
 
-const HOUR_MS = 3_600_000;
 const START = Date.UTC(2027, 0, 12, 15);
 
 /** Applies each `[changes, updatedAt]` in the order of arrival. */
@@ -29,6 +29,36 @@ describe("conflicts", () => {
     expect(
       applyEdits({}, [{ title: "Earlier" }, 1], [{ title: "Later" }, 2]).title,
     ).toBe("Later");
+  });
+
+  test("keeps the edit that arrives last when the times are equal", () => {
+    expect(
+      applyEdits({}, [{ title: "First" }, 1], [{ title: "Second" }, 1]).title,
+    ).toBe("Second");
+  });
+
+  test("keeps a field's time through an edit of another field", () => {
+    const task = applyEdits(
+      {},
+      [{ title: "Later" }, 2],
+      [{ description: "Side door" }, 3],
+      [{ title: "Earlier" }, 1],
+    );
+
+    expect(task.title).toBe("Later");
+  });
+
+  test("does not combine an earlier start with a later end", () => {
+    const task = applyEdits(
+      { plannedStart: START, plannedEnd: START + 2 * HOUR_MS },
+      [{ plannedEnd: START + 4 * HOUR_MS }, 2],
+      [{ plannedStart: START + HOUR_MS, plannedEnd: START + 3 * HOUR_MS }, 1],
+    );
+
+    expect(task).toMatchObject({
+      plannedStart: START,
+      plannedEnd: START + 4 * HOUR_MS,
+    });
   });
 
   test("merges edits of different fields", () => {

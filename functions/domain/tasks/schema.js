@@ -7,7 +7,7 @@ import {
   LNG_SCHEMA,
 } from "../schemaParts.js";
 
-export const TASK_SUBTYPES = ["general", "address"];
+const TASK_SUBTYPES = ["general", "address"];
 export const MAX_WINDOW_DAYS = 7;
 export const MAX_TASKS_PER_CALL = 200;
 
