@@ -48,6 +48,8 @@ await runCommand(async ({ addCleanup }) => {
   addCleanup(() => fs.rmSync(outputDirectory, { recursive: true }));
   // Cleanups run in reverse, so the result is the last line.
   addCleanup(() => printResult(resultFile));
+  // Several rounds call functions at once.
+  process.env.FUNCTIONS_EMULATOR_PARALLEL = "3";
   await ensureBackend({ addCleanup });
   // The emulator would spend most of the run on flags and pushes, which this test does not check.
   await setTriggersEnabled(false);

@@ -17,7 +17,8 @@ const ROUND_STEP_COUNT = MAX_ROUND_ACTION_COUNT * 3;
 
 const stepArbitrary = fc.noBias(
   fc.record({
-    actorIndex: fc.nat(2),
+    // Index 0 is the dispatcher.
+    actorIndex: fc.constantFrom(0, 1, 1, 2, 2),
     kind: fc.oneof(
       { weight: 33, arbitrary: fc.constant("action") },
       { weight: 3, arbitrary: fc.constant("fault") },

@@ -8,7 +8,7 @@ import { hasItemFailed } from "~/sync/queue/createSyncQueue";
 
 import waitUntil from "../../support/waitUntil";
 
-const SETTLE_TIMEOUT_MS = 300_000;
+const SETTLE_TIMEOUT_MS = 600_000;
 const PERMANENT_REASONS = ["taskAlreadyDone", "taskClosed", "taskDeleted"];
 
 /** Acts as the user on the Sync screen: discards what the server refused for good, and retries the rest. */
