@@ -24,14 +24,6 @@ async function captureMap(phone) {
   await page.getByTestId("map-show-all").waitFor();
   await phone.captureState("map");
 
-  await page.getByTestId("map").hover();
-  await page.mouse.wheel(0, 600);
-  await page
-    .getByLabel(/^Group of/)
-    .first()
-    .waitFor();
-  await phone.captureState("map-cluster");
-
   await page.getByTestId("map-search").fill("rooftop");
   await page
     .getByTestId("map-search-results")

@@ -49,6 +49,7 @@ export default function MapSearch({ pins, onSelect }) {
     <KeyboardAvoidingView
       behavior="padding"
       automaticOffset
+      pointerEvents="box-none"
       style={[StyleSheet.absoluteFill, styles.layer]}
     >
       <View style={styles.field}>
@@ -91,7 +92,7 @@ export default function MapSearch({ pins, onSelect }) {
 }
 
 const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
-  layer: { paddingHorizontal: spacing.lg, pointerEvents: "box-none" },
+  layer: { paddingHorizontal: spacing.lg },
   field: {
     marginTop: spacing.md,
     borderRadius: radii.sheet,
