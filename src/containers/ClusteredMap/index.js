@@ -61,7 +61,6 @@ export default function ClusteredMap({
       lng: cluster.lng,
       accessibilityLabel: t("map.cluster", { count: cluster.members.length }),
       view: <ClusterPin count={cluster.members.length} />,
-      zIndex: 1,
       onPress: () => expandCluster(cluster),
     }));
     return [...singleMarkers, ...clusterMarkers];
