@@ -3,12 +3,7 @@ import { createStore } from "zustand/vanilla";
 import { MINUTE_MS } from "~/lib/time";
 import { SECTIONS } from "~/storage/storageKeys";
 
-function getSyncPhase({
-  isOnline,
-  itemCount,
-  failedCount,
-  queryStatuses,
-}) {
+function getSyncPhase({ isOnline, itemCount, failedCount, queryStatuses }) {
   if (!isOnline) {
     return "offline";
   }
