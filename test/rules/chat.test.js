@@ -85,7 +85,7 @@ describe("messages", () => {
   );
 
   test("allows a message that was queued before its sender was renamed", async () => {
-    await rules.store({
+    await rules.storeDocuments({
       "users/owner": {
         ...MEMBERSHIP_DOCUMENTS["users/owner"],
         name: "Maya Berg",
@@ -103,7 +103,7 @@ describe("messages", () => {
   });
 
   test("denies the whole commit when one message is a repeat", async () => {
-    await rules.store({ [MESSAGE_PATH]: buildMessage() });
+    await rules.storeDocuments({ [MESSAGE_PATH]: buildMessage() });
     const writes = [`${MESSAGE_PATH}-new`, MESSAGE_PATH].map((path) => ({
       type: "set",
       path,
@@ -140,7 +140,7 @@ describe("read receipts", () => {
 
   test("denies moving readUpTo backwards", async () => {
     const path = "threads/owner/readReceipts/owner";
-    await rules.store({ [path]: buildReceipt() });
+    await rules.storeDocuments({ [path]: buildReceipt() });
 
     expect(
       await rules.set("owner", path, buildReceipt({ readUpTo: AT - 1 })),

@@ -11,7 +11,7 @@ const rules = setUpRules("forms");
 
 describe("form condition", () => {
   beforeEach(() =>
-    rules.store({
+    rules.storeDocuments({
       [TASK_PATH]: buildOwnTask({
         status: "in_progress",
         formTemplateId: "template",
@@ -38,7 +38,7 @@ describe("form condition", () => {
       { [RESPONSE_PATH]: buildResponse({ submitted: true }) },
     ],
   ])("done is %s with %s", async (expectedOutcome, _title, documents) => {
-    await rules.store(documents);
+    await rules.storeDocuments(documents);
 
     expect(
       await rules.commit("owner", buildStatusWrites("in_progress", "done")),
@@ -59,7 +59,9 @@ describe("form condition", () => {
   });
 
   test("denies a change after submission", async () => {
-    await rules.store({ [RESPONSE_PATH]: buildResponse({ submitted: true }) });
+    await rules.storeDocuments({
+      [RESPONSE_PATH]: buildResponse({ submitted: true }),
+    });
 
     expect(
       await rules.set("owner", RESPONSE_PATH, buildResponse({ revision: 2 })),
@@ -67,7 +69,9 @@ describe("form condition", () => {
   });
 
   test("denies an older revision", async () => {
-    await rules.store({ [RESPONSE_PATH]: buildResponse({ revision: 3 }) });
+    await rules.storeDocuments({
+      [RESPONSE_PATH]: buildResponse({ revision: 3 }),
+    });
 
     expect(
       await rules.set("owner", RESPONSE_PATH, buildResponse({ revision: 2 })),

@@ -18,7 +18,7 @@ import {
 const rules = setUpRules("history");
 
 describe("history entries", () => {
-  beforeEach(() => rules.store({ [TASK_PATH]: buildOwnTask() }));
+  beforeEach(() => rules.storeDocuments({ [TASK_PATH]: buildOwnTask() }));
 
   test.each(PROBLEM_KINDS)("allows the problem %s", async (problemKind) => {
     expect(
@@ -59,7 +59,7 @@ describe("history entries", () => {
   });
 
   test("lets the author get their entry after reassignment", async () => {
-    await rules.store({
+    await rules.storeDocuments({
       [TASK_PATH]: buildOwnTask({ assigneeId: "colleague" }),
       [ENTRY_PATH]: buildEntry(),
     });
@@ -68,7 +68,7 @@ describe("history entries", () => {
   });
 
   test("hides the new assignee's entries from the previous one", async () => {
-    await rules.store({
+    await rules.storeDocuments({
       [TASK_PATH]: buildOwnTask({ assigneeId: "colleague" }),
       [ENTRY_PATH]: buildEntry({ userId: "colleague" }),
     });
@@ -91,7 +91,7 @@ describe.each([
     ["a note", () => rules.set("owner", ENTRY_PATH, buildEntry())],
     ["a form", () => rules.set("owner", RESPONSE_PATH, buildResponse())],
   ])("denies %s", async (_kind, sendWrite) => {
-    await rules.store({ [TASK_PATH]: buildOwnTask(overrides) });
+    await rules.storeDocuments({ [TASK_PATH]: buildOwnTask(overrides) });
 
     expect(await sendWrite()).toBe("denied");
   });

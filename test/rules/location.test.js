@@ -71,7 +71,7 @@ describe("status entries", () => {
 
 describe("marked points", () => {
   test("allows blanking a point", async () => {
-    await rules.store({ [POINT_PATH]: buildMarkedPoint() });
+    await rules.storeDocuments({ [POINT_PATH]: buildMarkedPoint() });
 
     expect(
       await rules.set("owner", POINT_PATH, buildMarkedPoint(BLANKED_FIELDS)),
@@ -79,7 +79,9 @@ describe("marked points", () => {
   });
 
   test("allows blanking a point that another phone edited", async () => {
-    await rules.store({ [POINT_PATH]: buildMarkedPoint({ revision: 5 }) });
+    await rules.storeDocuments({
+      [POINT_PATH]: buildMarkedPoint({ revision: 5 }),
+    });
 
     expect(
       await rules.set("owner", POINT_PATH, buildMarkedPoint(BLANKED_FIELDS)),
@@ -87,7 +89,7 @@ describe("marked points", () => {
   });
 
   test("denies a late create of an edited point", async () => {
-    await rules.store({
+    await rules.storeDocuments({
       [POINT_PATH]: buildMarkedPoint({ label: "Side gate", revision: 2 }),
     });
 
@@ -103,7 +105,9 @@ describe("marked points", () => {
   });
 
   test("denies a late create of a deleted point", async () => {
-    await rules.store({ [POINT_PATH]: buildMarkedPoint(BLANKED_FIELDS) });
+    await rules.storeDocuments({
+      [POINT_PATH]: buildMarkedPoint(BLANKED_FIELDS),
+    });
 
     expect(await rules.set("owner", POINT_PATH, buildMarkedPoint())).toBe(
       "denied",
@@ -111,7 +115,7 @@ describe("marked points", () => {
   });
 
   test("denies replacing a colleague's point with one's own", async () => {
-    await rules.store({
+    await rules.storeDocuments({
       [POINT_PATH]: buildMarkedPoint({ userId: "colleague" }),
     });
 
@@ -160,7 +164,7 @@ describe("tracks", () => {
   });
 
   test("allows stopping a track", async () => {
-    await rules.store({ [TRACK_PATH]: buildTrack() });
+    await rules.storeDocuments({ [TRACK_PATH]: buildTrack() });
 
     expect(
       await rules.set(
@@ -172,7 +176,7 @@ describe("tracks", () => {
   });
 
   test("denies returning a stopped track to recording", async () => {
-    await rules.store({
+    await rules.storeDocuments({
       [TRACK_PATH]: buildTrack({ state: "stopped", endedAt: AT }),
     });
 
@@ -182,7 +186,7 @@ describe("tracks", () => {
   });
 
   test("denies an older revision", async () => {
-    await rules.store({ [TRACK_PATH]: buildTrack({ revision: 3 }) });
+    await rules.storeDocuments({ [TRACK_PATH]: buildTrack({ revision: 3 }) });
 
     expect(
       await rules.set("owner", TRACK_PATH, buildTrack({ revision: 2 })),
@@ -202,7 +206,7 @@ describe("tracks", () => {
     ["allowed", 500],
     ["denied", 501],
   ])("a chunk is %s with %i points", async (expectedOutcome, pointCount) => {
-    await rules.store({ [TRACK_PATH]: buildTrack() });
+    await rules.storeDocuments({ [TRACK_PATH]: buildTrack() });
 
     expect(
       await rules.set(
@@ -220,7 +224,9 @@ describe("tracks", () => {
     const path = `${TRACK_PATH}/${collectionId}/0`;
 
     test("are denied in a colleague's track", async () => {
-      await rules.store({ [TRACK_PATH]: buildTrack({ userId: "colleague" }) });
+      await rules.storeDocuments({
+        [TRACK_PATH]: buildTrack({ userId: "colleague" }),
+      });
 
       expect(await rules.set("owner", path, data)).toBe("denied");
     });

@@ -36,7 +36,7 @@ describe.each(ACCESS_MATRIX)("$path", (row) => {
   const { path, data, changes, ownerField } = row;
   const collectionPath = path.replace(/\/\w+$/, "");
   const storeDocument = () =>
-    rules.store({ ...PARENT_DOCUMENTS, [path]: data });
+    rules.storeDocuments({ ...PARENT_DOCUMENTS, [path]: data });
 
   test(`allows get for ${formatCallers(row.get)}`, async () => {
     await storeDocument();
@@ -62,7 +62,7 @@ describe.each(ACCESS_MATRIX)("$path", (row) => {
 
   test(`allows create for ${formatCallers(row.create)}`, async () => {
     const { [path]: _document, ...parentDocuments } = PARENT_DOCUMENTS;
-    await rules.store(parentDocuments);
+    await rules.storeDocuments(parentDocuments);
     // The owner's user and company always exist, so those rows create a second one.
     const newPath = /^(users|companies)\//.test(path)
       ? `${collectionPath}/noMembership`

@@ -17,7 +17,9 @@ const OWNER_CREATED_ROWS = ACCESS_MATRIX.filter(({ create }) =>
 const rules = setUpRules("membership");
 
 function storeChange(path, changes) {
-  return rules.store({ [path]: { ...MEMBERSHIP_DOCUMENTS[path], ...changes } });
+  return rules.storeDocuments({
+    [path]: { ...MEMBERSHIP_DOCUMENTS[path], ...changes },
+  });
 }
 
 function storeParents(path) {
@@ -25,7 +27,7 @@ function storeParents(path) {
     "tasks/task": buildOwnTask(),
     "tracks/track": buildTrack(),
   };
-  return rules.store(parents);
+  return rules.storeDocuments(parents);
 }
 
 describe.each([
@@ -44,7 +46,7 @@ describe.each([
   );
 
   test("cannot read their task", async () => {
-    await rules.store({ "tasks/task": buildOwnTask() });
+    await rules.storeDocuments({ "tasks/task": buildOwnTask() });
 
     expect(await rules.get("owner", "tasks/task")).toBe("denied");
   });

@@ -21,7 +21,7 @@ describe("status changes", () => {
     async (status) => {
       for (const toStatus of TASK_STATUSES) {
         const task = buildOwnTask({ status });
-        await rules.store({ [TASK_PATH]: task });
+        await rules.storeDocuments({ [TASK_PATH]: task });
         const expectedOutcome = getStatusBlocker(task, toStatus)
           ? "denied"
           : "allowed";
@@ -40,7 +40,7 @@ describe("status changes", () => {
   );
 
   test("denies the repeat of a status change", async () => {
-    await rules.store({ [TASK_PATH]: buildOwnTask() });
+    await rules.storeDocuments({ [TASK_PATH]: buildOwnTask() });
 
     expect(
       await rules.commit("owner", buildStatusWrites("new", "accepted")),
@@ -51,7 +51,7 @@ describe("status changes", () => {
   });
 
   test("denies a status entry that changes no status", async () => {
-    await rules.store({ [TASK_PATH]: buildOwnTask() });
+    await rules.storeDocuments({ [TASK_PATH]: buildOwnTask() });
 
     expect(
       await rules.set(
@@ -67,7 +67,7 @@ describe("status changes", () => {
   });
 
   test("denies a status entry whose fromStatus is not the task's", async () => {
-    await rules.store({ [TASK_PATH]: buildOwnTask() });
+    await rules.storeDocuments({ [TASK_PATH]: buildOwnTask() });
 
     expect(
       await rules.commit("owner", buildStatusWrites("en_route", "accepted")),
@@ -82,7 +82,7 @@ describe("status changes", () => {
     { deletedAt: AT },
     { updatedAt: new Date(AT) },
   ])("denies a status change that also writes %j", async (changes) => {
-    await rules.store({ [TASK_PATH]: buildOwnTask() });
+    await rules.storeDocuments({ [TASK_PATH]: buildOwnTask() });
 
     expect(
       await rules.update("owner", TASK_PATH, {
@@ -102,7 +102,7 @@ describe("NFC condition", () => {
   ])(
     "in_progress is %s with a tag and %s",
     async (expectedOutcome, _title, overrides) => {
-      await rules.store({
+      await rules.storeDocuments({
         [TASK_PATH]: buildOwnTask({
           status: "en_route",
           nfcTagId: "tag",
@@ -121,7 +121,7 @@ describe("NFC condition", () => {
 
   describe("nfcHistoryId", () => {
     beforeEach(() =>
-      rules.store({
+      rules.storeDocuments({
         [TASK_PATH]: buildOwnTask({ status: "en_route", nfcTagId: "tag" }),
       }),
     );
@@ -161,7 +161,7 @@ describe("NFC condition", () => {
     });
 
     test("cannot name an earlier scan", async () => {
-      await rules.store({
+      await rules.storeDocuments({
         [ENTRY_PATH]: buildEntry({ ...SCAN, userId: "colleague" }),
       });
 

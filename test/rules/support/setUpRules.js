@@ -38,7 +38,7 @@ export default function setUpRules(projectSuffix) {
 
   beforeEach(async () => {
     await environment.clearFirestore();
-    await store(MEMBERSHIP_DOCUMENTS);
+    await storeDocuments(MEMBERSHIP_DOCUMENTS);
   });
 
   afterAll(() => environment.cleanup());
@@ -55,14 +55,14 @@ export default function setUpRules(projectSuffix) {
   }
 
   /** Writes `{ [path]: data }` past the rules. */
-  function store(documents) {
+  function storeDocuments(documents) {
     return environment.withSecurityRulesDisabled((context) =>
       commitWrites(context.firestore(), toSets(documents)),
     );
   }
 
   return {
-    store,
+    storeDocuments,
     /** Commits `writes` (`{ type: set | merge | update | delete, path, data }`) atomically. */
     commit: (caller, writes) =>
       toOutcome(commitWrites(getClient(caller), writes)),
