@@ -79,9 +79,13 @@ function buildDrive(origin, destination) {
   return Array.from({ length: POINTS_PER_DRIVE + 1 }, (_, index) => {
     const fraction = index / POINTS_PER_DRIVE;
     return {
-      at: Math.round(interpolate(origin.to, destination.from, fraction)),
-      lat: interpolate(origin.lat, destination.lat, Math.min(fraction * 2, 1)),
-      lng: interpolate(
+      at: Math.round(interpolateValue(origin.to, destination.from, fraction)),
+      lat: interpolateValue(
+        origin.lat,
+        destination.lat,
+        Math.min(fraction * 2, 1),
+      ),
+      lng: interpolateValue(
         origin.lng,
         destination.lng,
         Math.max(fraction * 2 - 1, 0),
@@ -93,6 +97,6 @@ function buildDrive(origin, destination) {
   });
 }
 
-function interpolate(start, end, fraction) {
+function interpolateValue(start, end, fraction) {
   return start + (end - start) * fraction;
 }
