@@ -254,7 +254,10 @@ service cloud.firestore {
 
         // The author can still get an entry after the task is reassigned.
         allow get: if canGetMissingDocument() || canReadAsOwnerOrDispatcher('userId');
-        allow read: if isMemberOf(resource.data.companyId) && isCaller(get(getTaskPath(taskId)).data.assigneeId);
+        // The assignee does not see where a previous assignee was.
+        allow read: if isMemberOf(resource.data.companyId)
+          && isCaller(get(getTaskPath(taskId)).data.assigneeId)
+          && (isCaller(resource.data.userId) || resource.data.lat == null);
         allow create: if canWorkOn(get(getTaskPath(taskId)).data) && isValidHistoryEntry(request.resource.data);
       }
     }
@@ -316,8 +319,10 @@ service cloud.firestore {
     match /tracks/{trackId} {
       function isValidTrack(track) {
         let wasStopped = resource != null && resource.data.state == 'stopped';
+        let tail = track.get('tail', []);
         return isOwnerWrite('userId', ['userId', 'startedAt', 'endedAt', 'distanceM', 'durationS', 'stopCount',
-                                       'state', 'revision'])
+                                       'state', 'revision'].concat('tail' in track ? ['tail'] : []))
+          && tail is list && tail.size() <= 500
           && (track.state == 'stopped' || (track.state == 'recording' && !wasStopped))
           && isNonNegative(track.startedAt)
           && isOptionalNonNegative(track.endedAt)

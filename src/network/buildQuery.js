@@ -1,8 +1,10 @@
 import {
+  and,
   collection,
   collectionGroup,
   documentId,
   limit,
+  or,
   orderBy,
   query,
   startAfter,
@@ -10,6 +12,17 @@ import {
 } from "firebase/firestore";
 
 import { toFilterValue } from "./convertDocuments";
+
+function buildFilter([field, operator, value]) {
+  return where(field, operator, toFilterValue(field, value));
+}
+
+function buildFilters(description) {
+  const filters = description.where.map(buildFilter);
+  return description.whereAny
+    ? [and(...filters, or(...description.whereAny.map(buildFilter)))]
+    : filters;
+}
 
 /** Continues after the document `startAfter`. Its id breaks ties, as it does implicitly in the first page. */
 function buildCursor({ orderBy: order, startAfter: document }) {
@@ -30,9 +43,7 @@ export default function buildQuery(firestore, description) {
 
   return query(
     source,
-    ...description.where.map(([field, operator, value]) =>
-      where(field, operator, toFilterValue(field, value)),
-    ),
+    ...buildFilters(description),
     ...(description.orderBy ?? []).map(([field, direction]) =>
       orderBy(field, direction),
     ),

@@ -1,10 +1,13 @@
 import { PROBLEM_KINDS } from "@crewline/functions/domain/tasks/history";
+import { collection, query, where } from "firebase/firestore";
 
 import {
   AT,
   buildEntry,
   buildOwnTask,
   buildResponse,
+  COMPANY_ID,
+  POSITION,
 } from "./support/fixtures";
 import setUpRules from "./support/setUpRules";
 import {
@@ -74,6 +77,32 @@ describe("history entries", () => {
     });
 
     expect(await rules.get("owner", ENTRY_PATH)).toBe("denied");
+  });
+
+  test("hides a previous assignee's position from the new one", async () => {
+    await rules.storeDocuments({
+      [ENTRY_PATH]: buildEntry({ userId: "colleague", ...POSITION }),
+    });
+
+    expect(await rules.get("owner", ENTRY_PATH)).toBe("denied");
+  });
+
+  test("shows the assignee another user's entry without a position", async () => {
+    await rules.storeDocuments({
+      [ENTRY_PATH]: buildEntry({ userId: "dispatcher", event: "created" }),
+    });
+
+    expect(await rules.get("owner", ENTRY_PATH)).toBe("allowed");
+  });
+
+  test("denies the assignee a list that could hold a colleague's position", async () => {
+    const buildQuery = (firestore) =>
+      query(
+        collection(firestore, `${TASK_PATH}/history`),
+        where("companyId", "==", COMPANY_ID),
+      );
+
+    expect(await rules.list("owner", buildQuery)).toBe("denied");
   });
 });
 

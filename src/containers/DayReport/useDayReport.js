@@ -1,6 +1,7 @@
 import { useMemo } from "react";
 
 import useCompany from "~/hooks/useCompany";
+import useCurrentUser from "~/hooks/useCurrentUser";
 import useDocuments from "~/hooks/useDocuments";
 import useNow from "~/hooks/useNow";
 import useTasksOfDay from "~/hooks/useTasksOfDay";
@@ -52,6 +53,7 @@ function useTracksWithParts(filter) {
 }
 
 function useTasksWithHistory(filter, day) {
+  const reader = useCurrentUser();
   const planned = useTasksOfDay({ day, assigneeId: filter.userId });
   const updated = useDocuments(getUpdatedTasksQuery(filter));
   const tasks = useMemo(
@@ -61,7 +63,7 @@ function useTasksWithHistory(filter, day) {
   const history = useDocumentsOfQueries(
     tasks
       .filter(hasStartedStatus)
-      .map(({ id }) => getTaskHistoryQuery(filter.companyId, id)),
+      .map(({ id }) => getTaskHistoryQuery(reader, id)),
   );
   return {
     tasks,

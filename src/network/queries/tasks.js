@@ -1,3 +1,4 @@
+import { canDispatch } from "@crewline/functions/domain/roles";
 import { MAX_WINDOW_DAYS } from "@crewline/functions/domain/tasks/schema";
 import { OPEN_TASK_STATUSES } from "@crewline/functions/domain/tasks/statuses";
 
@@ -30,11 +31,17 @@ export function getTaskQuery(taskId) {
   return { collection: "tasks", id: taskId };
 }
 
-export function getTaskHistoryQuery(companyId, taskId) {
-  return {
+/** An employee may not read a colleague's position, which a previous assignee's entries can hold. */
+export function getTaskHistoryQuery(reader, taskId) {
+  const query = {
     collection: `tasks/${taskId}/history`,
-    where: [["companyId", "==", companyId]],
+    where: [["companyId", "==", reader.companyId]],
   };
+  const whereAny = [
+    ["userId", "==", reader.id],
+    ["lat", "==", null],
+  ];
+  return canDispatch(reader) ? query : { ...query, whereAny };
 }
 
 /** Two disjoint queries: the tasks scheduled on `day`, and those of other dates whose window overlaps it. */

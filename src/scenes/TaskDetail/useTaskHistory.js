@@ -1,6 +1,7 @@
 import { getStatusRank } from "@crewline/functions/domain/tasks/statuses";
 import { useMemo } from "react";
 
+import useCurrentUser from "~/hooks/useCurrentUser";
 import useDocuments from "~/hooks/useDocuments";
 import { getTaskHistoryQuery } from "~/network/queries/tasks";
 
@@ -15,7 +16,7 @@ function compareNewestFirst(left, right) {
 /** `entries` newest first, and `scanEntry`, the scan that counts as proof of arrival. */
 export default function useTaskHistory(task) {
   const { documents, ...state } = useDocuments(
-    getTaskHistoryQuery(task.companyId, task.id),
+    getTaskHistoryQuery(useCurrentUser(), task.id),
   );
   const entries = useMemo(
     () => [...documents].sort(compareNewestFirst),

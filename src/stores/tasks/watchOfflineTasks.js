@@ -12,10 +12,10 @@ import {
 } from "~/network/queries/tasks";
 import { getQueryKey } from "~/sync/documents/createLiveQueries";
 
-function listReferenceQueries(tasks, todayKey) {
+function listReferenceQueries(user, tasks, todayKey) {
   const openTasks = tasks.filter(isTaskOpen);
-  const historyQueries = selectTasksOfDay(openTasks, todayKey).map(
-    ({ companyId, id }) => getTaskHistoryQuery(companyId, id),
+  const historyQueries = selectTasksOfDay(openTasks, todayKey).map(({ id }) =>
+    getTaskHistoryQuery(user, id),
   );
   const catalogQueries = openTasks
     .flatMap(({ formTemplateId, nfcTagId }) => [
@@ -48,7 +48,7 @@ function watchTasksWithReferences(scope, query, todayKey) {
   }
 
   const unsubscribe = scope.subscribeToDocuments(query, (tasks) =>
-    watchReferences(listReferenceQueries(tasks, todayKey)),
+    watchReferences(listReferenceQueries(scope.getUser(), tasks, todayKey)),
   );
   return () => {
     unsubscribe();

@@ -9,8 +9,11 @@ const OPERATORS = {
 };
 
 export function matchesFilters(document, query) {
-  return (query.where ?? []).every(([field, operator, operand]) =>
-    OPERATORS[operator](document[field], operand),
+  const matchesFilter = ([field, operator, operand]) =>
+    OPERATORS[operator](document[field], operand);
+  return (
+    (query.where ?? []).every(matchesFilter) &&
+    (query.whereAny?.some(matchesFilter) ?? true)
   );
 }
 

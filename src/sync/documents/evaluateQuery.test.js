@@ -24,6 +24,15 @@ test.each([
   );
 });
 
+test("keeps a document that matches one filter of whereAny", () => {
+  const whereAny = [
+    ["at", "==", null],
+    ["at", "==", 2],
+  ];
+
+  expect(selectIds({ whereAny })).toEqual(["null", "two"]);
+});
+
 test("sorts null first and a missing server time last", () => {
   expect(selectIds({ orderBy: [["at", "asc"]] })).toEqual([
     "null",

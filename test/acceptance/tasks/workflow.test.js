@@ -1,3 +1,5 @@
+import buildHistoryEntry from "@crewline/functions/domain/tasks/buildHistoryEntry";
+
 import { ADDRESS_FIELDS } from "../../support/builders/taskBuilders";
 import openTaskDetail from "../../support/openTaskDetail";
 import createSideMenuPage from "../../support/pages/createSideMenuPage";
@@ -87,6 +89,37 @@ test("says that a task was reassigned while it is open", async () => {
   expect(
     await phone.screen.findByText("This task is no longer yours"),
   ).toBeOnTheScreen();
+});
+
+test("shows a new assignee the dispatcher's entries and not a colleague's position", async () => {
+  const company = await seedCompany();
+  const task = await company.addTask();
+  const addEntry = (user, fields) =>
+    company.addDocument(
+      `tasks/${task.id}/history`,
+      buildHistoryEntry({
+        taskId: task.id,
+        userId: user.id,
+        userName: user.name,
+        at: Date.now(),
+        ...fields,
+      }),
+    );
+  await addEntry(company.colleague, {
+    event: "status",
+    toStatus: "accepted",
+    ...ONE_KM_FROM_PIN,
+  });
+  await addEntry(company.dispatcher, {
+    event: "reassigned",
+    assigneeName: company.employee.name,
+  });
+
+  const { detail } = await openTaskDetail(company.employee, task);
+
+  const history = await detail.findHistory();
+  expect(await history.findByText("Assigned to Maya Reyes")).toBeOnTheScreen();
+  expect(history.queryByText(/Tom Berg/)).toBeNull();
 });
 
 test("check 10: two status changes made offline show 2 pending, then sync to the server", async () => {

@@ -46,6 +46,7 @@ const ROWS = [
   {
     path: "tasks/task/history/entry",
     data: fixtures.buildEntry(),
+    ownerField: "userId",
     read: OWNER_AND_DISPATCHERS,
     create: OWNER,
   },
