@@ -9,6 +9,7 @@ import createServices from "~/app/createServices";
 
 import createEmulatorClient from "../createEmulatorClient";
 import createPreviewAdapters from "../fakes/createPreviewAdapters";
+import emulateFontScale from "./emulateFontScale";
 import PreviewFrame, { READY_EVENT } from "./PreviewFrame";
 
 const MIN_FRAMED_WIDTH_PX = 800;
@@ -21,6 +22,7 @@ async function startApp() {
   });
   const services = createServices({ adapters, firebase });
   adapters.location.setBackgroundHandler(services.handleLocationFixes);
+  const setFontScale = emulateFontScale();
 
   registerRootComponent(function Crewline() {
     return <App services={services} />;
@@ -30,6 +32,7 @@ async function startApp() {
     services,
     adapters,
     navigationRef: services.navigationRef,
+    setFontScale,
   };
   window.parent.dispatchEvent(
     new CustomEvent(READY_EVENT, { detail: adapters }),

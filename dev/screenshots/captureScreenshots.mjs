@@ -1,4 +1,4 @@
-// Usage: npm run screenshots [-- FILTER] [--variant light-390|dark-390|light-320|dark-320]
+// Usage: npm run screenshots [-- FILTER] [--variant NAME]... [--state PATTERN]
 import { randomUUID } from "node:crypto";
 import fs from "node:fs";
 import path from "node:path";
@@ -6,7 +6,6 @@ import { parseArgs } from "node:util";
 
 import launchBrowser from "../../test/browser/support/launchBrowser.mjs";
 import openPhonePage from "../../test/browser/support/openPhonePage.mjs";
-import TIME_ZONE from "../../test/support/timeZone.js";
 import emulatorEnvironment from "../runner/emulatorEnvironment.mjs";
 import { ROOT_DIRECTORY } from "../runner/paths.mjs";
 import { ensurePreview } from "../runner/preview.mjs";
@@ -14,12 +13,22 @@ import runCommand, { CommandError } from "../runner/runCommand.mjs";
 import { ensureBackend } from "../runner/startBackend.mjs";
 import seedDemoCompany from "../seed/seedDemoCompany.mjs";
 import captureState, { VARIANTS } from "./captureState.mjs";
+import createPageControls from "./createPageControls.mjs";
+import createQueryControls from "./createQueryControls.mjs";
 
 const SCENE_DIRECTORY = new URL("scenes/", import.meta.url);
+const SCENE_HOUR = 10;
 
 function parseOptions() {
   const { values, positionals } = parseArgs({
-    options: { variant: { type: "string" } },
+    options: {
+      variant: {
+        type: "string",
+        multiple: true,
+        default: Object.keys(VARIANTS),
+      },
+      state: { type: "string", default: "" },
+    },
     allowPositionals: true,
   });
   const [filter = ""] = positionals;
@@ -33,22 +42,39 @@ function parseOptions() {
       `No file in dev/screenshots/scenes matches "${filter}".`,
     );
   }
-  if (values.variant && !VARIANTS[values.variant]) {
+  if (values.variant.some((variantName) => !VARIANTS[variantName])) {
     throw new CommandError(
       `--variant must be one of ${Object.keys(VARIANTS).join(", ")}.`,
     );
   }
   return {
     subjects,
-    variantNames: values.variant ? [values.variant] : Object.keys(VARIANTS),
+    variantNames: values.variant,
+    statePattern: new RegExp(values.state),
   };
 }
 
+/** The demo's schedule surrounds the current time. In this zone it falls within one working day. */
+function findSceneTimeZone() {
+  const getHour = (timeZone) =>
+    Number(
+      new Date().toLocaleString("en-US", {
+        timeZone,
+        hour: "numeric",
+        hourCycle: "h23",
+      }),
+    );
+  return Intl.supportedValuesOf("timeZone").find(
+    (timeZone) => getHour(timeZone) === SCENE_HOUR,
+  );
+}
+
 /** Runs one scene file on a demo company of its own. Returns the problems that occurred. */
-async function runScene({ browser, subject, variantNames }) {
+async function runScene({ browser, subject, variantNames, statePattern }) {
   const { default: playScene } = await import(
     new URL(`${subject}.mjs`, SCENE_DIRECTORY)
   );
+  process.env.TZ = findSceneTimeZone();
   const logins = await seedDemoCompany({
     emailDomain: `${randomUUID().slice(0, 6)}.test`,
   });
@@ -56,16 +82,34 @@ async function runScene({ browser, subject, variantNames }) {
   const phones = [];
   const problems = [];
 
-  /** `user` is a role, which selects its first login, or a login. Without it the phone is signed out. */
-  async function openPhone(user) {
+  /**
+   * `user` is a role, which selects its first login, or a login. Without it the phone is signed out.
+   * With `areQueriesStalled`, it has no data except the user and the company.
+   */
+  async function openPhone(user, { areQueriesStalled = false } = {}) {
+    const { colorScheme, viewport } = VARIANTS[variantNames[0]];
     const phone = await openPhonePage(browser, {
-      ...VARIANTS[variantNames[0]],
-      user: logins.find(({ role }) => role === user) ?? user,
+      colorScheme,
+      viewport,
+      timezoneId: process.env.TZ,
+      reducedMotion: "reduce",
     });
     phones.push(phone);
+
+    const queryControls = createQueryControls(phone);
+    const login = logins.find(({ role }) => role === user) ?? user;
+    if (areQueriesStalled) {
+      await queryControls.signInWithStalledQueries(login);
+    } else if (login) {
+      await phone.signIn(login);
+    }
+
     return {
       ...phone,
+      ...createPageControls(phone),
+      ...queryControls,
       async captureState(stateName) {
+        if (!statePattern.test(stateName)) return;
         console.log(
           await captureState(phone.page, {
             stateName,
@@ -94,8 +138,8 @@ async function runScene({ browser, subject, variantNames }) {
 }
 
 await runCommand(async ({ addCleanup }) => {
-  const { subjects, variantNames } = parseOptions();
-  Object.assign(process.env, emulatorEnvironment, { TZ: TIME_ZONE });
+  const { subjects, ...options } = parseOptions();
+  Object.assign(process.env, emulatorEnvironment);
 
   await ensureBackend({ addCleanup });
   await ensurePreview({ addCleanup });
@@ -104,7 +148,7 @@ await runCommand(async ({ addCleanup }) => {
 
   let problemCount = 0;
   for (const subject of subjects) {
-    const problems = await runScene({ browser, subject, variantNames });
+    const problems = await runScene({ browser, subject, ...options });
     problems.forEach((problem) => console.error(`${subject}: ${problem}`));
     problemCount += problems.length;
   }

@@ -3,37 +3,71 @@ import path from "node:path";
 
 const REGULAR_VIEWPORT = { width: 390, height: 844 };
 const SMALL_VIEWPORT = { width: 320, height: 640 };
-const ANIMATION_DURATION_MS = 600;
+const MEDIUM_VIEWPORT = { width: 360, height: 780 };
+const IDLE_FRAME_COUNT = 8;
+const IDLE_TIMEOUT_MS = 3000;
 
+// In this order, one pass changes the theme only twice.
 export const VARIANTS = {
   "light-390": { colorScheme: "light", viewport: REGULAR_VIEWPORT },
   "dark-390": { colorScheme: "dark", viewport: REGULAR_VIEWPORT },
   "dark-320": { colorScheme: "dark", viewport: SMALL_VIEWPORT },
   "light-320": { colorScheme: "light", viewport: SMALL_VIEWPORT },
+  "large-text": {
+    colorScheme: "light",
+    viewport: MEDIUM_VIEWPORT,
+    fontScale: 2,
+  },
 };
 
-async function applyVariant(page, { colorScheme, viewport }) {
+let contactSheetPage;
+
+/** Runs in the page. Resolves after `frameCount` consecutive frames without a DOM change, or after `timeoutMs`. */
+async function waitUntilIdle({ frameCount, timeoutMs }) {
+  let idleFrameCount = 0;
+  const observer = new globalThis.MutationObserver(() => {
+    idleFrameCount = 0;
+  });
+  observer.observe(document.body, {
+    attributes: true,
+    childList: true,
+    subtree: true,
+  });
+  await document.fonts.ready;
+
+  const deadline = performance.now() + timeoutMs;
+  while (idleFrameCount < frameCount && performance.now() < deadline) {
+    idleFrameCount += 1;
+    await new Promise(globalThis.requestAnimationFrame);
+  }
+  observer.disconnect();
+}
+
+async function applyVariant(page, { colorScheme, viewport, fontScale = 1 }) {
   await page.emulateMedia({ colorScheme });
   await page.setViewportSize(viewport);
-  await page.evaluate(() => document.fonts.ready);
-  await page.waitForTimeout(ANIMATION_DURATION_MS);
-  // On a busy machine the render of the new theme can outlast that delay.
-  await page.evaluate(() => new Promise(globalThis.requestAnimationFrame));
+  await page.evaluate(
+    (scale) => globalThis.crewline.setFontScale(scale),
+    fontScale,
+  );
+  await page.evaluate(waitUntilIdle, {
+    frameCount: IDLE_FRAME_COUNT,
+    timeoutMs: IDLE_TIMEOUT_MS,
+  });
 }
 
 /** Writes the images side by side into one file. */
 async function writeContactSheet(browser, images, filePath) {
-  const page = await browser.newPage({
-    viewport: { width: 1600, height: 900 },
+  contactSheetPage ??= await browser.newPage({
+    viewport: { width: 1920, height: 900 },
   });
   const imageTags = images.map(
     (image) => `<img src="data:image/png;base64,${image.toString("base64")}">`,
   );
-  await page.setContent(
-    `<main style="display: inline-flex; align-items: start; gap: 16px; padding: 16px; background: gray">${imageTags.join("")}</main>`,
+  await contactSheetPage.setContent(
+    `<main style="display: inline-flex; align-items: start; gap: 8px; padding: 8px; background: gray">${imageTags.join("")}</main>`,
   );
-  await page.locator("main").screenshot({ path: filePath });
-  await page.close();
+  await contactSheetPage.locator("main").screenshot({ path: filePath });
 }
 
 /**
