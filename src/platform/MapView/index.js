@@ -1,4 +1,4 @@
-import { useImperativeHandle, useRef, useState } from "react";
+import { useImperativeHandle, useLayoutEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import NativeMapView, { Circle, Polyline } from "react-native-maps";
 
@@ -16,6 +16,14 @@ import {
 
 const DASH_PATTERN = [8, 8];
 const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
+
+function animateToTarget(nativeMap, target) {
+  if (target.latDelta) {
+    nativeMap.animateToRegion(toNativeRegion(target));
+  } else {
+    nativeMap.animateCamera({ center: toLatLng(target) });
+  }
+}
 
 export default function MapView({
   ref,
@@ -37,19 +45,34 @@ export default function MapView({
   const [region, setRegion] = useState(() =>
     getInitialRegion({ initialRegion, initialCoordinates }),
   );
+  const [initialPadding] = useState(padding);
+  // A change of colorScheme creates a new native map, which is not ready yet.
+  const colorScheme = isDark ? "dark" : "light";
+  const [readyColorScheme, setReadyColorScheme] = useState(null);
+  const isReady = readyColorScheme === colorScheme;
+  if (readyColorScheme && !isReady) {
+    setReadyColorScheme(null);
+  }
+
   // The native map ignores camera commands until it is ready.
   const isReadyRef = useRef(false);
   const deferredTargetRef = useRef(null);
 
   function moveCamera(target) {
-    if (!isReadyRef.current) {
-      deferredTargetRef.current = target;
-    } else if (target.latDelta) {
-      mapRef.current.animateToRegion(toNativeRegion(target));
+    if (isReadyRef.current) {
+      animateToTarget(mapRef.current, target);
     } else {
-      mapRef.current.animateCamera({ center: toLatLng(target) });
+      deferredTargetRef.current = target;
     }
   }
+
+  useLayoutEffect(() => {
+    isReadyRef.current = isReady;
+    if (isReady && deferredTargetRef.current) {
+      animateToTarget(mapRef.current, deferredTargetRef.current);
+      deferredTargetRef.current = null;
+    }
+  }, [isReady]);
 
   useImperativeHandle(ref, () => ({
     centerOn: moveCamera,
@@ -61,12 +84,8 @@ export default function MapView({
   }));
 
   function handleMapReady() {
-    isReadyRef.current = true;
+    setReadyColorScheme(colorScheme);
     onRegionChange?.(region);
-    if (deferredTargetRef.current) {
-      moveCamera(deferredTargetRef.current);
-      deferredTargetRef.current = null;
-    }
   }
 
   function handleRegionChange(nativeRegion) {
@@ -82,7 +101,6 @@ export default function MapView({
     }
   }
 
-  const colorScheme = isDark ? "dark" : "light";
   return (
     <View
       style={[styles.container, !isInteractive && styles.preview, style]}
@@ -96,7 +114,8 @@ export default function MapView({
         provider={env.mapProvider}
         userInterfaceStyle={colorScheme}
         initialRegion={toNativeRegion(region)}
-        mapPadding={{ ...NO_PADDING, ...padding }}
+        // Android crashes when mapPadding changes between layout and onMapReady.
+        mapPadding={{ ...NO_PADDING, ...(isReady ? padding : initialPadding) }}
         // Android ignores userInterfaceStyle when liteMode is set, even to false.
         liteMode={!isInteractive && !isDark ? true : undefined}
         rotateEnabled={false}

@@ -54,8 +54,25 @@ test("defers a camera command until the map is ready", () => {
   const { instance, props } = getNativeMap();
   ref.current.centerOn(POINT);
   expect(instance.animateCamera).not.toHaveBeenCalled();
-  props.onMapReady();
+  act(() => props.onMapReady());
   expect(instance.animateCamera).toHaveBeenCalledWith({ center: COORDINATE });
+});
+
+test("defers a padding change until the map is ready", () => {
+  render(<MapView padding={{ bottom: 0 }} />);
+  screen.rerender(<MapView padding={{ bottom: 120 }} />);
+  expect(getNativeMap().props.mapPadding.bottom).toBe(0);
+  act(() => getNativeMap().props.onMapReady());
+  expect(getNativeMap().props.mapPadding.bottom).toBe(120);
+});
+
+test("defers a camera command again after a theme change recreates the map", () => {
+  const ref = createRef();
+  render(<MapView ref={ref} />);
+  act(() => getNativeMap().props.onMapReady());
+  screen.rerender(<MapView ref={ref} isDark />);
+  ref.current.centerOn(POINT);
+  expect(getNativeMap().instance.animateCamera).not.toHaveBeenCalled();
 });
 
 test("reports a long press as lat and lng", () => {
