@@ -25,7 +25,36 @@ const PERMISSION_TEXTS = {
   photos:
     "Crewline attaches the photos and videos you choose to forms and messages.",
   nfc: "Crewline reads the tag at a job site to confirm that you have arrived.",
+  // App Store Connect rejects a build without it, because expo-location links Core Motion.
+  motion: "Crewline does not read your motion or fitness activity.",
 };
+
+// Libraries declare these for features that the app does not use.
+const BLOCKED_ANDROID_PERMISSIONS = [
+  // React Native's debug overlay.
+  "android.permission.SYSTEM_ALERT_WINDOW",
+  // NetInfo's Wi-Fi details.
+  "android.permission.ACCESS_WIFI_STATE",
+  // expo-application's install referrer.
+  "com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE",
+  // expo-notifications' setBadgeCountAsync.
+  "android.permission.READ_APP_BADGE",
+  "com.anddoes.launcher.permission.UPDATE_COUNT",
+  "com.htc.launcher.permission.READ_SETTINGS",
+  "com.htc.launcher.permission.UPDATE_SHORTCUT",
+  "com.huawei.android.launcher.permission.CHANGE_BADGE",
+  "com.huawei.android.launcher.permission.READ_SETTINGS",
+  "com.huawei.android.launcher.permission.WRITE_SETTINGS",
+  "com.majeur.launcher.permission.UPDATE_BADGE",
+  "com.oppo.launcher.permission.READ_SETTINGS",
+  "com.oppo.launcher.permission.WRITE_SETTINGS",
+  "com.sec.android.provider.badge.permission.READ",
+  "com.sec.android.provider.badge.permission.WRITE",
+  "com.sonyericsson.home.permission.BROADCAST_BADGE",
+  "com.sonymobile.home.permission.PROVIDER_INSERT_BADGE",
+  "me.everything.badger.permission.BADGE_COUNT_READ",
+  "me.everything.badger.permission.BADGE_COUNT_WRITE",
+];
 
 function assertProductionVariables(env) {
   const isProduction =
@@ -59,7 +88,7 @@ function buildPlugins(env) {
         locationAlwaysAndWhenInUsePermission:
           PERMISSION_TEXTS.backgroundLocation,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission: PERMISSION_TEXTS.motion,
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
@@ -107,7 +136,8 @@ function buildPlugins(env) {
       },
     ],
     "react-native-map-link",
-    "expo-localization",
+    // The interface is English only, so a right-to-left phone must not mirror it.
+    ["expo-localization", { supportsRTL: false }],
   ];
 }
 
@@ -140,7 +170,7 @@ module.exports = function createAppConfig() {
       googleServicesFile: env.GOOGLE_SERVICES_FILE || undefined,
       // A restored backup would copy the session and replay the sync queue on another phone.
       allowBackup: false,
-      blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
+      blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
       adaptiveIcon: {
         foregroundImage: "./src/assets/adaptive-icon.png",
         monochromeImage: "./src/assets/monochrome-icon.png",

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { cpSync, readFileSync, symlinkSync } from "node:fs";
 import path from "node:path";
 
+import checkAndroidPermissions from "./checkAndroidPermissions.mjs";
 import runExpo, { BUILD_VARIABLES, ROOT_DIRECTORY } from "./runExpo.mjs";
 
 const PREBUILD_INPUTS = [
@@ -11,29 +12,13 @@ const PREBUILD_INPUTS = [
   "src/assets",
 ];
 
-// The app's own manifest. Gradle later merges in CAMERA, POST_NOTIFICATIONS and others that
-// the libraries declare. The storage permissions serve the camera on Android 9 and earlier.
-const EXPECTED_ANDROID_PERMISSIONS = [
-  "ACCESS_BACKGROUND_LOCATION",
-  "ACCESS_COARSE_LOCATION",
-  "ACCESS_FINE_LOCATION",
-  "FOREGROUND_SERVICE",
-  "FOREGROUND_SERVICE_LOCATION",
-  "INTERNET",
-  "MODIFY_AUDIO_SETTINGS",
-  "NFC",
-  "READ_EXTERNAL_STORAGE",
-  "RECORD_AUDIO",
-  "VIBRATE",
-  "WRITE_EXTERNAL_STORAGE",
-];
-
 const EXPECTED_IOS_USAGE_KEYS = [
   "NFCReaderUsageDescription",
   "NSCameraUsageDescription",
   "NSLocationAlwaysAndWhenInUseUsageDescription",
   "NSLocationWhenInUseUsageDescription",
   "NSMicrophoneUsageDescription",
+  "NSMotionUsageDescription",
   "NSPhotoLibraryUsageDescription",
 ];
 
@@ -50,17 +35,17 @@ function readPlistArray(plist, key) {
 
 function checkAndroidProject(readOutput) {
   const manifest = readOutput("android/app/src/main/AndroidManifest.xml");
-  const permissions = listCaptures(
-    manifest,
-    /<uses-permission android:name="[^"]*\.(\w+)"(?![^>]*tools:node="remove")/g,
-  );
-  assert.deepEqual(permissions.sort(), EXPECTED_ANDROID_PERMISSIONS);
+  checkAndroidPermissions(manifest);
   assert.ok(
     manifest.includes(BUILD_VARIABLES.GOOGLE_MAPS_ANDROID_API_KEY),
     "The manifest lacks the Maps key",
   );
   assert.match(manifest, /android:scheme="crewline"/);
   assert.match(manifest, /android:allowBackup="false"/);
+  assert.match(
+    readOutput("android/app/src/main/res/values/strings.xml"),
+    /"ExpoLocalization_supportsRTL"[^>]*>false</,
+  );
   assert.match(
     readOutput("android/gradle.properties"),
     /^AsyncStorage_db_size_in_MB=64$/m,
