@@ -2,12 +2,15 @@ import { fireEvent, render, screen } from "@testing-library/react-native";
 import { createInstance } from "i18next";
 import { I18nextProvider } from "react-i18next";
 import { Platform } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import { Snackbar } from "react-native-paper";
 
 import common from "~/i18n/locales/en/common.json";
 import { ThemeProvider } from "~/theme";
 
 import Button from "./Button";
 import FeedbackProvider, { useConfirm } from "./FeedbackProvider";
+import Toast from "./FeedbackProvider/Toast";
 import OptionSheet from "./OptionSheet";
 
 const i18n = createInstance();
@@ -45,6 +48,18 @@ test.each([
   await screen.findByRole("button", { name: "Remove task", busy: false });
 
   expect(onAnswer).toHaveBeenCalledWith(isConfirmed);
+});
+
+test("shows a toast above the open keyboard", () => {
+  const keyboardState = { isVisible: true, height: 300 };
+  useKeyboardState.mockImplementationOnce((selectValue) =>
+    selectValue(keyboardState),
+  );
+
+  renderWithProviders(<Toast text="Saved" onDismiss={jest.fn()} />);
+
+  const { wrapperStyle } = screen.UNSAFE_getByType(Snackbar).props;
+  expect(wrapperStyle.paddingBottom).toBeGreaterThan(keyboardState.height);
 });
 
 describe("on Android", () => {

@@ -1,5 +1,6 @@
 import { useEffect } from "react";
 import { AccessibilityInfo, Platform } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { Snackbar } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -12,6 +13,9 @@ export default function Toast({ text, action, onDismiss }) {
   const styles = useStyles();
   const { sizes, spacing } = useTheme();
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) =>
+    isVisible ? height : 0,
+  );
 
   useEffect(() => {
     // Snackbar is a live region, which only TalkBack announces.
@@ -24,9 +28,12 @@ export default function Toast({ text, action, onDismiss }) {
       action={action}
       duration={action ? DURATION_WITH_ACTION_MS : DURATION_MS}
       onDismiss={onDismiss}
-      // Stays above a Screen's footer or Fab, which remain usable.
+      // Stays above the keyboard and a Screen's footer or Fab, which remain usable.
       wrapperStyle={{
-        paddingBottom: insets.bottom + sizes.mainAction + spacing.xl,
+        paddingBottom:
+          Math.max(insets.bottom, keyboardHeight) +
+          sizes.mainAction +
+          spacing.xl,
       }}
       style={styles.toast}
       testID="toast"
