@@ -90,13 +90,13 @@ export default function createFakeAudio({ media, permissions, host }) {
 
     return {
       ...status,
-      play: async () =>
+      startPlayback: async () =>
         updateElement((element) => {
           playedUris.push(uri);
           // A failure to play is reported through hasError, as in the real adapter.
           element.play().catch(() => {});
         }),
-      pause: () => updateElement((element) => element.pause()),
+      pausePlayback: () => updateElement((element) => element.pause()),
       seekTo: async (positionMs) =>
         updateElement((element) => {
           element.currentTime = positionMs / 1000;

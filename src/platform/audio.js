@@ -66,7 +66,7 @@ function usePlayer(uri) {
   const { playing, currentTime, duration, error } =
     useAudioPlayerStatus(player);
 
-  async function play() {
+  async function startPlayback() {
     await setAudioModeAsync({ playsInSilentMode: true });
     // expo-audio does not rewind at the end of the file.
     if (
@@ -83,8 +83,8 @@ function usePlayer(uri) {
     positionMs: Math.round(currentTime * 1000),
     durationMs: Math.round((duration || 0) * 1000),
     hasError: Boolean(error),
-    play,
-    pause: () => player.pause(),
+    startPlayback,
+    pausePlayback: () => player.pause(),
     seekTo: (positionMs) => player.seekTo(positionMs / 1000),
   };
 }

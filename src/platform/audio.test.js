@@ -92,7 +92,7 @@ test.each([
   "rewinds only a finished file (position %s s of 4 s)",
   async (currentTime, expectedCalls) => {
     const { player, nativePlayer } = renderPlayer({ currentTime, duration: 4 });
-    await player.play();
+    await player.startPlayback();
     expect(nativePlayer.seekTo.mock.calls).toEqual(expectedCalls);
   },
 );

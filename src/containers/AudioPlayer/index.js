@@ -22,12 +22,17 @@ export default function AudioPlayer({ attachment, style }) {
   const getErrorMessage = useErrorMessage();
   const { audio } = useAdapters();
   const [isRequested, setIsRequested] = useState(false);
-  const { uri, isLoading, isRemote, error, retryLoading } = useAttachmentUri(
-    attachment,
-    { isEnabled: isRequested },
-  );
-  const { isPlaying, positionMs, hasError, play, pause, seekTo, ...player } =
-    audio.usePlayer(uri);
+  const { uri, isLoading, isRemote, isCancelled, error, retryLoading } =
+    useAttachmentUri(attachment, { isEnabled: isRequested });
+  const {
+    isPlaying,
+    positionMs,
+    hasError,
+    startPlayback,
+    pausePlayback,
+    seekTo,
+    ...player
+  } = audio.usePlayer(uri);
   const shouldPlayOnLoad = useRef(false);
   const durationMs = player.durationMs || attachment.durationMs || 0;
   const { fileName } = attachment;
@@ -35,15 +40,15 @@ export default function AudioPlayer({ attachment, style }) {
   useEffect(() => {
     if (uri && shouldPlayOnLoad.current) {
       shouldPlayOnLoad.current = false;
-      play();
+      startPlayback();
     }
-  }, [play, uri]);
+  }, [startPlayback, uri]);
 
   function togglePlayback() {
     if (isPlaying) {
-      pause();
+      pausePlayback();
     } else if (uri) {
-      play();
+      startPlayback();
     } else {
       shouldPlayOnLoad.current = true;
       setIsRequested(true);
@@ -70,7 +75,7 @@ export default function AudioPlayer({ attachment, style }) {
                 : "attachments.player.play",
               { fileName },
             )}
-            isDisabled={isRemote}
+            isDisabled={isRemote || isCancelled}
             onPress={togglePlayback}
           />
         )}
