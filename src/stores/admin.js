@@ -6,18 +6,13 @@ import { toStatusFields } from "@crewline/functions/domain/company/statuses";
 import { createStore } from "zustand/vanilla";
 
 import createId from "~/lib/createId";
+import pickChanges from "~/lib/pickChanges";
 import { getNfcTagsQuery } from "~/network/queries/catalog";
 import { SECTIONS } from "~/storage/storageKeys";
 
 const CHECKLIST_KEY = "adminChecklistHidden";
 // Covers a cold start and the SMTP exchange.
 const CALL_OPTIONS = { timeoutMs: 60_000 };
-
-function pickChanges(document, values) {
-  return Object.fromEntries(
-    Object.entries(values).filter(([name, value]) => value !== document[name]),
-  );
-}
 
 export default function createAdminStore({
   getCompany,

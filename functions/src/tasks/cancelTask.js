@@ -1,15 +1,10 @@
-import DomainError from "../../domain/DomainError.js";
+import { assertCancellable } from "../../domain/tasks/stateChecks.js";
 import { isTaskOpen } from "../../domain/tasks/statuses.js";
 import defineTaskAction from "./defineTaskAction.js";
 
 export default defineTaskAction({
   planChange({ task }) {
-    if (task.status === "done") {
-      throw new DomainError(
-        "taskAlreadyDone",
-        `task ${task.id} has status done`,
-      );
-    }
+    assertCancellable(task);
     if (!isTaskOpen(task)) {
       return {};
     }

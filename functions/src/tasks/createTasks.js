@@ -5,13 +5,13 @@ import {
   createObjectSchema,
   INSTANT_SCHEMA,
 } from "../../domain/schemaParts.js";
+import assertValidTask from "../../domain/tasks/assertValidTask.js";
 import { isAssignable } from "../../domain/tasks/assignees.js";
 import buildNewTask from "../../domain/tasks/buildNewTask.js";
 import {
   MAX_TASKS_PER_CALL,
   NEW_TASK_SCHEMA,
 } from "../../domain/tasks/schema.js";
-import assertValidTask from "./assertValidTask.js";
 import readTaskReferences from "./readTaskReferences.js";
 import { appendHistory, clampToServerTime } from "./taskWrites.js";
 

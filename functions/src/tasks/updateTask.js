@@ -1,10 +1,13 @@
 import DomainError from "../../domain/DomainError.js";
 import applyTaskChanges from "../../domain/tasks/applyTaskChanges.js";
+import assertValidTask from "../../domain/tasks/assertValidTask.js";
 import { isAssignable } from "../../domain/tasks/assignees.js";
 import resolveTaskConflict from "../../domain/tasks/resolveTaskConflict.js";
 import { TASK_CHANGES_SCHEMA } from "../../domain/tasks/schema.js";
-import { isTaskOpen } from "../../domain/tasks/statuses.js";
-import assertValidTask from "./assertValidTask.js";
+import {
+  assertNotDeleted,
+  assertReassignable,
+} from "../../domain/tasks/stateChecks.js";
 import defineTaskAction from "./defineTaskAction.js";
 import readTaskReferences from "./readTaskReferences.js";
 
@@ -12,9 +15,7 @@ export default defineTaskAction({
   properties: { changes: TASK_CHANGES_SCHEMA },
   async planChange(context) {
     const { task, updatedAt, input } = context;
-    if (task.deletedAt) {
-      throw new DomainError("taskDeleted", `task ${task.id} is deleted`);
-    }
+    assertNotDeleted(task);
     const changes = resolveTaskConflict(task, input.changes, updatedAt);
     assertValidTask({ ...task, ...changes });
     const assigneesById = await readTaskReferences(context, [changes]);
@@ -24,7 +25,8 @@ export default defineTaskAction({
       (name) => changes[name] !== task[name],
     );
     if (changedFields.includes("assigneeId")) {
-      assertReassignable(task, assignee);
+      assertReassignable(task);
+      assertActiveAssignee(task, assignee);
     }
     return {
       patch: applyTaskChanges(task, changes, updatedAt),
@@ -33,13 +35,7 @@ export default defineTaskAction({
   },
 });
 
-function assertReassignable(task, assignee) {
-  if (!isTaskOpen(task)) {
-    throw new DomainError(
-      "taskClosed",
-      `task ${task.id} with status ${task.status} cannot be reassigned`,
-    );
-  }
+function assertActiveAssignee(task, assignee) {
   if (assignee && !isAssignable(assignee)) {
     throw new DomainError(
       "assigneeInactive",

@@ -1,5 +1,5 @@
-import DomainError from "../../domain/DomainError.js";
-import findTaskErrors from "../../domain/tasks/findTaskErrors.js";
+import DomainError from "../DomainError.js";
+import findTaskErrors from "./findTaskErrors.js";
 
 /** Throws a DomainError with the reason of the task's first invalid field. */
 export default function assertValidTask(task) {
