@@ -77,5 +77,3 @@ export function findPhoneNumbers(text, countryCode) {
     },
   );
 }
-
-export default findPhoneNumbers;

@@ -46,8 +46,6 @@ export function parseTaskCsv(text, { dateOrder, includeSource = false } = {}) {
   }
 }
 
-export default parseTaskCsv;
-
 function readDays(records, dateOrder) {
   const dates = resolveDates(
     records.map(({ cells }) => cells.date),

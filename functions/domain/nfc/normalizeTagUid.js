@@ -34,5 +34,3 @@ export function isSameTagUid(firstUid, secondUid) {
   const hex = normalizeTagUid(firstUid);
   return hex !== "" && hex === normalizeTagUid(secondUid);
 }
-
-export default normalizeTagUid;

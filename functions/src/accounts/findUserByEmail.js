@@ -1,3 +1,5 @@
+import toDocument from "../toDocument.js";
+
 /** Returns the user of any company with `email`, reading in `transaction`. */
 export default async function findUserByEmail(
   { firestore, transaction },
@@ -6,5 +8,5 @@ export default async function findUserByEmail(
   const { docs } = await transaction.get(
     firestore.collection("users").where("email", "==", email).limit(1),
   );
-  return docs[0] ? { ...docs[0].data(), id: docs[0].id } : null;
+  return docs[0] ? toDocument(docs[0]) : null;
 }

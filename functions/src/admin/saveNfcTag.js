@@ -1,6 +1,7 @@
 import assertUniqueTagUid from "../../domain/company/assertUniqueTagUid.js";
 import parseTagUid from "../../domain/company/parseTagUid.js";
 import DomainError from "../../domain/DomainError.js";
+import toDocument from "../toDocument.js";
 import saveCompanyDocument from "./saveCompanyDocument.js";
 
 export default async function saveNfcTag(context) {
@@ -30,5 +31,5 @@ async function findTagsByUid({ firestore, transaction, company }, uid) {
       .where("companyId", "==", company.id)
       .where("uid", "==", uid),
   );
-  return docs.map((snapshot) => ({ ...snapshot.data(), id: snapshot.id }));
+  return docs.map(toDocument);
 }

@@ -1,4 +1,5 @@
 import DomainError from "../../domain/DomainError.js";
+import toDocument from "../toDocument.js";
 
 /**
  * Reads the document at `path` in the request's transaction. Another company's
@@ -15,5 +16,5 @@ export default async function getCompanyDocument(
       `${path} does not exist in company ${caller.companyId}`,
     );
   }
-  return { ...snapshot.data(), id: snapshot.id };
+  return toDocument(snapshot);
 }

@@ -2,6 +2,7 @@ import { getSide } from "../../domain/chat/threads.js";
 import buildMessageNotification from "../push/notifications/buildMessageNotification.js";
 import notifyUsers from "../push/notifyUsers.js";
 import { listActiveDispatcherIds } from "../push/recipients.js";
+import toDocument from "../toDocument.js";
 import readTaskTitle from "./readTaskTitle.js";
 import updateThreadSummary from "./updateThreadSummary.js";
 
@@ -10,7 +11,7 @@ export default async function handleMessageWrite(dependencies, { after }) {
   if (!after.exists) {
     return;
   }
-  const message = { ...after.data(), id: after.id };
+  const message = toDocument(after);
   const jobs = [
     notifyRecipients(dependencies, message),
     updateThreadSummary(dependencies, message.threadId),

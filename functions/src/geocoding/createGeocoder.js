@@ -87,8 +87,6 @@ export function createGeocoder(csvText) {
   return { searchAddresses, geocodeAddress };
 }
 
-export default createGeocoder;
-
 // Indexing "st" or "north" would make most streets candidates of most queries.
 function indexPlaces(places) {
   const placeIndexesByTerm = new Map();

@@ -1,10 +1,11 @@
+import toDocument from "../toDocument.js";
 import buildProblemNotification from "./notifications/buildProblemNotification.js";
 import notifyUsers from "./notifyUsers.js";
 import { listActiveDispatcherIds } from "./recipients.js";
 
 /** Tells the dispatchers about a new flag of kind `problem`. */
 export default async function notifyOfProblem(dependencies, snapshot) {
-  const flag = { ...snapshot.data(), id: snapshot.id };
+  const flag = toDocument(snapshot);
   if (flag.kind !== "problem") {
     return;
   }

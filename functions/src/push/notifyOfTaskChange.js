@@ -1,3 +1,4 @@
+import toDocument from "../toDocument.js";
 import listTaskEvents from "./listTaskEvents.js";
 import buildTaskListNotification from "./notifications/buildTaskListNotification.js";
 import buildTaskNotification from "./notifications/buildTaskNotification.js";
@@ -19,8 +20,7 @@ async function notifyEmployee(dependencies, { before, after }, event) {
   const { firestore } = dependencies;
   const { type, userId } = event;
   // The previous assignee knows the task as it was.
-  const snapshot = type === "reassigned" ? before : after;
-  const task = { ...snapshot.data(), id: after.id };
+  const task = toDocument(type === "reassigned" ? before : after);
   const { companyId } = task;
   // The tasks of one import or repeat share their commit time, and so one event.
   const commitTime = after.updateTime.valueOf();

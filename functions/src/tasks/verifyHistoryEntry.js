@@ -4,6 +4,7 @@ import {
 } from "../../domain/nfc/normalizeTagUid.js";
 import assessArrival from "../../domain/tasks/assessArrival.js";
 import createDocumentOnce from "../createDocumentOnce.js";
+import toDocument from "../toDocument.js";
 import buildFlag from "./buildFlag.js";
 
 /**
@@ -109,6 +110,5 @@ async function hasMatchingScan({ firestore, task, entry }) {
 }
 
 async function readDocument(firestore, path) {
-  const snapshot = await firestore.doc(path).get();
-  return { ...snapshot.data(), id: snapshot.id };
+  return toDocument(await firestore.doc(path).get());
 }

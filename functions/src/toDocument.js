@@ -1,0 +1,3 @@
+export default function toDocument(snapshot) {
+  return { ...snapshot.data(), id: snapshot.id };
+}
