@@ -1,3 +1,4 @@
+import { MAX_QUERY_LENGTH } from "@crewline/functions/domain/import/limits";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -7,7 +8,6 @@ import useUserScope from "./useUserScope";
 
 const DEBOUNCE_DELAY_MS = 300;
 const MIN_QUERY_LENGTH = 3;
-const MAX_QUERY_LENGTH = 500;
 const NO_RESULTS = [];
 
 /**

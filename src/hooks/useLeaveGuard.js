@@ -1,29 +1,19 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef } from "react";
-import { useTranslation } from "react-i18next";
 
-import { useConfirm } from "~/components/FeedbackProvider";
+import useConfirmDiscard from "./useConfirmDiscard";
 
 /**
  * Asks before leaving the screen while `hasChanges`. Returns `allowLeaving`, to
  * call after a save and before navigating away.
  */
 export default function useLeaveGuard(hasChanges) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const isLeavingAllowed = useRef(false);
 
   usePreventRemove(hasChanges, async ({ data }) => {
-    const shouldLeave =
-      isLeavingAllowed.current ||
-      (await confirm({
-        title: t("common.discardChanges.title"),
-        message: t("common.discardChanges.message"),
-        confirmLabel: t("common.discard"),
-        cancelLabel: t("common.discardChanges.keepEditing"),
-        isDestructive: true,
-      }));
+    const shouldLeave = isLeavingAllowed.current || (await confirmDiscard());
     if (shouldLeave) {
       navigation.dispatch(data.action);
     }

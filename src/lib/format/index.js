@@ -3,4 +3,4 @@ export {
   default as FormattersProvider,
   useFormatters,
 } from "./FormattersProvider";
-export { default as matchesSearch } from "./matchesSearch";
+export { default as matchesSearch, normalizeText } from "./matchesSearch";

@@ -1,4 +1,5 @@
-function normalizeText(text) {
+/** Returns `text` in lower case and without accents. */
+export function normalizeText(text) {
   return text
     .normalize("NFD")
     .replace(/[\u0300-\u036f]/g, "")

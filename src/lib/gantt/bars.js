@@ -1,3 +1,5 @@
+import { hasTimeWindow } from "~/lib/tasks/dayRules";
+
 import { convertTimeToX } from "./scale";
 
 export const BAR_HEIGHT = 30;
@@ -5,9 +7,12 @@ const LANE_GAP = 6;
 const LANES_PADDING = 9;
 const MIN_BAR_WIDTH = 28;
 
-function isDrawable({ plannedStart, plannedEnd }, scale) {
-  const hasTimes = Number.isFinite(plannedStart) && Number.isFinite(plannedEnd);
-  return hasTimes && plannedStart < scale.endMs && plannedEnd > scale.startMs;
+function isDrawable(task, scale) {
+  return (
+    hasTimeWindow(task) &&
+    task.plannedStart < scale.endMs &&
+    task.plannedEnd > scale.startMs
+  );
 }
 
 function createBar(task, scale) {

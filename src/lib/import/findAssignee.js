@@ -1,6 +1,6 @@
 import { isAssignable } from "@crewline/functions/domain/tasks/assignees";
 
-import { matchesSearch } from "~/lib/format";
+import { matchesSearch, normalizeText } from "~/lib/format";
 
 /**
  * Looks `text` (an e-mail address or a name) up among assignable `users`. Returns
@@ -26,10 +26,7 @@ export default function findAssignee(text, users) {
 }
 
 function getNameKey(name) {
-  return name
-    .normalize("NFD")
-    .replace(/[\u0300-\u036f]/g, "")
-    .toLowerCase()
+  return normalizeText(name)
     .split(/[\s,.]+/)
     .filter(Boolean)
     .sort()

@@ -2,9 +2,7 @@
 import moment from "moment";
 
 export const SECOND_MS = 1000;
-export const MINUTE_MS = 60 * SECOND_MS;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
+export { DAY_MS, HOUR_MS, MINUTE_MS } from "@crewline/functions/domain/time";
 
 const DATE_KEY_FORMAT = "YYYY-MM-DD";
 const TIME_KEY_FORMAT = "HH:mm";

@@ -2,11 +2,11 @@ import { useTranslation } from "react-i18next";
 
 import Button from "~/components/Button";
 import Dialog from "~/components/Dialog";
-import { useConfirm } from "~/components/FeedbackProvider";
 import FieldError from "~/components/FieldError";
 import FormTextField from "~/components/FormTextField";
 import useActions from "~/hooks/useActions";
 import useAdapters from "~/hooks/useAdapters";
+import useConfirmDiscard from "~/hooks/useConfirmDiscard";
 import useSchemaForm from "~/hooks/useSchemaForm";
 import {
   MARKED_POINT_SCHEMA,
@@ -17,7 +17,7 @@ import {
 export default function PointEditor({ point, onSaved, onClose }) {
   const { t } = useTranslation();
   const { haptics } = useAdapters();
-  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const { savePoint } = useActions("markedPoints");
 
   const { control, formError, isDirty, isSubmitting, setFocus, submitForm } =
@@ -33,15 +33,7 @@ export default function PointEditor({ point, onSaved, onClose }) {
     });
 
   async function requestClose() {
-    const shouldClose =
-      !isDirty ||
-      (await confirm({
-        title: t("common.discardChanges.title"),
-        message: t("common.discardChanges.message"),
-        confirmLabel: t("common.discard"),
-        cancelLabel: t("common.discardChanges.keepEditing"),
-        isDestructive: true,
-      }));
+    const shouldClose = !isDirty || (await confirmDiscard());
     if (shouldClose) onClose();
   }
 

@@ -1,3 +1,4 @@
+import normalizeEmail from "@crewline/functions/domain/accounts/normalizeEmail";
 import { createStore } from "zustand/vanilla";
 
 import createAccountManager from "./createAccountManager";
@@ -21,7 +22,7 @@ export default function createSessionStore(dependencies) {
 
       getEmail: network.auth.getEmail,
       signInWithPassword: (email, password) =>
-        network.auth.signInWithPassword(email.trim().toLowerCase(), password),
+        network.auth.signInWithPassword(normalizeEmail(email), password),
       signOut: accounts.signOut,
       retryOpening: accounts.restoreAccount,
       dispose: accounts.dispose,
