@@ -1,12 +1,15 @@
+import buildPresence from "./buildPresence";
+
 export function getTaskGroupKey(taskId) {
   return `task:${taskId}`;
 }
 
 /**
  * Defines an operation of a task's assignee. Its payload has `taskId`,
- * `taskTitle`, `historyId` and `entry`, and it writes that history entry plus
- * `getExtraWrites(payload)`. When the rules deny it, because the task changed
- * while the phone was offline, the server keeps it as late work.
+ * `taskTitle`, `historyId` and `entry`, and it writes that history entry,
+ * `getExtraWrites(payload)` and the user's presence. When the rules deny it,
+ * because the task changed while the phone was offline, the server keeps it as
+ * late work.
  */
 export default function defineTaskWork({
   getExtraWrites = () => [],
@@ -25,6 +28,11 @@ export default function defineTaskWork({
         serverTimeField: "receivedAt",
       },
       ...getExtraWrites(payload),
+      {
+        type: "update",
+        path: `users/${payload.entry.userId}`,
+        data: buildPresence(payload.entry),
+      },
     ],
 
     // A late entry goes through `handleDenial` again, so that a lost answer still raises the notice.

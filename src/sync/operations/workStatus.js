@@ -1,16 +1,4 @@
-function buildPresence({ status, at, lat, lng, accuracyM }) {
-  const presence = { currentStatus: status, statusAt: at, lastSeenAt: at };
-  // Without a fix, the last known position stays, with its own time.
-  return lat === null
-    ? presence
-    : {
-        ...presence,
-        lastLat: lat,
-        lastLng: lng,
-        lastAccuracyM: accuracyM,
-        lastPositionAt: at,
-      };
-}
+import buildPresence from "./buildPresence";
 
 export default {
   setWorkStatus: {
@@ -26,7 +14,11 @@ export default {
       {
         type: "update",
         path: `users/${entry.userId}`,
-        data: buildPresence(entry),
+        data: {
+          currentStatus: entry.status,
+          statusAt: entry.at,
+          ...buildPresence(entry),
+        },
       },
     ],
     describeItem: ({ entry }, t) => ({
