@@ -1,26 +1,29 @@
-import { useImperativeHandle, useMemo, useRef, useState } from "react";
+import { useCallback, useImperativeHandle, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import ActionSheet from "~/components/ActionSheet";
 import MapButton from "~/components/MapButton";
 import useAdapters from "~/hooks/useAdapters";
-import createClusterIndex from "~/lib/map/createClusterIndex";
 import { createStyles, useTheme } from "~/theme";
 
 import ClusterPin from "./ClusterPin";
+import useClusters from "./useClusters";
 
 const NO_MARKERS = [];
+const NO_OVERLAY = { markers: NO_MARKERS };
 
 /**
  * The MapView adapter in the app's theme. `markers` merge where they overlap;
- * `fixedMarkers` never do. `controls` are MapButton props, stacked above the
- * bottom `padding`. Memoize both marker arrays: a new view is drawn anew.
+ * `fixedMarkers` never do. The markers of `overlay`, which has the options of
+ * useClusters, merge only with each other. `controls` are MapButton props, stacked
+ * above the bottom `padding`. Memoize the marker arrays: a new view is drawn anew.
  */
 export default function ClusteredMap({
   ref,
   markers = NO_MARKERS,
   fixedMarkers = NO_MARKERS,
+  overlay = NO_OVERLAY,
   controls = [],
   padding,
   onRegionChange,
@@ -31,40 +34,32 @@ export default function ClusteredMap({
   const styles = useStyles();
   const { dark } = useTheme();
   const { MapView } = useAdapters();
-  const { width } = useWindowDimensions();
   const mapRef = useRef(null);
   const [region, setRegion] = useState(null);
   const [listedMarkers, setListedMarkers] = useState(null);
   useImperativeHandle(ref, () => mapRef.current);
 
-  const index = useMemo(
-    () => createClusterIndex(markers, width),
-    [markers, width],
-  );
-
-  const groupedMarkers = useMemo(() => {
-    if (!region) return markers;
-
-    function expandCluster(cluster) {
-      const expansionRegion = index.getExpansionRegion(cluster, region);
-      if (expansionRegion) {
-        mapRef.current.centerOn(expansionRegion);
-      } else {
-        setListedMarkers(cluster.members);
-      }
+  const expandCluster = useCallback(({ members, expansionRegion }) => {
+    if (expansionRegion) {
+      mapRef.current.centerOn(expansionRegion);
+    } else {
+      setListedMarkers(members);
     }
-
-    const { clusters, singleMarkers } = index.groupMarkers(region);
-    const clusterMarkers = clusters.map((cluster) => ({
-      id: `cluster-${cluster.id}`,
-      lat: cluster.lat,
-      lng: cluster.lng,
-      accessibilityLabel: t("map.cluster", { count: cluster.members.length }),
-      view: <ClusterPin count={cluster.members.length} />,
-      onPress: () => expandCluster(cluster),
-    }));
-    return [...singleMarkers, ...clusterMarkers];
-  }, [index, markers, region, t]);
+  }, []);
+  const describeCluster = useCallback(
+    ({ length: count }) => ({
+      accessibilityLabel: t("map.cluster", { count }),
+      view: <ClusterPin count={count} />,
+    }),
+    [t],
+  );
+  const clusterOptions = { region, onExpand: expandCluster };
+  const groupedMarkers = useClusters({
+    markers,
+    describeCluster,
+    ...clusterOptions,
+  });
+  const overlayMarkers = useClusters({ ...overlay, ...clusterOptions });
 
   function handleRegionChange(nextRegion) {
     setRegion(nextRegion);
@@ -76,7 +71,7 @@ export default function ClusteredMap({
       <MapView
         ref={mapRef}
         isDark={dark}
-        markers={[...groupedMarkers, ...fixedMarkers]}
+        markers={[...groupedMarkers, ...overlayMarkers, ...fixedMarkers]}
         padding={padding}
         onRegionChange={handleRegionChange}
         style={StyleSheet.absoluteFill}

@@ -18,10 +18,14 @@ function getPaddedBounds({ lat, lng, latDelta, lngDelta }) {
 }
 
 /** Groups the `markers` (`{ lat, lng }`) that would overlap on a map `widthPx` wide. */
-export default function createClusterIndex(markers, widthPx) {
+export default function createClusterIndex(
+  markers,
+  widthPx,
+  radiusPx = CLUSTER_RADIUS_PX,
+) {
   const index = new Supercluster({
     extent: TILE_SIZE_PX,
-    radius: CLUSTER_RADIUS_PX,
+    radius: radiusPx,
     maxZoom: MAX_ZOOM,
   }).load(
     markers.map((marker) => ({

@@ -6,10 +6,12 @@ import {
   buildWindow,
   DAY,
   getTime,
+  NOW_MS,
 } from "../../support/builders/dispatchBuilders";
 import { ADDRESS_FIELDS } from "../../support/builders/taskBuilders";
 import openApp from "../../support/openApp";
 import openBoard from "../../support/openBoard";
+import openTaskDetail from "../../support/openTaskDetail";
 import { seedCompany } from "../../support/seedCompany";
 import waitUntil from "../../support/waitUntil";
 
@@ -41,6 +43,20 @@ describe("Team", () => {
     expect(card.getByText(/^Seen 2 h.* ago$/)).toBeVisible();
     await board.waitForTotal("Tasks done: 1 / 2");
     await board.waitForTotal("On duty: 1");
+  });
+
+  test("shows an employee as seen when they work on a task", async () => {
+    const task = await company.addTask({ scheduledDate: DAY });
+    const { board } = await openBoard(company.dispatcher);
+    const card = await board.findMemberCard(company.employee);
+    await card.findByText("Not seen yet");
+
+    const { detail } = await openTaskDetail(company.employee, task, {
+      now: NOW_MS,
+    });
+    await detail.pressButton("Accept task");
+
+    expect(await card.findByText("Seen just now")).toBeVisible();
   });
 
   test("finds a task of another day by its address", async () => {
@@ -114,7 +130,10 @@ describe("Map", () => {
     );
     await updateUser(
       company.colleague,
-      buildPosition(ADDRESS_FIELDS, getTime("08:40")),
+      buildPosition(
+        { ...ADDRESS_FIELDS, lat: ADDRESS_FIELDS.lat + 0.02 },
+        getTime("08:40"),
+      ),
     );
     const { phone, board } = await openBoard(company.dispatcher);
 
@@ -126,6 +145,21 @@ describe("Map", () => {
     expect(
       phone.screen.getByLabelText(/^Tom Berg, 2\d min ago, may have moved$/),
     ).toBeVisible();
+  });
+
+  test("merges people at one position into a group that lists them", async () => {
+    const position = buildPosition(ADDRESS_FIELDS, getTime("08:55"));
+    await updateUser(company.employee, position);
+    await updateUser(company.colleague, position);
+    const { phone, board } = await openBoard(company.dispatcher);
+    await board.openTab("map");
+
+    await board.pressMarker(/^2 people: /);
+
+    expect(
+      await phone.screen.findByText(/^Maya Reyes, \d min ago$/),
+    ).toBeVisible();
+    expect(phone.screen.getByText(/^Tom Berg, \d min ago$/)).toBeVisible();
   });
 
   test("opens a task from its pin", async () => {

@@ -4,20 +4,22 @@ import Avatar from "~/components/Avatar";
 import Text from "~/components/Text";
 import { createStyles } from "~/theme";
 
-const LABEL_HEIGHT = 20;
+export const MEMBER_PIN_HEIGHT = 76;
+// Anchors at least this far apart leave two pins readable.
+export const MEMBER_PIN_SPACING = 72;
 
-/** A person on the map, with the age of the position. An old position is grey. */
-export default function MemberPin({ name, age, isFresh, isSelected }) {
+/** One person, or two of a group, under `label`. Its stem points at the position, so a task's pin there stays visible. Old positions are grey. */
+export default function MemberPin({
+  name,
+  secondName,
+  label,
+  isFresh,
+  isSelected,
+}) {
   const styles = useStyles();
 
   return (
     <View style={styles.frame}>
-      <Avatar
-        name={name}
-        size={isSelected ? 44 : 36}
-        tone={isFresh ? "violet" : "neutral"}
-        style={[styles.avatar, !isFresh && styles.stale]}
-      />
       <View style={styles.label}>
         <Text
           variant="small"
@@ -26,24 +28,33 @@ export default function MemberPin({ name, age, isFresh, isSelected }) {
           allowFontScaling={false}
           numberOfLines={1}
         >
-          {age}
+          {label}
         </Text>
       </View>
+      <View style={styles.avatars}>
+        {[name, secondName].filter(Boolean).map((avatarName, index) => (
+          <Avatar
+            key={index}
+            name={avatarName}
+            size={isSelected ? 40 : 32}
+            tone={isFresh ? "violet" : "neutral"}
+            style={[
+              styles.avatar,
+              index > 0 && styles.overlapping,
+              !isFresh && styles.stale,
+            ]}
+          />
+        ))}
+      </View>
+      <View style={[styles.stem, !isFresh && styles.stale]} />
     </View>
   );
 }
 
 const useStyles = createStyles(({ colors, radii, tones }) => ({
-  // The top padding mirrors the label, which keeps the avatar on the marker's anchor.
-  frame: { minWidth: 84, alignItems: "center", paddingTop: LABEL_HEIGHT },
-  avatar: {
-    borderWidth: 3,
-    borderColor: tones.violet.text,
-    borderRadius: radii.pill,
-  },
-  stale: { borderColor: colors.outline },
+  frame: { minWidth: 48, alignItems: "center" },
   label: {
-    height: LABEL_HEIGHT,
+    height: 20,
     justifyContent: "center",
     paddingHorizontal: 6,
     borderWidth: 1,
@@ -51,4 +62,19 @@ const useStyles = createStyles(({ colors, radii, tones }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
   },
+  avatars: { flexDirection: "row" },
+  avatar: {
+    borderWidth: 3,
+    borderColor: tones.violet.text,
+    borderRadius: radii.pill,
+  },
+  overlapping: { marginLeft: -6 },
+  stem: {
+    height: 18,
+    marginTop: -4,
+    zIndex: -1,
+    borderLeftWidth: 3,
+    borderColor: tones.violet.text,
+  },
+  stale: { borderColor: colors.outline },
 }));

@@ -11,12 +11,11 @@ import { hasPin } from "~/lib/tasks/dayRules";
 import { createStyles } from "~/theme";
 
 import { useBoard } from "../BoardContext";
+import { MEMBER_PIN_HEIGHT, MEMBER_PIN_SPACING } from "./MemberPin";
 import SelectionCard from "./SelectionCard";
 import useMarkers from "./useMarkers";
 import useSampledUsers from "./useSampledUsers";
 
-// Up to this many people stay visible one by one, with their age.
-const MAX_UNCLUSTERED_PERSON_COUNT = 40;
 const FILTERS_HEIGHT = 56;
 const NO_MARKERS = [];
 
@@ -51,7 +50,7 @@ export default function TeamMap() {
     () => (isToday ? selectLocatedPeople(users, team) : []),
     [isToday, team, users],
   );
-  const { taskMarkers, personMarkers } = useMarkers({
+  const { taskMarkers, personMarkers, describeGroup } = useMarkers({
     people,
     tasks,
     selectedId,
@@ -61,7 +60,6 @@ export default function TeamMap() {
 
   const shownTasks = filter === "people" ? NO_MARKERS : taskMarkers;
   const shownPeople = filter === "tasks" ? NO_MARKERS : personMarkers;
-  const shouldClusterPeople = shownPeople.length > MAX_UNCLUSTERED_PERSON_COUNT;
   const shownMarkers = useMemo(
     () => [...shownTasks, ...shownPeople],
     [shownPeople, shownTasks],
@@ -86,10 +84,14 @@ export default function TeamMap() {
         ref={mapRef}
         accessibilityLabel={t("board.map.label")}
         initialCoordinates={shownMarkers}
-        markers={shouldClusterPeople ? shownMarkers : shownTasks}
-        fixedMarkers={shouldClusterPeople ? NO_MARKERS : shownPeople}
+        markers={shownTasks}
+        overlay={{
+          markers: shownPeople,
+          radiusPx: MEMBER_PIN_SPACING,
+          describeCluster: describeGroup,
+        }}
         padding={{
-          top: FILTERS_HEIGHT,
+          top: FILTERS_HEIGHT + MEMBER_PIN_HEIGHT / 2,
           bottom: isSelectionShown ? cardHeight : 0,
         }}
         controls={[

@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { shallow } from "zustand/shallow";
 
@@ -63,11 +63,14 @@ export default function useMarkers({
             `board.map.${isFresh ? "position" : "oldPosition"}`,
             { name, age },
           ),
+          name,
+          isFresh,
           icon: "account-outline",
+          anchor: "bottom",
           zIndex: isFresh ? 2 : 1,
           view: getView(id, MemberPin, {
             name,
-            age,
+            label: age,
             isFresh,
             isSelected: id === selectedId,
           }),
@@ -77,5 +80,27 @@ export default function useMarkers({
     [formatAge, getView, nowMs, onSelect, people, selectedId, t],
   );
 
-  return { taskMarkers, personMarkers };
+  const describeGroup = useCallback(
+    (members) => {
+      const label = t("board.map.group", { count: members.length });
+      const [first, second] = members;
+      return {
+        accessibilityLabel: t("board.map.groupLabel", {
+          label,
+          names: members.map(({ name }) => name).join(", "),
+        }),
+        anchor: "bottom",
+        zIndex: 2,
+        view: getView(`group-${first.id}`, MemberPin, {
+          name: first.name,
+          secondName: second.name,
+          label,
+          isFresh: members.some(({ isFresh }) => isFresh),
+        }),
+      };
+    },
+    [getView, t],
+  );
+
+  return { taskMarkers, personMarkers, describeGroup };
 }
