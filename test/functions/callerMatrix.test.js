@@ -30,6 +30,7 @@ const CALLABLES_BY_ACCESS = {
     "deleteTask",
     "waiveScan",
     "reviewFlag",
+    "reviewAttentionItems",
     "geocodeAddresses",
     "flagMessageUrgent",
   ],
@@ -187,6 +188,13 @@ describe("valid input that names the owner's documents", () => {
     ["deleteTask", callQueuedFunction, buildTaskInput],
     ["waiveScan", callQueuedFunction, buildTaskInput],
     ["reviewFlag", callQueuedFunction, ({ flagId }) => ({ flagId })],
+    [
+      "reviewAttentionItems",
+      callQueuedFunction,
+      ({ taskId }) => ({
+        reviews: [{ collection: "tasks", id: taskId, itemId: "late" }],
+      }),
+    ],
     [
       "flagMessageUrgent",
       callQueuedFunction,

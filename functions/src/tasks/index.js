@@ -4,6 +4,7 @@ import defineQueuedCallable from "../callable/defineQueuedCallable.js";
 import cancelTask from "./cancelTask.js";
 import createTasks from "./createTasks.js";
 import deleteTask from "./deleteTask.js";
+import reviewAttentionItems from "./reviewAttentionItems.js";
 import reviewFlag from "./reviewFlag.js";
 import submitLateWork from "./submitLateWork.js";
 import updateTask from "./updateTask.js";
@@ -18,6 +19,10 @@ export default function createTaskFunctions(dependencies) {
     deleteTask: defineQueuedCallable(dependencies, deleteTask),
     waiveScan: defineQueuedCallable(dependencies, waiveScan),
     reviewFlag: defineQueuedCallable(dependencies, reviewFlag),
+    reviewAttentionItems: defineQueuedCallable(
+      dependencies,
+      reviewAttentionItems,
+    ),
     submitLateWork: defineQueuedCallable(dependencies, submitLateWork),
     verifyHistoryEntry: onDocumentCreated(
       { document: "tasks/{taskId}/history/{entryId}", retry: true },

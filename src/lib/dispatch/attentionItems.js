@@ -28,6 +28,13 @@ function toNoPositionItem(user) {
   };
 }
 
+/** The REVIEW_SCHEMA value of an item that has no flag. */
+export function toReview({ id: itemId, task, user }) {
+  return task
+    ? { collection: "tasks", id: task.id, itemId }
+    : { collection: "users", id: user.id, itemId };
+}
+
 /**
  * Returns the unreviewed items in this order: `flags`, newest first,
  * `usersWithoutPosition`, the late `tasks`, and `overdueTasks`, most recent first.
@@ -37,7 +44,6 @@ export function listAttentionItems({
   usersWithoutPosition,
   tasks,
   overdueTasks,
-  reviewedAtById,
   nowMs,
 }) {
   const flagItems = [...flags]
@@ -50,6 +56,8 @@ export function listAttentionItems({
   ];
   return [
     ...flagItems,
-    ...computedItems.filter(({ id }) => !(id in reviewedAtById)),
+    ...computedItems.filter(
+      ({ id, task, user }) => id !== (task ?? user).reviewedItemId,
+    ),
   ];
 }

@@ -19,7 +19,6 @@ function listItems(sources) {
     usersWithoutPosition: [],
     tasks: [],
     overdueTasks: [],
-    reviewedAtById: {},
     nowMs: NOW_MS,
     ...sources,
   });
@@ -52,8 +51,7 @@ test.each([
 
   expect(
     listItems({
-      tasks: [{ ...LATE_TASK, ...changes }],
-      reviewedAtById: { [id]: NOW_MS },
+      tasks: [{ ...LATE_TASK, ...changes, reviewedItemId: id }],
     }),
   ).toHaveLength(expectedCount);
 });

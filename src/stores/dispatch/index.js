@@ -1,7 +1,9 @@
 import { canDispatch } from "@crewline/functions/domain/roles";
+import { MAX_REVIEW_COUNT } from "@crewline/functions/domain/tasks/reviews";
 import { createStore } from "zustand/vanilla";
 
-import { DAY_MS } from "~/lib/time";
+import { toReview } from "~/lib/dispatch/attentionItems";
+import splitIntoBatches from "~/lib/splitIntoBatches";
 import {
   getFormTemplatesQuery,
   getNfcTagsQuery,
@@ -9,12 +11,8 @@ import {
 import { getUnreviewedFlagsQuery } from "~/network/queries/flags";
 import { getDayQueries } from "~/network/queries/tasks";
 import { getCompanyUsersQuery } from "~/network/queries/users";
-import { SECTIONS } from "~/storage/storageKeys";
 
 import createTaskActions from "./createTaskActions";
-
-const REVIEWS_KEY = "reviewedAttentionItems";
-const REVIEW_RETENTION_MS = 30 * DAY_MS;
 
 function isSameMember(left, right) {
   return (
@@ -43,7 +41,7 @@ function updateMembers(members, users) {
 }
 
 export default function createDispatchStore(scope) {
-  const { adapters, queue, storage, stores, getUser, addCleanup } = scope;
+  const { adapters, queue, stores, getUser, addCleanup } = scope;
   const { watchQuery } = scope.liveQueries;
 
   function watchTodaysTasks(companyId) {
@@ -65,19 +63,7 @@ export default function createDispatchStore(scope) {
     users: [],
     // `users` without their status and position, so lists built on it ignore those updates.
     members: [],
-    // Late tasks and missing positions have no document to mark, so their reviews stay on this phone.
-    reviewedAtById: {},
     ...createTaskActions(scope),
-
-    async loadState() {
-      const reviews = await storage.readValue(SECTIONS.prompts, REVIEWS_KEY);
-      const oldestMs = adapters.clock.getNow() - REVIEW_RETENTION_MS;
-      set({
-        reviewedAtById: Object.fromEntries(
-          Object.entries(reviews ?? {}).filter(([, at]) => at > oldestMs),
-        ),
-      });
-    },
 
     startSubscriptions() {
       if (!canDispatch(getUser())) {
@@ -105,16 +91,13 @@ export default function createDispatchStore(scope) {
     },
 
     async reviewAttentionItems(items) {
-      const reviewedAtById = { ...get().reviewedAtById };
-      for (const { id, flag } of items) {
-        if (flag) {
-          await get().reviewFlag(flag);
-        } else {
-          reviewedAtById[id] = adapters.clock.getNow();
-        }
+      for (const { flag } of items.filter((item) => item.flag)) {
+        await get().reviewFlag(flag);
       }
-      await storage.writeValue(SECTIONS.prompts, REVIEWS_KEY, reviewedAtById);
-      set({ reviewedAtById });
+      const allReviews = items.filter((item) => !item.flag).map(toReview);
+      for (const reviews of splitIntoBatches(allReviews, MAX_REVIEW_COUNT)) {
+        await queue.enqueueWrite("reviewAttentionItems", { reviews });
+      }
     },
   }));
 }

@@ -88,4 +88,24 @@ export default {
       detail: t("board.queue.reviewFlag"),
     }),
   },
+
+  reviewAttentionItems: {
+    callable: "reviewAttentionItems",
+    getInput: ({ reviews }) => ({ reviews }),
+    getGroupKeys: ({ reviews }) =>
+      reviews.map(({ collection, id }) =>
+        collection === "tasks" ? getTaskGroupKey(id) : `review:${id}`,
+      ),
+    getWrites: ({ reviews }) =>
+      reviews.map(({ collection, id, itemId }) => ({
+        type: "update",
+        path: `${collection}/${id}`,
+        data: { reviewedItemId: itemId },
+      })),
+    describeItem: ({ reviews }, t) => ({
+      icon: "flag-checkered",
+      title: t("board.sections.attention"),
+      detail: t("board.queue.reviewItems", { count: reviews.length }),
+    }),
+  },
 };

@@ -145,3 +145,33 @@ test("marks a long list reviewed at once", async () => {
 
   expect(await board.waitForTotal("Need attention: 0")).toBeVisible();
 });
+
+test.each([
+  [
+    "a late task",
+    () => company.addTask({ scheduledDate: "2027-01-08" }),
+    "late",
+  ],
+  [
+    "a missing position",
+    () =>
+      company.updateDocument(`users/${company.employee.id}`, {
+        ...buildPosition(ADDRESS_FIELDS, getTime("08:30")),
+        isRecording: true,
+      }),
+    "noPosition",
+  ],
+])(
+  "clears %s for another dispatcher when it is reviewed",
+  async (title, addSource, kind) => {
+    await addSource();
+    const { board } = await openBoard(company.dispatcher);
+    const { board: otherBoard } = await openBoard(company.admin);
+    await otherBoard.waitForTotal("Need attention: 1");
+
+    await board.openAttentionItem(kind);
+    await board.markReviewed();
+
+    expect(await otherBoard.waitForTotal("Need attention: 0")).toBeVisible();
+  },
+);

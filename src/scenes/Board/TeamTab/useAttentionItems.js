@@ -30,10 +30,6 @@ export default function useAttentionItems({ tasks, isToday, nowMs }) {
     { isLive: false },
   );
   const { tasks: overdueTasks } = useOverdueTasks({ isEnabled: isToday });
-  const reviewedAtById = useUserStore(
-    "dispatch",
-    (state) => state.reviewedAtById,
-  );
   const usersWithoutPosition = useUserStore(
     "dispatch",
     useShallow(({ users }) =>
@@ -50,17 +46,8 @@ export default function useAttentionItems({ tasks, isToday, nowMs }) {
           ? { flags, tasks, overdueTasks }
           : selectOtherDay({ tasks, flags, nowMs })),
         usersWithoutPosition,
-        reviewedAtById,
         nowMs,
       }),
-    [
-      flags,
-      isToday,
-      nowMs,
-      overdueTasks,
-      reviewedAtById,
-      usersWithoutPosition,
-      tasks,
-    ],
+    [flags, isToday, nowMs, overdueTasks, usersWithoutPosition, tasks],
   );
 }
