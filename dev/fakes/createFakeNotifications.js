@@ -49,6 +49,16 @@ export default function createFakeNotifications({
       await appProcess.haltIfKilled();
       presentNotification(notification);
     },
+    async showPersistentNotification(notification) {
+      await appProcess.haltIfKilled();
+      presentNotification(notification);
+    },
+    async dismissNotification(id) {
+      settings.set(
+        "shownNotifications",
+        getShownNotifications().filter((shown) => shown.id !== id),
+      );
+    },
     async dismissAll() {
       settings.set("shownNotifications", []);
     },

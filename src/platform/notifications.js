@@ -51,6 +51,25 @@ export default {
     });
   },
 
+  /** Silent. Android keeps it after a tap or a swipe; iOS has no such option. */
+  async showPersistentNotification({ id, title, body, data }) {
+    await Notifications.scheduleNotificationAsync({
+      identifier: id,
+      content: {
+        title,
+        body,
+        data,
+        sound: false,
+        sticky: true,
+        autoDismiss: false,
+        interruptionLevel: "passive",
+      },
+      trigger: { channelId: DEFAULT_CHANNEL_ID },
+    });
+  },
+
+  dismissNotification: (id) => Notifications.dismissNotificationAsync(id),
+
   dismissAll: () => Notifications.dismissAllNotificationsAsync(),
 
   setForegroundFilter(shouldShow) {

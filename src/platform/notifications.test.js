@@ -51,6 +51,16 @@ test.each([
   },
 );
 
+test("shows a persistent notification as sticky and silent", async () => {
+  await notifications.showPersistentNotification({ id: "recordingNotice" });
+  expect(Notifications.scheduleNotificationAsync.mock.lastCall).toMatchObject([
+    {
+      identifier: "recordingNotice",
+      content: { sticky: true, autoDismiss: false, sound: false },
+    },
+  ]);
+});
+
 test("resolves to a null token when push registration fails", async () => {
   Notifications.getDevicePushTokenAsync.mockRejectedValue(
     new Error("FirebaseApp is not initialized"),

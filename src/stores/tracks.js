@@ -23,6 +23,7 @@ export default function createTracksStore(scope) {
   return createStore((set, get) => {
     const fixSource = createFixSource({
       location: adapters.location,
+      notifications: adapters.notifications,
       onFix: (fix) => recordFixes([fix]).catch(logFailure),
     });
     const recorder = createRecorder({

@@ -10,7 +10,7 @@ const USER = { id: "maya", companyId: "northside", lastPositionAt: null };
 
 /** A recorder and its queue on the fake device `adapters`, with no server. */
 export default async function openRecorder(adapters = createFakeAdapters()) {
-  const { clock, keyValueStorage, location } = adapters;
+  const { clock, keyValueStorage, location, notifications } = adapters;
   const storage = createStorage(keyValueStorage, USER.id);
   const queue = createSyncQueue({
     storage,
@@ -25,6 +25,7 @@ export default async function openRecorder(adapters = createFakeAdapters()) {
     queue,
     fixSource: createFixSource({
       location,
+      notifications,
       onFix: (fix) => recorder.recordFixes([fix]),
     }),
     getUser: () => USER,

@@ -4,11 +4,13 @@ import { BRAND_COLORS } from "~/theme";
 
 const logger = createLogger("fixSource");
 
+const WATCHER_NOTIFICATION_ID = "foregroundRecording";
+
 /**
  * Runs the background location task or, without its permission, a foreground
- * watcher that calls `onFix`. Call `startSource` only in the foreground.
+ * watcher that calls `onFix`. Each has a persistent notification. Call `startSource` only in the foreground.
  */
-export default function createFixSource({ location, onFix }) {
+export default function createFixSource({ location, notifications, onFix }) {
   let runningKey = null;
   let stopWatching = null;
 
@@ -18,14 +20,38 @@ export default function createFixSource({ location, onFix }) {
     runningKey = null;
   }
 
+  // A notification that fails must not fail the recording.
+  function logNotificationFailure(error) {
+    logger.logWarning(`${WATCHER_NOTIFICATION_ID} failed: ${error.message}`);
+  }
+
+  function showWatcherNotification() {
+    return notifications
+      .showPersistentNotification({
+        id: WATCHER_NOTIFICATION_ID,
+        title: i18n.t("tracks.notifications.foregroundRecording.title"),
+        body: i18n.t("tracks.notifications.foregroundRecording.body"),
+        data: { type: "recording" },
+      })
+      .catch(logNotificationFailure);
+  }
+
+  function dismissWatcherNotification() {
+    return notifications
+      .dismissNotification(WATCHER_NOTIFICATION_ID)
+      .catch(logNotificationFailure);
+  }
+
   async function stopSource() {
     stopWatcher();
     await location.stopBackgroundUpdates();
+    await dismissWatcherNotification();
   }
 
   async function startUpdates({ mode, isBackgroundAllowed }) {
+    stopWatcher();
     if (isBackgroundAllowed) {
-      stopWatcher();
+      await dismissWatcherNotification();
       await location.startBackgroundUpdates({
         mode,
         notificationTitle: i18n.t("tracks.notifications.recording.title"),
@@ -33,8 +59,10 @@ export default function createFixSource({ location, onFix }) {
         notificationColor: BRAND_COLORS.blue,
       });
     } else {
-      await stopSource();
+      // The task would start without the permission, but it would also record with the screen off.
+      await location.stopBackgroundUpdates();
       stopWatching = location.watchFixes({ mode, onFix, onError: stopWatcher });
+      await showWatcherNotification();
     }
   }
 

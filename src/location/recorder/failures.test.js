@@ -207,3 +207,45 @@ describe("permissions", () => {
     });
   });
 });
+
+describe("without the background permission", () => {
+  beforeEach(() => {
+    adapters.permissions.setStatus("backgroundLocation", "denied");
+    adapters.notifications.setForegroundFilter(() => true);
+  });
+
+  test("shows a notification while recording", async () => {
+    await recorder.startRecording();
+
+    expect(adapters.notifications.getShownNotifications()).toMatchObject([
+      { title: "Recording while Crewline is open" },
+    ]);
+  });
+
+  test("dismisses the notification on Stop", async () => {
+    await recorder.startRecording();
+
+    await recorder.stopRecording();
+
+    expect(adapters.notifications.getShownNotifications()).toEqual([]);
+  });
+
+  test("dismisses the notification when the background task takes over", async () => {
+    await recorder.startRecording();
+    adapters.permissions.setStatus("backgroundLocation", "granted");
+
+    await recorder.reconcileRecording();
+
+    expect(adapters.notifications.getShownNotifications()).toEqual([]);
+  });
+
+  test("records when showing the notification fails", async () => {
+    jest
+      .spyOn(adapters.notifications, "showPersistentNotification")
+      .mockRejectedValue(new Error("notifications are not allowed"));
+
+    await recorder.startRecording();
+
+    expect(recorder.getState().isSourceRunning).toBe(true);
+  });
+});
