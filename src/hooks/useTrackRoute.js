@@ -52,9 +52,11 @@ export default function useTrackRoute(trackId) {
     : document?.state === "recording" &&
       !stopsResult.isLoading &&
       document.stopCount === stopDocuments.length + 1;
+  const tail = recording?.provisionalPoints ?? document?.tail;
   const route = useMemo(
-    () => assembleRoute({ chunks, stopDocuments, hasOpenStop, recording }),
-    [chunks, stopDocuments, hasOpenStop, recording],
+    () =>
+      assembleRoute({ chunks, stopDocuments, hasOpenStop, recording, tail }),
+    [chunks, stopDocuments, hasOpenStop, recording, tail],
   );
   const track = document && addTrackPhase(document, recording, nowMs);
 

@@ -77,13 +77,13 @@ test("shows the live figures on Tracks, in the menu and on Tasks", async () => {
 
   const card = within(phone.screen.getByTestId("live-card"));
   expect(await card.findByLabelText("Stops: 1")).toBeOnTheScreen();
-  expect(card.getByLabelText(/^Distance: 1\.\d km$/)).toBeOnTheScreen();
+  expect(card.getByLabelText("Distance: 2.0 km")).toBeOnTheScreen();
   expect(card.getByLabelText(/^Time: 27:\d\d$/)).toBeOnTheScreen();
   const menu = createSideMenuPage(phone);
   expect((await menu.openMenu()).getByText("Recording")).toBeOnTheScreen();
   await page.pressControl("menu-tasks");
   expect(await phone.screen.findByTestId("recording-bar")).toHaveTextContent(
-    /1\.\d km · 1 stop/,
+    /2\.0 km · 1 stop/,
   );
 });
 
@@ -119,6 +119,24 @@ test("a dispatcher sees a track while it is recorded, with the stop in progress"
   );
   expect(
     await dispatcher.screen.findByLabelText(/^Position at 09:2\d/),
+  ).toBeOnTheScreen();
+});
+
+test("a dispatcher sees the route and distance of the first 2 minutes", async () => {
+  await startRecording();
+  await playWalk([{ distanceM: 200 }]);
+  const dispatcher = await openApp(company.dispatcher, {
+    now: phone.adapters.clock.getNow(),
+  });
+  dispatcher.services.navigationRef.navigate("Tracks", {
+    userId: company.employee.id,
+  });
+
+  const summary = await createTracksPage(dispatcher).openLatestTrack();
+
+  expect(await summary.findByLabelText("Distance: 0.2 km")).toBeOnTheScreen();
+  expect(
+    dispatcher.screen.getByTestId("map-polyline-route-0"),
   ).toBeOnTheScreen();
 });
 

@@ -203,6 +203,16 @@ describe("tracks", () => {
   );
 
   test.each([
+    ["allowed", "500 points", buildPoints(500)],
+    ["denied", "501 points", buildPoints(501)],
+    ["denied", "text", "route"],
+  ])("a track is %s with a tail of %s", async (expectedOutcome, _, tail) => {
+    expect(await rules.set("owner", TRACK_PATH, buildTrack({ tail }))).toBe(
+      expectedOutcome,
+    );
+  });
+
+  test.each([
     ["allowed", 500],
     ["denied", 501],
   ])("a chunk is %s with %i points", async (expectedOutcome, pointCount) => {

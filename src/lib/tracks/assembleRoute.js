@@ -9,14 +9,15 @@ function selectPublished(parts, publishedCount = Infinity) {
 
 /**
  * Returns `{ points, stops }` from a track's documents and, on the recording phone,
- * from the unpublished part of `recording`. Each stop has a `number`, and the one
- * still in progress has `to: null`.
+ * from the unpublished part of `recording`. `tail` continues those points. Each stop
+ * has a `number`, and the one still in progress has `to: null`.
  */
 export default function assembleRoute({
   chunks,
   stopDocuments,
   hasOpenStop,
   recording,
+  tail = [],
 }) {
   const points = [
     ...selectPublished(chunks, recording?.publishedChunkCount).flatMap(
@@ -33,8 +34,10 @@ export default function assembleRoute({
     const { lat, lng, at } = points.at(-1);
     stops.push({ lat, lng, from: at, to: null });
   }
+  // A chunk can arrive before the track document that removes its points from `tail`.
+  const lastPointAt = points.at(-1)?.at ?? -Infinity;
   return {
-    points,
+    points: [...points, ...tail.filter(({ at }) => at > lastPointAt)],
     stops: stops.map(({ lat, lng, from, to }, index) => ({
       lat,
       lng,

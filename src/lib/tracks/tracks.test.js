@@ -35,6 +35,23 @@ describe("assembleRoute", () => {
     expect(assembleRoute({ ...parts, recording }).points).toHaveLength(2);
   });
 
+  test("appends the points of the tail that no chunk has", () => {
+    const tail = [buildPoint(2), buildPoint(3)];
+
+    expect(assembleRoute({ ...parts, tail }).points).toEqual([
+      buildPoint(1),
+      ...tail,
+    ]);
+  });
+
+  test("starts the open stop before the tail", () => {
+    const tail = [buildPoint(9)];
+
+    expect(
+      assembleRoute({ ...parts, hasOpenStop: true, tail }).stops,
+    ).toMatchObject([{ from: 2 * MINUTE_MS }]);
+  });
+
   test("puts the open stop at the last kept point", () => {
     expect(assembleRoute({ ...parts, hasOpenStop: true }).stops).toEqual([
       { number: 1, lat: 2, lng: 0, from: 2 * MINUTE_MS, to: null },

@@ -1,25 +1,29 @@
 import splitIntoBatches from "~/lib/splitIntoBatches";
 import { SECOND_MS } from "~/lib/time";
-import { getTrackProgress } from "~/location/track/trackState";
+import { getTrackProgress, previewTrack } from "~/location/track/trackState";
+
+import { isChunkDue } from "./publishRules";
 
 // The limit of firestore.rules.
 const MAX_CHUNK_POINT_COUNT = 500;
 
-function buildSummary(
-  { startedAt, activeUntil, endedAt },
-  { distanceM, stopCount },
-) {
+/** `tail` is the route after the last chunk: `points`, then the provisional points. */
+function buildSummary({ startedAt, activeUntil, endedAt, trackState }, points) {
+  const { distanceM, provisionalPoints } = previewTrack(trackState);
   return {
     startedAt,
     endedAt,
     distanceM: Math.round(distanceM),
     durationS: Math.round((activeUntil - startedAt) / SECOND_MS),
-    stopCount,
+    stopCount: getTrackProgress(trackState).stopCount,
     state: endedAt === null ? "recording" : "stopped",
+    tail: [...points, ...provisionalPoints].map(
+      ({ at, lat, lng, isAfterGap }) => ({ at, lat, lng, isAfterGap }),
+    ),
   };
 }
 
-function buildPresence({ lastFix }, user, nowMs) {
+function buildPresence(lastFix, user, nowMs) {
   // A work status can carry a newer position than the recorder's last fix.
   const isNewPosition = lastFix && lastFix.at > (user.lastPositionAt ?? 0);
   return {
@@ -33,46 +37,17 @@ function buildPresence({ lastFix }, user, nowMs) {
   };
 }
 
-function buildUpdate(recording, revision, user, nowMs) {
-  const progress = getTrackProgress(recording.trackState);
-  return {
-    companyId: user.companyId,
-    userId: user.id,
-    trackId: recording.trackId,
-    summary: { ...buildSummary(recording, progress), revision },
-    presence: buildPresence(progress, user, nowMs),
-    route: null,
-  };
-}
-
-/** Returns `{ recording, updates }`, where the one update writes only the user's position. */
-export function buildPositionUpdates(recording, user, nowMs) {
-  const revision = recording.published.revision + 1;
-  const hasFix = Boolean(getTrackProgress(recording.trackState).lastFix);
-  return {
-    updates: [buildUpdate(recording, revision, user, nowMs)],
-    recording: {
-      ...recording,
-      published: {
-        ...recording.published,
-        positionAt: nowMs,
-        hasFix,
-        revision,
-      },
-    },
-  };
-}
-
 /**
- * Moves the unpublished points and stops into `updates`, the payloads of the
- * `updateTrack` operation. Returns `{ recording, updates }`.
+ * Returns `{ recording, updates }`. `updates` are payloads of the `updateTrack`
+ * operation, and `recording` lacks the points and stops that they give a document.
  */
 export default function buildTrackUpdates(recording, user, nowMs) {
   const { points, published, endedAt, isInterrupted } = recording;
-  const { distanceM, stopCount, lastFix } = getTrackProgress(
-    recording.trackState,
-  );
-  const chunks = splitIntoBatches(points, MAX_CHUNK_POINT_COUNT).map(
+  const { stopCount, lastFix } = getTrackProgress(recording.trackState);
+  const [chunkedPoints, remainingPoints] = isChunkDue(recording)
+    ? [points, []]
+    : [[], points];
+  const chunks = splitIntoBatches(chunkedPoints, MAX_CHUNK_POINT_COUNT).map(
     (chunkPoints, offset) => ({
       index: published.chunkCount + offset,
       points: chunkPoints,
@@ -82,9 +57,14 @@ export default function buildTrackUpdates(recording, user, nowMs) {
     ...stop,
     index: published.closedStopCount + offset,
   }));
+  const summary = buildSummary(recording, remainingPoints);
   const updates = (chunks.length > 0 ? chunks : [null]).map(
     (chunk, offset) => ({
-      ...buildUpdate(recording, published.revision + offset + 1, user, nowMs),
+      companyId: user.companyId,
+      userId: user.id,
+      trackId: recording.trackId,
+      summary: { ...summary, revision: published.revision + offset + 1 },
+      presence: buildPresence(lastFix, user, nowMs),
       route: {
         chunk,
         stops: offset === 0 ? stops : [],
@@ -97,12 +77,10 @@ export default function buildTrackUpdates(recording, user, nowMs) {
     updates,
     recording: {
       ...recording,
-      points: [],
+      points: remainingPoints,
       stops: [],
       published: {
         positionAt: nowMs,
-        routeAt: nowMs,
-        distanceM,
         stopCount,
         hasFix: Boolean(lastFix),
         revision: published.revision + updates.length,

@@ -4,9 +4,9 @@ import createSerialRunner from "~/lib/async/createSerialRunner";
 import createId from "~/lib/createId";
 import { MINUTE_MS } from "~/lib/time";
 
-import buildTrackUpdates, { buildPositionUpdates } from "./buildTrackUpdates";
+import buildTrackUpdates from "./buildTrackUpdates";
 import createRecordingRepository from "./createRecordingRepository";
-import { isPositionDue, isRouteDue } from "./publishRules";
+import { isUpdateDue } from "./publishRules";
 import {
   appendFixes,
   continueRecording,
@@ -43,11 +43,8 @@ export default function createRecorder({
 
   const isActive = () => getRecording()?.isInterrupted === false;
 
-  async function publishRecording(
-    unpublished,
-    buildUpdates = buildTrackUpdates,
-  ) {
-    const { recording, updates } = buildUpdates(
+  async function publishRecording(unpublished) {
+    const { recording, updates } = buildTrackUpdates(
       unpublished,
       getUser(),
       clock.getNow(),
@@ -89,11 +86,8 @@ export default function createRecorder({
     const recording = appendFixes(getRecording(), fixes, nowMs);
     if (hasExpired(recording, nowMs)) {
       await finishRecording(recording);
-    } else if (isPositionDue(recording, nowMs)) {
-      await publishRecording(
-        recording,
-        isRouteDue(recording, nowMs) ? buildTrackUpdates : buildPositionUpdates,
-      );
+    } else if (isUpdateDue(recording, nowMs)) {
+      await publishRecording(recording);
     } else {
       await saveRecording(recording);
     }

@@ -1,9 +1,9 @@
-import { MINUTE_MS } from "~/lib/time";
+import { SECOND_MS } from "~/lib/time";
 import { getTrackProgress } from "~/location/track/trackState";
 
-const POSITION_INTERVAL_MS = 2 * MINUTE_MS;
-const ROUTE_INTERVAL_MS = 2 * POSITION_INTERVAL_MS;
-const MAX_UNPUBLISHED_DISTANCE_M = 250;
+// An update waits for the next batch of fixes, so with 10 s batches they are at most 2 minutes apart.
+const UPDATE_INTERVAL_MS = 110 * SECOND_MS;
+const MIN_CHUNK_POINT_COUNT = 10;
 
 // The absolute difference, so that setting the clock back delays no update.
 function hasElapsed(intervalMs, sinceMs, nowMs) {
@@ -11,20 +11,22 @@ function hasElapsed(intervalMs, sinceMs, nowMs) {
 }
 
 /** The first fix is published at once. */
-export function isPositionDue({ published, trackState }, nowMs) {
+export function isUpdateDue({ published, trackState }, nowMs) {
   return (
-    hasElapsed(POSITION_INTERVAL_MS, published.positionAt, nowMs) ||
+    hasElapsed(UPDATE_INTERVAL_MS, published.positionAt, nowMs) ||
     (!published.hasFix && Boolean(getTrackProgress(trackState).lastFix))
   );
 }
 
-/** Whether a due position takes the route along, which costs two more documents. */
-export function isRouteDue({ published, trackState, stops }, nowMs) {
-  const { distanceM, stopCount } = getTrackProgress(trackState);
+/**
+ * Whether an update moves the final points from the track's `tail` to a chunk,
+ * which costs one more document. A stop in progress is read from the last chunk.
+ */
+export function isChunkDue({ endedAt, points, stops, published, trackState }) {
   return (
-    hasElapsed(ROUTE_INTERVAL_MS, published.routeAt, nowMs) ||
-    distanceM - published.distanceM >= MAX_UNPUBLISHED_DISTANCE_M ||
-    stopCount !== published.stopCount ||
-    stops.length > 0
+    endedAt !== null ||
+    points.length >= MIN_CHUNK_POINT_COUNT ||
+    stops.length > 0 ||
+    getTrackProgress(trackState).stopCount !== published.stopCount
   );
 }

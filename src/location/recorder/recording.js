@@ -4,6 +4,7 @@ import {
   createTrackState,
   finishTrack,
   getTrackProgress,
+  previewTrack,
 } from "~/location/track/trackState";
 
 export const MAX_DURATION_MS = 12 * HOUR_MS;
@@ -11,8 +12,8 @@ export const MAX_DURATION_MS = 12 * HOUR_MS;
 const MAX_CLOCK_SKEW_MS = 30 * SECOND_MS;
 
 /**
- * A recording is JSON of bounded size. `points` and `stops` are final but not yet
- * published, and `activeUntil` is the last time at which the recorder ran.
+ * A recording is JSON of bounded size. `points` and `stops` are final but have no
+ * document yet, and `activeUntil` is the last time at which the recorder ran.
  */
 export function createRecording(trackId, nowMs) {
   return {
@@ -26,8 +27,6 @@ export function createRecording(trackId, nowMs) {
     stops: [],
     published: {
       positionAt: nowMs,
-      routeAt: nowMs,
-      distanceM: 0,
       hasFix: false,
       revision: 0,
       chunkCount: 0,
@@ -96,6 +95,7 @@ export function describeRecording(recording) {
   return {
     ...fields,
     ...getTrackProgress(trackState),
+    ...previewTrack(trackState),
     publishedChunkCount: published.chunkCount,
     publishedStopCount: published.closedStopCount,
   };

@@ -73,23 +73,36 @@ export function addFixes(state, fixes) {
   return update;
 }
 
+function flushAcceptedFixes(update) {
+  const { stopDetector, simplifier } = update.state;
+  applyStopOutput(update, flushStopDetector(stopDetector));
+  keepPoints(update, flushSimplifier(simplifier));
+}
+
 /** Makes every pending point and the open stop final. Returns the same shape as addFixes. */
 export function finishTrack(state) {
   const update = createUpdate(state);
-  const { jumpFilter, stopDetector, simplifier } = update.state;
-  applyAcceptedFixes(update, flushJumpFilter(jumpFilter));
-  applyStopOutput(update, flushStopDetector(stopDetector));
-  keepPoints(update, flushSimplifier(simplifier));
+  applyAcceptedFixes(update, flushJumpFilter(update.state.jumpFilter));
+  flushAcceptedFixes(update);
   return update;
 }
 
 /**
- * distanceM is the length of the kept points so far, and stopCount includes
- * openStop. lastFix is the current position, which is ahead of the kept points.
+ * provisionalPoints continue the kept points to the last accepted fix, and
+ * distanceM includes them. Later fixes can change both.
  */
-export function getTrackProgress({ distanceM, jumpFilter, stopDetector }) {
+export function previewTrack(state) {
+  const update = createUpdate(state);
+  flushAcceptedFixes(update);
   return {
-    distanceM,
+    distanceM: update.state.distanceM,
+    provisionalPoints: update.keptPoints,
+  };
+}
+
+/** stopCount includes openStop. lastFix is the current position, which is ahead of the kept points. */
+export function getTrackProgress({ jumpFilter, stopDetector }) {
+  return {
     stopCount: stopDetector.stopCount,
     openStop: getOpenStop(stopDetector),
     lastFix: jumpFilter.unconfirmedFixes.at(-1) ?? jumpFilter.lastFix,

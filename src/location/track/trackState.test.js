@@ -12,6 +12,7 @@ import {
   createTrackState,
   finishTrack,
   getTrackProgress,
+  previewTrack,
 } from "./trackState";
 
 const PROPERTY_OPTIONS = { seed: 20250602, numRuns: 40 };
@@ -58,7 +59,7 @@ test("gives the result of summarizeTrack for any batch size", () => {
       (fixes, batchSize) => {
         const updates = recordInBatches(fixes, batchSize);
         expect({
-          distanceM: getTrackProgress(updates.at(-1).state).distanceM,
+          distanceM: previewTrack(updates.at(-1).state).distanceM,
           stops: updates.flatMap((update) => update.closedStops),
           points: updates.flatMap((update) => update.keptPoints),
         }).toEqual(summarizeTrack(fixes));
@@ -135,10 +136,35 @@ test("returns nothing more when a finished track is finished again", () => {
   });
 });
 
+describe("previewTrack", () => {
+  const fixes = buildRoute([WALK]);
+  const { state } = addFixes(createTrackState(), fixes);
+
+  test("continues the kept points to the last fix", () => {
+    expect(previewTrack(state).provisionalPoints.at(-1).at).toBe(
+      fixes.at(-1).at,
+    );
+  });
+
+  test("reports the distance that finishing the track gives", () => {
+    expect(previewTrack(state).distanceM).toBe(summarizeTrack(fixes).distanceM);
+  });
+
+  test("omits a first fix that is not confirmed", () => {
+    const unconfirmed = addFixes(createTrackState(), [
+      buildFix(0, 3000),
+      buildFix(60, 0),
+    ]);
+    expect(previewTrack(unconfirmed.state)).toEqual({
+      distanceM: 0,
+      provisionalPoints: [],
+    });
+  });
+});
+
 describe("getTrackProgress", () => {
   test("is empty before the first fix", () => {
     expect(getTrackProgress(createTrackState())).toEqual({
-      distanceM: 0,
       stopCount: 0,
       openStop: null,
       lastFix: null,

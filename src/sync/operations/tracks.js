@@ -1,4 +1,4 @@
-/** An update without a `route` writes only the user's position. */
+/** A stored update can have `route: null`, and then writes only the user's position. */
 function getWrites({ companyId, userId, trackId, summary, presence, route }) {
   const buildUserWrite = (data) => ({
     type: "update",
