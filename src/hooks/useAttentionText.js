@@ -68,12 +68,7 @@ function describeFlag({ flag }, context) {
   const { formatters, nowMs } = context;
   return {
     ...FLAG_DESCRIBERS[flag.kind](flag.detail, context),
-    summaryParts: [
-      flag.taskTitle,
-      toDateKey(flag.at) === toDateKey(nowMs)
-        ? formatters.formatTime(flag.at)
-        : formatters.formatDateTime(flag.at, nowMs),
-    ],
+    summaryParts: [flag.taskTitle, formatters.formatRecentTime(flag.at, nowMs)],
   };
 }
 

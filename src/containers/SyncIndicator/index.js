@@ -4,7 +4,6 @@ import ListRow from "~/components/ListRow";
 import useNow from "~/hooks/useNow";
 import useSyncStatus from "~/hooks/useSyncStatus";
 import { useFormatters } from "~/lib/format";
-import { toDateKey } from "~/lib/time";
 
 const APPEARANCE_BY_PHASE = {
   synced: { icon: "cloud-check-outline", tone: "success" },
@@ -15,7 +14,7 @@ const APPEARANCE_BY_PHASE = {
 
 export default function SyncIndicator({ onPress, testID }) {
   const { t } = useTranslation();
-  const { formatDateTime, formatTime } = useFormatters();
+  const { formatRecentTime } = useFormatters();
   const nowMs = useNow();
   const { phase, itemCount, failedCount, lastSyncedAt } = useSyncStatus();
 
@@ -23,11 +22,8 @@ export default function SyncIndicator({ onPress, testID }) {
     if (lastSyncedAt === null) {
       return t("sync.neverSynced");
     }
-    const isToday = toDateKey(lastSyncedAt) === toDateKey(nowMs);
     return t("sync.lastSynced", {
-      time: isToday
-        ? formatTime(lastSyncedAt)
-        : formatDateTime(lastSyncedAt, nowMs),
+      time: formatRecentTime(lastSyncedAt, nowMs),
     });
   }
 

@@ -62,6 +62,13 @@ export default function createDateFormatters(
     });
   }
 
+  /** As formatDateTime, without the day when that is today. */
+  function formatRecentTime(timeMs, nowMs) {
+    return toDateKey(timeMs) === toDateKey(nowMs)
+      ? formatTime(timeMs)
+      : formatDateTime(timeMs, nowMs);
+  }
+
   return {
     formatTime,
     formatHour: uses24hourClock ? formatTime : createFormatter(hourOptions),
@@ -75,5 +82,6 @@ export default function createDateFormatters(
     }),
     formatWeekday: createFormatter({ weekday: "short" }),
     formatDateTime,
+    formatRecentTime,
   };
 }

@@ -33,6 +33,8 @@ test.each([
   ["formatDay", ["2027-01-13", NOW_MS], "Tomorrow"],
   ["formatDay", ["2026-12-30", NOW_MS], "30 Dec 2026"],
   ["formatDateTime", [NOW_MS, NOW_MS], "Today, 14:05"],
+  ["formatRecentTime", [NOW_MS, NOW_MS], "14:05"],
+  ["formatRecentTime", [NOW_MS - DAY_MS, NOW_MS], "Yesterday, 14:05"],
   ["formatDuration", [0], "0 min"],
   ["formatDuration", [45_000], "45 s"],
   ["formatDuration", [68 * MINUTE_MS], "1 h 8 min"],

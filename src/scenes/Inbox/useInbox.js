@@ -1,4 +1,5 @@
 import { canDispatch } from "@crewline/functions/domain/roles";
+import { isAssignable } from "@crewline/functions/domain/tasks/assignees";
 import { useTranslation } from "react-i18next";
 
 import useCurrentUser from "~/hooks/useCurrentUser";
@@ -31,7 +32,7 @@ export default function useInbox(searchText) {
 
   const namesById = new Map(members.map(({ id, name }) => [id, name]));
   const employees = members
-    .filter(({ role, active }) => active && role === "employee")
+    .filter(isAssignable)
     .sort((left, right) => compareText(left.name, right.name));
   // A search also finds the employees whom nobody has written to.
   const searchedEmployees = searchText.trim() ? employees : [];

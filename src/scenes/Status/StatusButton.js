@@ -7,7 +7,7 @@ import IconCircle from "~/components/IconCircle";
 import { getWorkKindAppearance } from "~/components/statusAppearance";
 import Text from "~/components/Text";
 import { useFormatters } from "~/lib/format";
-import { MINUTE_MS, toDateKey } from "~/lib/time";
+import { MINUTE_MS } from "~/lib/time";
 import { createStyles } from "~/theme";
 
 const ICONS_BY_SYNC_STATE = {
@@ -17,17 +17,14 @@ const ICONS_BY_SYNC_STATE = {
 
 function CurrentDetails({ entry, nowMs }) {
   const { t } = useTranslation();
-  const { formatDateTime, formatDuration, formatTime } = useFormatters();
-  const isToday = toDateKey(entry.at) === toDateKey(nowMs);
+  const { formatDuration, formatRecentTime } = useFormatters();
   const minuteCount = Math.floor((nowMs - entry.at) / MINUTE_MS);
 
   return (
     <>
       <Text variant="secondary" color="onPrimary">
         {t("status.since", {
-          time: isToday
-            ? formatTime(entry.at)
-            : formatDateTime(entry.at, nowMs),
+          time: formatRecentTime(entry.at, nowMs),
           duration: formatDuration(minuteCount * MINUTE_MS),
         })}
       </Text>

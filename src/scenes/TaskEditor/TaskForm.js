@@ -13,8 +13,8 @@ import ProofSection from "./ProofSection";
 import RepeatSection from "./RepeatSection";
 import SaveBar from "./SaveBar";
 import ScheduleSection from "./ScheduleSection";
-import useEditorForm from "./useEditorForm";
 import useInitialValues from "./useInitialValues";
+import useTaskEditorForm from "./useTaskEditorForm";
 
 const ADDRESS_FIELD_HEIGHT = 92;
 // In the order of the cards.
@@ -63,7 +63,7 @@ export default function TaskForm({ mode, sourceTask, params }) {
     }
   }
 
-  const form = useEditorForm({
+  const form = useTaskEditorForm({
     editedTask,
     flagId: params.flagId,
     initialValues,

@@ -15,7 +15,7 @@ import {
 import useFieldErrorMessage from "./useFieldErrorMessage";
 
 /** The editor's form. It updates `editedTask`, or creates tasks when that is null. Saving a change reviews the flag `flagId`. */
-export default function useEditorForm({
+export default function useTaskEditorForm({
   editedTask,
   flagId,
   initialValues,
