@@ -10,12 +10,14 @@ import { LOOPBACK_HOST, PORTS, PROJECT_ID } from "./ports.mjs";
 export default function createEmulatorClient({
   host = LOOPBACK_HOST,
   ports = PORTS,
+  projectId = PROJECT_ID,
   persistence,
   appName,
 }) {
   const firebase = createFirebaseClient({
-    options: { projectId: PROJECT_ID, apiKey: "emulator-api-key" },
+    options: { projectId, apiKey: "emulator-api-key" },
     region: "us-central1",
+    firestoreUrl: `http://${host}:${ports.firestore}`,
     persistence,
     appName,
   });

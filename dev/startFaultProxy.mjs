@@ -11,7 +11,7 @@ const SERVICES = ["auth", "firestore", "functions"];
  * nothing; and `losingAcks`, which delivers requests but no responses.
  * Withheld bytes arrive late when the mode opens, unless `resetConnections` ran first.
  */
-export default async function startFaultProxy() {
+export default async function startFaultProxy(targetPorts = PORTS) {
   const connections = new Set();
   let mode = "open";
 
@@ -52,7 +52,7 @@ export default async function startFaultProxy() {
   const listeners = SERVICES.map((service) =>
     net
       .createServer({ noDelay: true }, (client) =>
-        forwardConnection(client, PORTS[service]),
+        forwardConnection(client, targetPorts[service]),
       )
       .listen(0, LOOPBACK_HOST),
   );

@@ -6,8 +6,11 @@ import { parseArgs } from "node:util";
 
 import runCommand, { CommandError } from "./runCommand.mjs";
 import runJest from "./runJest.mjs";
-import setTriggersEnabled from "./setTriggersEnabled.mjs";
-import { ensureBackend } from "./startBackend.mjs";
+import {
+  checkBackendPrerequisites,
+  isBackendRunning,
+  startBackend,
+} from "./startBackend.mjs";
 
 const PROGRESS_INTERVAL_MS = 1000;
 
@@ -48,12 +51,11 @@ await runCommand(async ({ addCleanup }) => {
   addCleanup(() => fs.rmSync(outputDirectory, { recursive: true }));
   // Cleanups run in reverse, so the result is the last line.
   addCleanup(() => printResult(resultFile));
-  // Several rounds call functions at once.
-  process.env.FUNCTIONS_EMULATOR_PARALLEL = "3";
-  await ensureBackend({ addCleanup });
-  // The emulator would spend most of the run on flags and pushes, which this test does not check.
-  await setTriggersEnabled(false);
-  addCleanup(() => setTriggersEnabled(true));
+  // The test serves the callables itself, so the emulator's need no warm-up.
+  if (!(await isBackendRunning())) {
+    await checkBackendPrerequisites();
+    await startBackend({ addCleanup });
+  }
 
   fs.watchFile(resultFile, { interval: PROGRESS_INTERVAL_MS }, () =>
     printResult(resultFile),

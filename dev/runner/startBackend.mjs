@@ -52,7 +52,7 @@ export async function startBackend({
   return emulators;
 }
 
-async function isBackendRunning() {
+export async function isBackendRunning() {
   try {
     const response = await fetch(
       `http://${LOOPBACK_HOST}:${PORTS.auth}/emulator/v1/projects/${PROJECT_ID}/config`,

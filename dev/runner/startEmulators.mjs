@@ -50,8 +50,7 @@ export default function startEmulators({
       METADATA_SERVER_DETECTION: "none",
       FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: "true",
       // One call at a time. Otherwise each concurrent call starts a process of its own.
-      FUNCTIONS_EMULATOR_PARALLEL:
-        process.env.FUNCTIONS_EMULATOR_PARALLEL ?? "1",
+      FUNCTIONS_EMULATOR_PARALLEL: "1",
       FUNCTIONS_DISCOVERY_TIMEOUT: "120",
     },
     readyPattern: /All emulators ready/,

@@ -21,11 +21,12 @@ afterEach(async () => {
 });
 
 /** Does what an entry file does. Auth keys its stored session by `appName`. */
-function startApp({ adapters, appName, ports }) {
+function startApp({ adapters, appName, ports, projectId }) {
   const firebase = createEmulatorClient({
     persistence: createAuthPersistence(adapters.keyValueStorage),
     appName,
     ports,
+    projectId,
   });
   const services = createServices({ adapters, firebase });
   adapters.location.setBackgroundHandler(services.handleLocationFixes);
@@ -36,9 +37,14 @@ function startApp({ adapters, appName, ports }) {
  * Starts the app's services, without its UI, on a fake device connected to the
  * emulators. `deviceOptions` are those of createFakeAdapters. `adapters`,
  * `firebase` and `services` are replaced by a restart. `ports` routes the phone
- * through a fault proxy. The phone ends with the test.
+ * through a fault proxy, and `projectId` to another Firestore project. The phone
+ * ends with the test.
  */
-export default function createPhone({ ports, ...deviceOptions } = {}) {
+export default function createPhone({
+  ports,
+  projectId,
+  ...deviceOptions
+} = {}) {
   const id = `phone-${randomUUID()}`;
 
   const phone = {
@@ -47,6 +53,7 @@ export default function createPhone({ ports, ...deviceOptions } = {}) {
       adapters: createFakeAdapters(deviceOptions),
       appName: id,
       ports,
+      projectId,
     }),
 
     /** Resolves to the user scope: `{ stores, queue, offlineCopy }`. */
@@ -81,7 +88,10 @@ export default function createPhone({ ports, ...deviceOptions } = {}) {
       const adapters = isReboot
         ? phone.adapters.rebootDevice()
         : phone.adapters.restartProcess();
-      Object.assign(phone, startApp({ adapters, appName: id, ports }));
+      Object.assign(
+        phone,
+        startApp({ adapters, appName: id, ports, projectId }),
+      );
     },
   };
 

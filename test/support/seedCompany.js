@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { getApps, initializeApp } from "firebase-admin/app";
 import { getAuth } from "firebase-admin/auth";
-import { FieldValue, getFirestore } from "firebase-admin/firestore";
+import { FieldValue, getFirestore, GrpcStatus } from "firebase-admin/firestore";
 
 import { buildCompany, buildUser } from "./builders/companyBuilders";
 import { buildTag, buildTask, buildTemplate } from "./builders/taskBuilders";
@@ -18,27 +18,35 @@ afterAll(() => adminFirestore.terminate());
 /**
  * Creates a company with an admin, a dispatcher and two employees, and returns
  * them with functions that read and write its documents past the rules.
- * `overrides` replaces fields of the company's document.
+ * `overrides` replaces fields of the company's document, and `firestore` selects another project.
  */
-export async function seedCompany(overrides = {}) {
+export async function seedCompany(overrides = {}, firestore = adminFirestore) {
   const companyId = randomUUID();
+  const addUser = (fields) => createUser(firestore, { companyId, ...fields });
   const [admin, dispatcher, employee, colleague] = await Promise.all([
-    addUser(companyId, { name: "Alex Morgan", role: "admin" }),
-    addUser(companyId, { name: "Dana Okafor", role: "dispatcher" }),
-    addUser(companyId, { name: "Maya Reyes" }),
-    addUser(companyId, { name: "Tom Berg" }),
-    adminFirestore.doc(`companies/${companyId}`).set(buildCompany(overrides)),
+    addUser({ name: "Alex Morgan", role: "admin" }),
+    addUser({ name: "Dana Okafor", role: "dispatcher" }),
+    addUser({ name: "Maya Reyes" }),
+    addUser({ name: "Tom Berg" }),
+    runWrite(() =>
+      firestore.doc(`companies/${companyId}`).set(buildCompany(overrides)),
+    ),
   ]);
 
+  async function readDocument(path) {
+    const snapshot = await firestore.doc(path).get();
+    return snapshot.exists ? toDocument(snapshot) : null;
+  }
+
   async function addDocument(collectionPath, { id = randomUUID(), ...fields }) {
-    await adminFirestore
-      .doc(`${collectionPath}/${id}`)
-      .set({ ...fields, companyId });
+    await runWrite(() =>
+      firestore.doc(`${collectionPath}/${id}`).set({ ...fields, companyId }),
+    );
     return readDocument(`${collectionPath}/${id}`);
   }
 
   async function listDocuments(collectionPath) {
-    const { docs } = await adminFirestore
+    const { docs } = await firestore
       .collection(collectionPath)
       .where("companyId", "==", companyId)
       .get();
@@ -55,8 +63,9 @@ export async function seedCompany(overrides = {}) {
     addDocument,
     listDocuments,
     readDocument,
-    updateDocument,
-    addUser: (fields) => addUser(companyId, fields),
+    updateDocument: (path, fields) =>
+      runWrite(() => firestore.doc(path).update(fields)),
+    addUser,
     addTag: (fields) => addDocument("nfcTags", buildTag(fields)),
     addTemplate: (fields) =>
       addDocument("formTemplates", buildTemplate(fields)),
@@ -80,27 +89,25 @@ export async function seedCompany(overrides = {}) {
 
 export default seedCompany;
 
-async function addUser(companyId, fields = {}) {
+async function createUser(firestore, fields) {
   const id = randomUUID();
   const user = buildUser({
-    companyId,
     email: `${id}@crewline.example`,
     ...fields,
   });
   await Promise.all([
     adminAuth.createUser({ uid: id, email: user.email, password: PASSWORD }),
-    adminFirestore.doc(`users/${id}`).set(user),
+    runWrite(() => firestore.doc(`users/${id}`).set(user)),
   ]);
   return { ...user, id, password: PASSWORD };
 }
 
-async function readDocument(path) {
-  const snapshot = await adminFirestore.doc(path).get();
-  return snapshot.exists ? toDocument(snapshot) : null;
-}
-
-function updateDocument(path, fields) {
-  return adminFirestore.doc(path).update(fields);
+/** The emulator fails a commit with UNKNOWN when a listener closes during it, so that is repeated once. */
+function runWrite(sendWrite) {
+  return sendWrite().catch((error) => {
+    if (error.code !== GrpcStatus.UNKNOWN) throw error;
+    return sendWrite();
+  });
 }
 
 function toDocument(snapshot) {

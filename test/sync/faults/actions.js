@@ -1,3 +1,4 @@
+import { isScanRequired } from "@crewline/functions/domain/tasks/getStatusBlocker";
 import {
   getNextStatus,
   isTaskOpen,
@@ -28,41 +29,88 @@ function planOnTask(planAction) {
   };
 }
 
-function planMessage({ scope, user, company, marker, seed }) {
+async function pickPhoto({ phone, marker }) {
+  phone.adapters.media.queueFile({ name: `${marker}.jpg` });
+  return (await phone.adapters.media.pickPhoto()).file;
+}
+
+/** A file that an interrupted Send left in the draft goes with the next message. */
+function planMessage(context) {
+  const { scope, user, company, marker, seed } = context;
   const employeeId =
     user.role === "employee"
       ? user.id
       : pickOne([company.employee, company.colleague], seed).id;
+  const address = { employeeId, taskId: null };
+  const { attachFile, sendDraft, updateDraft } = getActions(scope, "chat");
   return {
     key: `message/${marker}`,
-    runAction: () =>
-      getActions(scope, "chat").sendMessage(
-        { employeeId, taskId: null },
-        { text: marker },
-      ),
+    async runAction() {
+      await updateDraft(address, { text: marker });
+      if (seed % 5 === 0) {
+        await attachFile({ address }, await pickPhoto(context));
+      }
+      await sendDraft(address);
+    },
   };
 }
 
-const planNextStep = planOnTask(({ scope, user, company, task }) => {
-  const toStatus = getNextStatus(task.status);
+/** Returns the form of `task` until the user has submitted it. */
+function getOpenForm({ scope, user, company, task }) {
   const hasResponse = scope.view.getDocument(
     `formResponses/${task.id}_${user.id}`,
   );
-  if (toStatus === "done" && task.formTemplateId && !hasResponse) {
-    const { id: templateId, name: templateName, fields } = company.template;
-    const form = {
-      taskId: task.id,
-      taskTitle: task.title,
-      templateId,
-      templateName,
-      fields,
-    };
+  if (!task.formTemplateId || hasResponse) {
+    return null;
+  }
+  const { id: templateId, name: templateName, fields } = company.template;
+  return {
+    taskId: task.id,
+    taskTitle: task.title,
+    templateId,
+    templateName,
+    fields,
+  };
+}
+
+const planFormPhoto = planOnTask((context) => {
+  const form = getOpenForm(context);
+  return (
+    form && {
+      key: `formFile/${context.marker}.jpg`,
+      runAction: async () =>
+        getActions(context.scope, "forms").attachFile(
+          { form, key: "photos" },
+          await pickPhoto(context),
+        ),
+    }
+  );
+});
+
+function planScan({ scope, user, task }, uid) {
+  const { identifyTag, recordScan } = getActions(scope, "tasks");
+  return {
+    key: `scan/${task.id}/${user.id}/${uid}`,
+    runAction: () => recordScan(task.id, identifyTag(uid, task)),
+  };
+}
+
+const planUnknownTagScan = planOnTask((context) =>
+  planScan(context, context.marker.padStart(14, "A")),
+);
+
+const planNextStep = planOnTask((context) => {
+  const { scope, user, company, task } = context;
+  const toStatus = getNextStatus(task.status);
+  if (toStatus === "in_progress" && isScanRequired(task)) {
+    return planScan(context, company.tag.uid);
+  }
+  const form = toStatus === "done" && getOpenForm(context);
+  if (form) {
     return {
       key: `form/${task.id}/${user.id}`,
       runAction: () =>
-        getActions(scope, "forms").submitForm(form, {
-          [fields[0].key]: "Checked",
-        }),
+        getActions(scope, "forms").submitForm(form, { summary: "Checked" }),
     };
   }
   return {
@@ -130,7 +178,8 @@ function planNewTask({ scope, company, marker, seed }) {
     title: marker,
     scheduledDate: toDateKey(Date.now()),
     assigneeId: pickOne([company.employee, company.colleague], seed).id,
-    formTemplateId: seed % 3 === 0 ? company.template.id : null,
+    formTemplateId: seed % 3 === 0 ? null : company.template.id,
+    nfcTagId: seed % 5 < 2 ? company.tag.id : null,
   };
   return {
     key: `task/${marker}`,
@@ -154,6 +203,9 @@ const planCancellation = planTaskCall((dispatch, { task }) =>
 const planDeletion = planTaskCall((dispatch, { task }) =>
   dispatch.deleteTask(task),
 );
+const planWaiver = planTaskCall((dispatch, { task }) =>
+  dispatch.waiveScan(task),
+);
 const planReassignment = planTaskCall(
   (dispatch, { task, company: { employee, colleague } }) =>
     dispatch.updateTask(task, {
@@ -168,6 +220,10 @@ export default {
     planNextStep,
     planNextStep,
     planNextStep,
+    planNextStep,
+    planNextStep,
+    planUnknownTagScan,
+    planFormPhoto,
     planProblem,
     planMessage,
     planMessage,
@@ -185,6 +241,7 @@ export default {
     planReassignment,
     planCancellation,
     planDeletion,
+    planWaiver,
     planMessage,
     planMessage,
   ],

@@ -4,9 +4,12 @@ import { createSyncedPhone } from "../../support/syncHelpers";
 export const KILLED = Symbol("killed");
 
 /** One user's phone behind its own fault proxy. */
-export default async function createActor(user) {
-  const proxy = await startFaultProxy();
-  const phone = await createSyncedPhone(user, { ports: proxy.ports });
+export default async function createActor(user, { ports, projectId }) {
+  const proxy = await startFaultProxy(ports);
+  const phone = await createSyncedPhone(user, {
+    ports: proxy.ports,
+    projectId,
+  });
   let scheduledKill = null;
   let isKilled = false;
 
@@ -60,6 +63,7 @@ export default async function createActor(user) {
       }
       proxy.setMode("open");
       phone.adapters.keyValueStorage.freeStorage();
+      phone.adapters.files.failNextUploads(0);
       phone.setOnline(true);
     },
 

@@ -11,6 +11,8 @@ export default {
   refusedConnections: ({ actor }) => actor.proxy.setMode("resetting"),
   droppedPackets: ({ actor }) => actor.proxy.setMode("dropping"),
   lostAcknowledgements: ({ actor }) => actor.proxy.setMode("losingAcks"),
+  brokenUploads: ({ actor, seed }) =>
+    actor.phone.adapters.files.failNextUploads(1 + (seed % 6)),
   fullStorage: ({ actor }) =>
     actor.phone.adapters.keyValueStorage.fillStorage(),
   killAtStorageWrite: ({ actor, seed }) => actor.killAtWrite(1 + (seed % 6)),

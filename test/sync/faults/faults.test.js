@@ -2,8 +2,10 @@ import fs from "node:fs";
 
 import fc from "fast-check";
 
+import { PORTS } from "../../../dev/ports.mjs";
 import faultsByName from "./faults";
 import runRound from "./runRound";
+import startCallableServer from "./startCallableServer";
 
 const SEED = Number(process.env.FAULT_SEED ?? 1);
 const ACTION_COUNT = Number(process.env.FAULT_ACTION_COUNT ?? 100);
@@ -34,6 +36,15 @@ const stepsArbitrary = fc.array(stepArbitrary, {
   maxLength: ROUND_STEP_COUNT,
 });
 
+// A loss that shows only once is still a loss.
+jest.retryTimes(0);
+
+let callableServer;
+beforeAll(async () => {
+  callableServer = await startCallableServer();
+});
+afterAll(() => callableServer.stop());
+
 test(
   "no accepted action is lost, duplicated or reordered under faults",
   async () => {
@@ -55,10 +66,10 @@ test(
     async function runRemainingRounds() {
       for (const [index, steps] of rounds) {
         const remainingCount = ACTION_COUNT - index * MAX_ROUND_ACTION_COUNT;
-        const round = await runRound(
-          steps,
-          Math.min(MAX_ROUND_ACTION_COUNT, remainingCount),
-        );
+        const round = await runRound(steps, {
+          actionCount: Math.min(MAX_ROUND_ACTION_COUNT, remainingCount),
+          ports: { ...PORTS, functions: callableServer.port },
+        });
         total.actionCount += round.actionCount;
         total.faultCount += round.faultCount;
         ["lostKeys", "duplicatedKeys", "violations"].forEach((name) =>

@@ -5,16 +5,19 @@ import { seedCompany } from "../../support/seedCompany";
 import plannersByRole from "./actions";
 import createActor, { KILLED } from "./createActor";
 import createLedger from "./createLedger";
+import createProject from "./createProject";
 import faultsByName from "./faults";
 import readServerState from "./readServerState";
 import { expectViewToEqualServer, settleActor } from "./settleActor";
 import {
+  findMissingFiles,
   findRepeatedCalls,
+  findRepeatedFiles,
   findViolations,
   listEvidenceKeys,
 } from "./verifyOutcome";
 
-const TASK_CALL_TYPES = ["updateTask", "cancelTask", "deleteTask"];
+const TASK_CALL_TYPES = ["updateTask", "cancelTask", "deleteTask", "waiveScan"];
 
 /** Runs the first planner from `seed` on that applies. Resolves to whether the app accepted the action. */
 async function runAction(
@@ -62,14 +65,21 @@ async function runAction(
   return outcome !== KILLED;
 }
 
-/** Runs `steps` in a new company until `actionCount` actions are accepted, then checks the outcome. */
-export default async function runRound(steps, actionCount) {
-  const company = await seedCompany();
+/** Runs `steps` in a new project until `actionCount` actions are accepted, then checks the outcome. */
+export default async function runRound(steps, { actionCount, ports }) {
+  const { projectId, firestore, deleteProject } = createProject();
+  const company = await seedCompany({}, firestore);
+  company.tag = await company.addTag();
   company.template = await company.addTemplate({
-    fields: [buildTemplateField({ type: "text" })],
+    fields: [
+      buildTemplateField({ type: "text" }),
+      buildTemplateField({ key: "photos", type: "photo", required: false }),
+    ],
   });
   const actors = await Promise.all(
-    [company.dispatcher, company.employee, company.colleague].map(createActor),
+    [company.dispatcher, company.employee, company.colleague].map((user) =>
+      createActor(user, { ports, projectId }),
+    ),
   );
   const round = {
     company,
@@ -102,7 +112,7 @@ export default async function runRound(steps, actionCount) {
     }
 
     await Promise.all(actors.map((actor) => settleActor(actor, round.ledger)));
-    const server = await readServerState(company);
+    const server = await readServerState(firestore);
     await Promise.all(
       actors.map((actor) => expectViewToEqualServer(actor, company, server)),
     );
@@ -111,9 +121,10 @@ export default async function runRound(steps, actionCount) {
     );
     return {
       ...counts,
-      lostKeys,
+      lostKeys: [...lostKeys, ...findMissingFiles(server)],
       duplicatedKeys: [
         ...duplicatedKeys,
+        ...findRepeatedFiles(server),
         ...findRepeatedCalls(
           server,
           round.callsByOperationId,
@@ -124,5 +135,6 @@ export default async function runRound(steps, actionCount) {
     };
   } finally {
     await Promise.all(actors.map((actor) => actor.close()));
+    await deleteProject();
   }
 }

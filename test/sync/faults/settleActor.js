@@ -1,3 +1,5 @@
+import { setTimeout as delay } from "node:timers/promises";
+
 import { waitFor } from "@testing-library/react-native";
 
 import {
@@ -6,14 +8,13 @@ import {
 } from "~/network/queries/chat";
 import { hasItemFailed } from "~/sync/queue/createSyncQueue";
 
-import waitUntil from "../../support/waitUntil";
-
-const SETTLE_TIMEOUT_MS = 600_000;
+// Longer than the longest backoff of a listener plus a request's timeout.
+const STALL_TIMEOUT_MS = 180_000;
+const POLL_INTERVAL_MS = 100;
 const PERMANENT_REASONS = ["taskAlreadyDone", "taskClosed", "taskDeleted"];
 
 /** Acts as the user on the Sync screen: discards what the server refused for good, and retries the rest. */
-async function resolveRefusals(actor, ledger) {
-  const { queue, sender } = actor.getScope();
+async function resolveRefusals({ queue, sender }, ledger) {
   for (const item of queue.getItems()) {
     if (PERMANENT_REASONS.includes(item.lastError?.reason)) {
       ledger.recordRefused(`call/${item.payload.taskId}`);
@@ -24,31 +25,44 @@ async function resolveRefusals(actor, ledger) {
   }
 }
 
-/** Ends the actor's faults and resolves when its queue is empty. */
+function describeActor(actor) {
+  const scope = actor.getScope();
+  return JSON.stringify({
+    phase: actor.phone.services.session.getState().phase,
+    status: scope?.status.getState(),
+    unconfirmedQueries: Object.entries(
+      scope?.liveQueries.statuses.getState() ?? {},
+    ).filter(([, status]) => status !== "confirmed"),
+    items: scope?.queue.getItems().slice(0, 3),
+  });
+}
+
+/** Ends the actor's faults and resolves when it is synced. Rejects when its queue stops shrinking. */
 export async function settleActor(actor, ledger) {
   actor.endFaults({ deliversLate: true });
   await actor.restartIfKillIsScheduled();
-  const isSettled = async () => {
+  let minItemCount = Infinity;
+  let progressAt = performance.now();
+
+  while (performance.now() - progressAt < STALL_TIMEOUT_MS) {
     await actor.restartIfClosed();
-    if (!actor.getScope()) {
-      return false;
-    }
-    await resolveRefusals(actor, ledger);
-    return actor.getScope()?.status.getState().phase === "synced";
-  };
-  await waitUntil(isSettled, { timeoutMs: SETTLE_TIMEOUT_MS }).catch(() => {
-    const { phase } = actor.phone.services.session.getState();
     const scope = actor.getScope();
-    const state = {
-      phase,
-      status: scope?.status.getState(),
-      queries: scope?.liveQueries.statuses.getState(),
-      items: scope?.queue.getItems().slice(0, 3),
-    };
-    throw new Error(
-      `${actor.user.name} did not settle: ${JSON.stringify(state)}`,
-    );
-  });
+    if (scope) {
+      await resolveRefusals(scope, ledger);
+      if (scope.status.getState().phase === "synced") {
+        return;
+      }
+      const { itemCount } = scope.queue.state.getState();
+      if (itemCount < minItemCount) {
+        minItemCount = itemCount;
+        progressAt = performance.now();
+      }
+    }
+    await delay(POLL_INTERVAL_MS);
+  }
+  throw new Error(
+    `${actor.user.name} made no progress in STALL_TIMEOUT_MS ${STALL_TIMEOUT_MS}: ${describeActor(actor)}`,
+  );
 }
 
 const summarizeTask = ({ id, status, assigneeId, description, deletedAt }) => ({

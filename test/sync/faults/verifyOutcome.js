@@ -1,6 +1,11 @@
+import { listFormAttachments } from "@crewline/functions/domain/forms/answers";
+
 import groupBy from "~/lib/report/groupBy";
 
-function getHistoryKey({ event, taskId, userId, toStatus, note }) {
+function getHistoryKey({ event, taskId, userId, toStatus, note, nfcUid }) {
+  if (event === "nfc") {
+    return `scan/${taskId}/${userId}/${nfcUid}`;
+  }
   if (event === "note") {
     return `note/${note}`;
   }
@@ -11,6 +16,9 @@ function getHistoryKey({ event, taskId, userId, toStatus, note }) {
     ? `status/${taskId}/${userId}/${toStatus}`
     : null;
 }
+
+const listUploadedFiles = ({ attachments }) =>
+  attachments.filter(({ uploadState }) => uploadState === "done");
 
 /**
  * One key per effect on the server. A dispatcher's call can rightly change nothing,
@@ -25,10 +33,34 @@ export function listEvidenceKeys(server, callsByOperationId) {
     ),
     ...server.markedPoints.map(({ label }) => `markedPoint/${label}`),
     ...server.tasks.map(({ title }) => `task/${title}`),
+    ...listUploadedFiles(server)
+      .filter(({ ownerType }) => ownerType === "form")
+      .map(({ fileName }) => `formFile/${fileName}`),
     ...server.operations
       .map(({ id }) => callsByOperationId.get(id))
       .map((call) => call && `call/${call.taskId}`),
   ].filter(Boolean);
+}
+
+/** Files that a message or a form refers to, and that the bucket has not confirmed. */
+export function findMissingFiles(server) {
+  const uploadedIds = new Set(listUploadedFiles(server).map(({ id }) => id));
+  return [
+    ...server.messages.flatMap(({ attachments }) => attachments),
+    ...server.formResponses.flatMap(({ fields, values }) =>
+      listFormAttachments(fields, values),
+    ),
+  ]
+    .filter(({ id }) => !uploadedIds.has(id))
+    .map(({ fileName }) => `file/${fileName}`);
+}
+
+/** Each file has a name of its own, so one message at most may carry it. */
+export function findRepeatedFiles({ messages }) {
+  const files = messages.flatMap(({ attachments }) => attachments);
+  return [...groupBy(files, ({ fileName }) => fileName)]
+    .filter(([, copies]) => copies.length > 1)
+    .map(([fileName]) => `file/${fileName}`);
 }
 
 /** Dispatcher events beyond the number of calls on their task. */
@@ -69,7 +101,7 @@ function findDisorder(documents, getGroupKey, markerField) {
 }
 
 /** Chunks are numbered from 0 without a hole, and their points ascend in time. */
-function findBrokenTracks({ tracks, chunks }) {
+function findBrokenTracks({ tracks, points: chunks }) {
   const chunksByTrackId = groupBy(chunks, ({ trackId }) => trackId);
   return tracks
     .filter(({ id }) => {
