@@ -6,6 +6,7 @@ import { getFunctions } from "firebase/functions";
 export default function createFirebaseClient({
   options,
   region,
+  firestoreUrl,
   persistence,
   appName,
 }) {
@@ -14,6 +15,7 @@ export default function createFirebaseClient({
     app,
     auth: initializeAuth(app, { persistence }),
     firestore: getFirestore(app),
+    firestoreUrl,
     functions: getFunctions(app, region),
   };
 }

@@ -9,14 +9,20 @@ import buildQuery from "./buildQuery";
 import commitWrites from "./commitWrites";
 import { toDocument } from "./convertDocuments";
 import createAuthClient from "./createAuthClient";
+import pingServer from "./pingServer";
 import readDocument from "./readDocument";
 import sendRequest, { REQUEST_TIMEOUT_MS } from "./sendRequest";
 import subscribeToQuery from "./subscribeToQuery";
 
 const FETCH_TIMEOUT_MS = 60_000;
 
-/** The app's whole interface to Firebase. Every request rejects with a NetworkError. */
-export default function createNetwork({ auth, firestore, functions }) {
+/** The app's whole interface to Firebase. A failed request rejects with a NetworkError. */
+export default function createNetwork({
+  auth,
+  firestore,
+  firestoreUrl,
+  functions,
+}) {
   return {
     auth: createAuthClient(auth),
 
@@ -29,6 +35,8 @@ export default function createNetwork({ auth, firestore, functions }) {
       sendRequest(() => commitWrites(firestore, writes)),
 
     readDocument: (path) => sendRequest(() => readDocument(firestore, path)),
+
+    pingServer: () => pingServer(firestoreUrl),
 
     /** Reads a query once, bypassing the offline copy. */
     fetchDocuments: (description) =>

@@ -11,12 +11,14 @@ import pruneOfflineCopy from "./documents/pruneOfflineCopy";
 import operations from "./operations";
 import createQueueSender from "./queue/createQueueSender";
 import createSyncQueue from "./queue/createSyncQueue";
+import removeQueuedDrafts from "./removeQueuedDrafts";
+import startHeartbeat from "./startHeartbeat";
 
 const PRUNE_INTERVAL_MS = MINUTE_MS / 2;
 
 /** Loads one user's offline copy and queue, and connects them to the server. */
 export default async function openSync({ userId, adapters, network, storage }) {
-  const { clock } = adapters;
+  const { appState, clock } = adapters;
   const offlineCopy = createOfflineCopy({ storage, clock });
   const view = createDocumentView(offlineCopy);
   const queue = createSyncQueue({ storage, clock, view, operations });
@@ -31,6 +33,7 @@ export default async function openSync({ userId, adapters, network, storage }) {
   });
   await offlineCopy.loadDocuments();
   await queue.loadItems();
+  await removeQueuedDrafts({ storage, queue });
 
   const connection = createConnection({
     adapters,
@@ -65,11 +68,9 @@ export default async function openSync({ userId, adapters, network, storage }) {
   });
   await status.loadStatus();
 
+  const stopHeartbeat = startHeartbeat({ appState, network, connection });
   const pruneTimer = setInterval(() => {
-    if (
-      status.state.getState().phase === "synced" &&
-      adapters.appState.isActive()
-    ) {
+    if (status.state.getState().phase === "synced" && appState.isActive()) {
       pruneOfflineCopy({ offlineCopy, liveQueries, nowMs: clock.getNow() });
     }
   }, PRUNE_INTERVAL_MS);
@@ -97,6 +98,7 @@ export default async function openSync({ userId, adapters, network, storage }) {
     },
 
     dispose() {
+      stopHeartbeat();
       clearInterval(pruneTimer);
       sender.dispose();
       liveQueries.dispose();

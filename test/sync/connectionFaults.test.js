@@ -1,3 +1,4 @@
+import { waitForPushState } from "../support/chatHelpers";
 import createFaultProxy from "../support/createFaultProxy";
 import { seedCompany } from "../support/seedCompany";
 import {
@@ -50,6 +51,17 @@ test("shows offline and keeps its item on a network that drops every packet", as
   expect(phone.services.getUserScope().queue.getItems()).toMatchObject([
     { tries: 0 },
   ]);
+});
+
+test("an idle app shows offline on a network that drops every packet, and recovers", async () => {
+  const { proxy, phone } = await createFixture();
+  await waitForPushState(phone, "deliverable");
+
+  proxy.setMode("dropping");
+  await waitForSyncPhase(phone, "offline");
+  proxy.setMode("open");
+
+  expect(await waitForSyncPhase(phone, "synced")).toBe(true);
 });
 
 test("writes one history entry when the acknowledgement is lost", async () => {

@@ -24,6 +24,11 @@ const listMessages = () =>
 const sendText = (phone, text) =>
   getActions(phone, "chat").sendMessage(address, { text });
 
+async function attachPhoto(phone) {
+  const { file } = await phone.adapters.media.pickPhoto();
+  await getActions(phone, "chat").attachFile({ address }, file);
+}
+
 /** Sends `texts` in one transaction, with the clock set back before each. */
 async function sendTogether(texts) {
   const phone = await createSyncedPhone(company.employee);
@@ -98,8 +103,8 @@ test("sends a draft once when Send is pressed twice", async () => {
 test("withdraws the upload of a discarded message", async () => {
   const phone = await createSyncedPhone(company.employee);
   phone.setOnline(false);
-  const { attachFile, discardMessage, sendDraft } = getActions(phone, "chat");
-  await attachFile({ address }, (await phone.adapters.media.pickPhoto()).file);
+  const { discardMessage, sendDraft } = getActions(phone, "chat");
+  await attachPhoto(phone);
   await sendDraft(address);
   const { view } = phone.services.getUserScope();
 
@@ -108,6 +113,72 @@ test("withdraws the upload of a discarded message", async () => {
   );
 
   expect(getSyncStatus(phone).itemCount).toBe(0);
+});
+
+test("withdraws the upload of a message that is discarded on the Sync screen", async () => {
+  const phone = await createSyncedPhone(company.employee);
+  phone.setOnline(false);
+  await attachPhoto(phone);
+  await getActions(phone, "chat").sendDraft(address);
+  const { queue, sender } = phone.services.getUserScope();
+
+  await sender.discardItem(queue.getItems().at(-1).id);
+
+  expect(queue.getItems()).toEqual([]);
+  expect(phone.adapters.files.listPaths()).toEqual([]);
+});
+
+test("restores no draft after a kill between queueing the message and clearing its draft", async () => {
+  const phone = await createSyncedPhone(company.employee);
+  phone.setOnline(false);
+  const { sendDraft, updateDraft } = getActions(phone, "chat");
+  await updateDraft(address, { text: "Arrived." });
+
+  const kill = phone.adapters.keyValueStorage.killAtWrite(2);
+  sendDraft(address);
+  await kill;
+  await phone.restart();
+  await phone.waitForUserScope();
+
+  expect(getSyncStatus(phone).itemCount).toBe(1);
+  expect(getActions(phone, "chat").draftsByThreadId).toEqual({});
+});
+
+test("sends a draft whose file was uploaded by a Send that a kill interrupted", async () => {
+  const phone = await createSyncedPhone(company.employee);
+  phone.setOnline(false);
+  await attachPhoto(phone);
+  const kill = phone.adapters.keyValueStorage.killAtWrite(2);
+  getActions(phone, "chat").sendDraft(address);
+  await kill;
+  await phone.restart();
+  await phone.waitForUserScope();
+  phone.setOnline(true);
+  await waitForSyncPhase(phone, "synced");
+
+  await getActions(phone, "chat").sendDraft(address);
+  await waitForSyncPhase(phone, "synced");
+
+  const [message] = await listMessages();
+  expect(await company.listDocuments("attachments")).toMatchObject([
+    { ownerId: message.id, uploadState: "done" },
+  ]);
+});
+
+test("keeps the next draft across a restart while a message is queued", async () => {
+  const phone = await createSyncedPhone(company.employee);
+  phone.setOnline(false);
+  const { sendDraft, updateDraft } = getActions(phone, "chat");
+  await updateDraft(address, { text: "Arrived." });
+  await sendDraft(address);
+  await updateDraft(address, { text: "Arrived." });
+
+  await phone.restart();
+  await phone.waitForUserScope();
+
+  expect(getActions(phone, "chat").draftsByThreadId).toMatchObject({
+    [company.employee.id]: { text: "Arrived." },
+  });
 });
 
 test("keeps a draft across a restart", async () => {

@@ -2,18 +2,25 @@ import assertAttachmentCount from "@crewline/functions/domain/attachments/assert
 import { getThreadId } from "@crewline/functions/domain/chat/threads";
 
 import createSerialRunner from "~/lib/async/createSerialRunner";
+import createId from "~/lib/createId";
 import createLogger from "~/lib/createLogger";
 import { SECTIONS } from "~/storage/storageKeys";
 
 const logger = createLogger("chat");
 
-/** `files` are staged by the attachments store, and uploaded only once the message is sent. */
+/**
+ * `files` are staged by the attachments store, and uploaded only once the message is sent.
+ * The first change adds `messageId`, so every attempt to send a draft names the same message.
+ */
 export const EMPTY_DRAFT = { text: "", isUrgent: false, files: [] };
 
 const isDraft = ({ text, files }) =>
   typeof text === "string" && Array.isArray(files);
 
-export default function createDraftActions({ storage, stores }, { set, get }) {
+export default function createDraftActions(
+  { queue, storage, stores },
+  { set, get },
+) {
   const runWriteSerially = createSerialRunner();
   // Overlapping pickers must not both take the last attachment slot.
   const runStagingSerially = createSerialRunner();
@@ -42,7 +49,11 @@ export default function createDraftActions({ storage, stores }, { set, get }) {
   }
 
   function updateDraft(address, changes) {
-    setDraft(address, { ...getDraft(address), ...changes });
+    setDraft(address, {
+      messageId: createId(),
+      ...getDraft(address),
+      ...changes,
+    });
     return saveDraft(address);
   }
 
@@ -68,7 +79,14 @@ export default function createDraftActions({ storage, stores }, { set, get }) {
       await updateDraft(address, {
         files: getDraft(address).files.filter(({ id }) => id !== stagedFile.id),
       });
-      stores.attachments.getState().discardStagedFile(stagedFile);
+      const { discardStagedFile, removeAttachment } =
+        stores.attachments.getState();
+      // A Send that failed midway has queued the upload.
+      if (queue.getItem(stagedFile.id)) {
+        await removeAttachment(stagedFile);
+      } else {
+        discardStagedFile(stagedFile);
+      }
     },
 
     /** Empties the composer at once, so a second press sends nothing. The stored draft stays until `saveDraft`. */

@@ -32,7 +32,7 @@ export default function createMessageActions(scope, drafts) {
     return Math.max(adapters.clock.getNow(), (newest?.sentAt ?? 0) + 1);
   }
 
-  async function enqueueMessage(address, { text, isUrgent, files }) {
+  async function enqueueMessage(address, { messageId, text, isUrgent, files }) {
     if (text.length > MAX_MESSAGE_LENGTH) {
       throw new DomainError(
         "tooLarge",
@@ -41,7 +41,6 @@ export default function createMessageActions(scope, drafts) {
     }
     const { employeeId, taskId = null } = address;
     const threadId = getThreadId(address);
-    const messageId = createId();
     const owner = { type: "message", employeeId, threadId, messageId };
     const attachments = await Promise.all(
       files.map((file) =>
@@ -66,8 +65,16 @@ export default function createMessageActions(scope, drafts) {
   }
 
   /** Queues a message, unless it is blank. `files` are staged files. */
-  async function sendMessage(address, { text, isUrgent = false, files = [] }) {
-    const content = { text: normalizeMessageText(text), isUrgent, files };
+  async function sendMessage(
+    address,
+    { messageId = createId(), text, isUrgent = false, files = [] },
+  ) {
+    const content = {
+      messageId,
+      text: normalizeMessageText(text),
+      isUrgent,
+      files,
+    };
     if (content.text || files.length > 0) {
       await runSerially(() => enqueueMessage(address, content));
     }
@@ -94,15 +101,7 @@ export default function createMessageActions(scope, drafts) {
       );
     },
 
-    async discardMessage({ id, attachments }) {
-      if (!queue.getItem(id)) {
-        return;
-      }
-      await sender.discardItem(id);
-      for (const attachment of attachments) {
-        await stores.attachments.getState().removeAttachment(attachment);
-      }
-    },
+    discardMessage: ({ id }) => sender.discardItem(id),
 
     async flagMessageUrgent({ id, threadId, text }) {
       await queue.enqueueWrite("flagMessageUrgent", {

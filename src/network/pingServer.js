@@ -1,0 +1,23 @@
+import { REQUEST_TIMEOUT_MS } from "./sendRequest";
+
+/**
+ * Resolves to `answered`, `timeout` or `error`. Any HTTP status is an answer. The
+ * request names no project or document, so it is not billed.
+ */
+export default async function pingServer(url) {
+  const controller = new AbortController();
+  const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+  try {
+    await fetch(url, {
+      method: "HEAD",
+      mode: "no-cors",
+      cache: "no-store",
+      signal: controller.signal,
+    });
+    return "answered";
+  } catch {
+    return controller.signal.aborted ? "timeout" : "error";
+  } finally {
+    clearTimeout(timer);
+  }
+}
