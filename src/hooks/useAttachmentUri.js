@@ -7,7 +7,7 @@ import useUploadState from "./useUploadState";
 const OFFLINE_ERROR = { reason: "notDownloaded" };
 
 /**
- * Returns `{ uri, isLoading, isRemote, error, retryLoading }`. A file that is not
+ * Returns `{ uri, isLoading, isRemote, isCancelled, error, retryLoading }`. A file that is not
  * on this phone is downloaded once its upload is done, unless `isEnabled` is
  * false. With `isStreamed`, `uri` is a signed URL instead.
  */
@@ -26,7 +26,9 @@ export default function useAttachmentUri(
   const localUri = findLocalUri(attachment);
   const { streamUrl, error } = result?.id === id ? result : {};
   const uri = localUri ?? streamUrl ?? null;
-  const isNeeded = isEnabled && !uri && phase !== "remote";
+  const isCancelled = !uri && phase === "cancelled";
+  const isRemote = !uri && phase === "remote";
+  const isNeeded = isEnabled && !uri && !isRemote && !isCancelled;
   const shouldLoad = isNeeded && phase === "done" && !isOffline && !error;
 
   useEffect(() => {
@@ -48,7 +50,8 @@ export default function useAttachmentUri(
 
   return {
     uri,
-    isRemote: !uri && phase === "remote",
+    isRemote,
+    isCancelled,
     isLoading: isNeeded && !isOffline && !error,
     error: isNeeded ? (isOffline ? OFFLINE_ERROR : (error ?? null)) : null,
     retryLoading: () => setResult(null),

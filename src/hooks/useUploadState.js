@@ -8,8 +8,8 @@ import useUserScope from "./useUserScope";
 
 /**
  * Returns `{ phase, progress, error }`. A file in this phone's queue is `queued`,
- * `uploading` or `failed`. Any other is `done`, `remote` (another phone has yet
- * to upload it) or `unknown` (the server has not answered).
+ * `uploading` or `failed`. Any other is `done`, `cancelled`, `remote` (another
+ * phone has yet to upload it) or `unknown` (the server has not answered).
  */
 export default function useUploadState({ id }) {
   const { queue } = useUserScope();
@@ -20,8 +20,9 @@ export default function useUploadState({ id }) {
   );
   const query = getAttachmentQuery(id);
   // `done` is final, so a stored record in that state needs no listener.
-  const isDone =
-    useDocument(query, { isLive: false }).document?.uploadState === "done";
+  const uploadState = useDocument(query, { isLive: false }).document
+    ?.uploadState;
+  const isDone = uploadState === "done";
   const { isConfirmed } = useDocument(item || isDone ? null : query);
 
   if (item && hasItemFailed(item))
@@ -30,6 +31,6 @@ export default function useUploadState({ id }) {
     return progress === undefined
       ? { phase: "queued" }
       : { phase: "uploading", progress };
-  if (isDone) return { phase: "done" };
+  if (isDone || uploadState === "cancelled") return { phase: uploadState };
   return { phase: isConfirmed ? "remote" : "unknown" };
 }

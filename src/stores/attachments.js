@@ -8,6 +8,7 @@ import {
   getCachePath,
 } from "~/sync/uploads/attachmentFiles";
 import stageFile from "~/sync/uploads/stageFile";
+import withdrawAttachments from "~/sync/uploads/withdrawAttachments";
 
 const CAPTURE_TARGET_ID = "target";
 
@@ -92,14 +93,8 @@ export default function createAttachmentsStore({
     discardStagedFile: (stagedFile) => deleteLocalFile(files, stagedFile),
 
     /** Withdraws a file after `queueUpload`: stops its upload, or deletes it from the server. */
-    async removeAttachment(attachment) {
-      if (queue.getItem(attachment.id)) {
-        await sender.discardItem(attachment.id);
-      } else {
-        await queue.enqueueWrite("removeAttachment", { attachment });
-        deleteLocalFile(files, attachment);
-      }
-    },
+    removeAttachment: (attachment) =>
+      withdrawAttachments([attachment], { adapters, queue, sender }),
 
     retryUpload: ({ id }) => sender.retryItem(id),
 

@@ -141,7 +141,7 @@ test("the dispatcher sees a video as uploading, and plays it once it has arrived
   ).toBeOnTheScreen();
 });
 
-test("the dispatcher sees a discarded upload as not received after a day", async () => {
+test("the dispatcher sees at once that an upload was discarded", async () => {
   const { company, task, phone, form } = await startTask(["video"]);
   phone.adapters.files.pauseUploads();
   await form.addFile("video", "Record video", SAMPLES_BY_KIND.video);
@@ -150,7 +150,19 @@ test("the dispatcher sees a discarded upload as not received after a day", async
     async () => (await company.listDocuments("formResponses"))[0],
   );
   const { sender } = await phone.waitForUserScope();
+  const { answers } = await openAnswers(company.dispatcher, task);
+  await answers.findByText("Still uploading");
+
   await sender.discardItem(values.video[0].id);
+
+  expect(await answers.findByText(/^Not sent/)).toBeOnTheScreen();
+});
+
+test("the dispatcher sees an unfinished upload as not received after a day", async () => {
+  const { company, task, phone, form } = await startTask(["video"]);
+  phone.adapters.files.pauseUploads();
+  await form.addFile("video", "Record video", SAMPLES_BY_KIND.video);
+  await form.pressSubmit();
 
   const { answers } = await openAnswers(company.dispatcher, task, {
     now: Date.now() + 2 * DAY_MS,

@@ -18,6 +18,7 @@ const CALLABLES_BY_ACCESS = {
     "searchAddresses",
     "createUploadUrl",
     "confirmUpload",
+    "cancelUpload",
     "createDownloadUrl",
     "removeAttachment",
     "registerPushToken",

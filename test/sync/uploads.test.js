@@ -1,6 +1,7 @@
 import { buildTemplateField } from "../support/builders/taskBuilders";
 import createPhone from "../support/createPhone";
 import { seedCompany } from "../support/seedCompany";
+import { waitForSyncPhase } from "../support/syncHelpers";
 import waitUntil from "../support/waitUntil";
 
 // The real schedule waits about 15 s between the first and the fifth try.
@@ -180,6 +181,37 @@ test("takes a file out of the draft when its upload is discarded", async () => {
   const video = await attachVideo();
   await scope.sender.discardItem(video.id);
   expect(getDraftVideos()).toEqual([]);
+});
+
+test("tells the server of an upload that is discarded after Submit", async () => {
+  phone.setOnline(false);
+  const video = await attachVideo();
+  await getForms().submitForm(form, {});
+  await scope.sender.discardItem(video.id);
+  phone.setOnline(true);
+  await waitForEmptyQueue();
+  expect(await readUploadState(video)).toBe("cancelled");
+});
+
+test("discarding a submitted form cancels its uploads and deletes their files", async () => {
+  phone.setOnline(false);
+  await attachVideo();
+  await getForms().submitForm(form, {});
+  await scope.sender.discardItem(scope.queue.getItems().at(-1).id);
+  expect(scope.queue.getItems()).toEqual([]);
+  expect(listStagedPaths()).toEqual([]);
+});
+
+test("restores no draft after a kill between queueing the form and clearing its draft", async () => {
+  await waitForSyncPhase(phone, "synced");
+  phone.setOnline(false);
+  await attachVideo();
+  const kill = phone.adapters.keyValueStorage.killAtWrite(2);
+  getForms().submitForm(form, {});
+  await kill;
+  await restartApp();
+  expect(scope.queue.getItems().at(-1).type).toBe("submitForm");
+  expect(getForms().draftsByTaskId).toEqual({});
 });
 
 test("delivers the form and video of a task that was reassigned meanwhile", async () => {

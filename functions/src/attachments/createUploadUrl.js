@@ -26,6 +26,13 @@ export default async function createUploadUrl(context) {
     await evictedFile.delete({ ignoreNotFound: true });
   }
   if (attachment.uploadState === "done") return { isUploaded: true };
+  // A cancelled record holds no slot.
+  if (attachment.uploadState === "cancelled") {
+    throw new DomainError(
+      "notFound",
+      `attachment ${input.attachmentId} has uploadState cancelled`,
+    );
+  }
 
   const { contentType, sizeBytes } = attachment;
   const extensionHeaders = {

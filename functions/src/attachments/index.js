@@ -4,6 +4,7 @@ import {
 } from "../../domain/attachments/schemas.js";
 import { ROLES } from "../../domain/roles.js";
 import defineCallable from "../callable/defineCallable.js";
+import cancelUpload from "./cancelUpload.js";
 import confirmUpload from "./confirmUpload.js";
 import createDownloadUrl from "./createDownloadUrl.js";
 import createUploadUrl from "./createUploadUrl.js";
@@ -20,6 +21,7 @@ export default function createAttachmentFunctions(dependencies) {
       createUploadUrl,
     ),
     confirmUpload: defineMemberCallable(ATTACHMENT_ID_SCHEMA, confirmUpload),
+    cancelUpload: defineMemberCallable(CREATE_UPLOAD_URL_SCHEMA, cancelUpload),
     createDownloadUrl: defineMemberCallable(
       ATTACHMENT_ID_SCHEMA,
       createDownloadUrl,

@@ -1,8 +1,8 @@
 import assertAttachmentCount from "../../domain/attachments/assertAttachmentCount.js";
 import { MAX_ATTACHMENT_COUNT } from "../../domain/attachments/limits.js";
-import DomainError from "../../domain/DomainError.js";
 import listCommittedIds from "./listCommittedIds.js";
 import resolveOwner from "./resolveOwner.js";
+import { assertSameUpload, buildAttachment } from "./uploadRecords.js";
 
 /**
  * Creates the attachment record in `context.transaction`, or returns the one
@@ -11,7 +11,7 @@ import resolveOwner from "./resolveOwner.js";
  */
 export default async function reserveSlot(context) {
   const { firestore, transaction, caller, input } = context;
-  const { attachmentId, kind, fileName, contentType, sizeBytes } = input;
+  const { attachmentId } = input;
   const attachments = firestore.collection("attachments");
   const owner = await resolveOwner(context, input.owner);
 
@@ -19,15 +19,7 @@ export default async function reserveSlot(context) {
     await transaction.get(attachments.doc(attachmentId))
   ).data();
   if (existing) {
-    if (
-      existing.uploaderId !== caller.id ||
-      existing.ownerPath !== owner.ownerPath
-    ) {
-      throw new DomainError(
-        "notAllowed",
-        `attachment ${attachmentId} has another uploader or owner`,
-      );
-    }
+    assertSameUpload(context, owner, existing);
     return { attachment: existing, evictedId: null };
   }
 
@@ -36,21 +28,13 @@ export default async function reserveSlot(context) {
       .where("ownerPath", "==", owner.ownerPath)
       .where("uploaderId", "==", caller.id),
   );
-  const siblingIds = siblings.docs.map(({ id }) => id);
+  const siblingIds = siblings.docs
+    .filter((sibling) => sibling.get("uploadState") !== "cancelled")
+    .map(({ id }) => id);
   const evictedId = await findOrphanId(context, owner, siblingIds);
   assertAttachmentCount(siblingIds.length + (evictedId ? 0 : 1));
 
-  const attachment = {
-    ...owner,
-    companyId: caller.companyId,
-    uploaderId: caller.id,
-    kind,
-    fileName,
-    contentType,
-    sizeBytes,
-    uploadState: "uploading",
-    createdAt: Date.now(),
-  };
+  const attachment = buildAttachment(context, owner);
   if (evictedId) transaction.delete(attachments.doc(evictedId));
   transaction.create(attachments.doc(attachmentId), attachment);
   return { attachment, evictedId };

@@ -12,7 +12,7 @@ import { useFormatters } from "~/lib/format";
 import { DAY_MS } from "~/lib/time";
 import { createStyles } from "~/theme";
 
-// The server is not told when a sender discards an upload or loses the phone.
+// The server is not told when a sender loses the phone.
 const MAX_UPLOAD_DELAY_MS = DAY_MS;
 
 const APPEARANCE_BY_PHASE = {
@@ -21,6 +21,7 @@ const APPEARANCE_BY_PHASE = {
   failed: { icon: "alert-circle", color: "danger" },
   remote: { icon: "cloud-upload-outline", color: "warning" },
   overdue: { icon: "cloud-alert-outline", color: "danger" },
+  cancelled: { icon: "cloud-cancel-outline", color: "danger" },
   done: { icon: "check", color: "secondary" },
   unknown: { color: "secondary" },
 };

@@ -17,9 +17,12 @@ export default function MediaPage({ attachment, onSwipe }) {
   const { VideoPlayer } = useAdapters();
   const getErrorMessage = useErrorMessage();
   const { kind, fileName } = attachment;
-  const { uri, isRemote, error, retryLoading } = useAttachmentUri(attachment, {
-    isStreamed: kind === "video",
-  });
+  const { uri, isRemote, isCancelled, error, retryLoading } = useAttachmentUri(
+    attachment,
+    {
+      isStreamed: kind === "video",
+    },
+  );
 
   if (isRemote) {
     return (
@@ -27,6 +30,15 @@ export default function MediaPage({ attachment, onSwipe }) {
         icon="cloud-upload-outline"
         title={t("attachments.viewer.stillUploading")}
         message={t("attachments.viewer.stillUploadingHint")}
+      />
+    );
+  }
+  if (isCancelled) {
+    return (
+      <EmptyState
+        icon="cloud-cancel-outline"
+        title={t("attachments.viewer.cancelled")}
+        message={t("attachments.viewer.cancelledHint")}
       />
     );
   }

@@ -6,9 +6,11 @@ function buildSection(titleKey, itemGroups) {
   return rows.length > 0 ? [{ id: titleKey, titleKey }, ...rows] : [];
 }
 
-/** Failed items first, each alone; then pending ones, with a track's updates as one row. */
-export default function buildRows(items, getListKey) {
-  const pendingItems = items.filter((item) => !hasItemFailed(item));
+/** Failed items first, each alone; then one row per pending action of the user. */
+export default function buildRows(items, { getListKey, isUserAction }) {
+  const pendingItems = items.filter(
+    (item) => isUserAction(item) && !hasItemFailed(item),
+  );
   return [
     ...buildSection(
       "sync.failedTitle",

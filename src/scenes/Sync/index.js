@@ -48,7 +48,7 @@ export default function Sync() {
   return (
     <Screen footer={footer} testID="sync-screen">
       <FlashList
-        data={buildRows(items, queue.getListKey)}
+        data={buildRows(items, queue)}
         keyExtractor={({ id }) => id}
         getItemType={({ titleKey }) => (titleKey ? "title" : "item")}
         renderItem={skipMissingItems(({ item }) =>

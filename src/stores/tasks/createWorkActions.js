@@ -29,12 +29,18 @@ export default function createWorkActions(scope) {
     return task;
   }
 
-  async function enqueueEntry(type, task, fields, fix = getBestFix()) {
+  async function enqueueEntry(
+    type,
+    task,
+    fields,
+    { fix = getBestFix(), actionId } = {},
+  ) {
     const user = getUser();
     await queue.enqueueWrite(type, {
       taskId: task.id,
       taskTitle: task.title,
       historyId: createId(),
+      actionId,
       entry: buildHistoryEntry({
         ...fix,
         companyId: user.companyId,
@@ -60,7 +66,8 @@ export default function createWorkActions(scope) {
     }
   }
 
-  async function enqueueStatus(taskId, toStatus) {
+  /** Changes with the same `actionId` count as one pending action. */
+  async function enqueueStatus(taskId, toStatus, actionId) {
     const task = getOpenTask(taskId);
     assertStatusAllowed(task, toStatus);
     const fix = getBestFix();
@@ -75,7 +82,7 @@ export default function createWorkActions(scope) {
         toStatus,
         distanceM: arrival?.distanceM,
       },
-      fix,
+      { fix, actionId },
     );
     return arrival;
   }
@@ -99,11 +106,12 @@ export default function createWorkActions(scope) {
     startWork: (taskId) =>
       runSerially(async () => {
         const task = getOpenTask(taskId);
+        const actionId = createId();
         if (task.status === "accepted") {
           assertStatusAllowed({ ...task, status: "en_route" }, "in_progress");
-          await enqueueStatus(taskId, "en_route");
+          await enqueueStatus(taskId, "en_route", actionId);
         }
-        return enqueueStatus(taskId, "in_progress");
+        return enqueueStatus(taskId, "in_progress", actionId);
       }),
 
     /** Takes a result of `identifyTag`. Reading the same tag again soon after adds no entry. */

@@ -1,5 +1,7 @@
 import { getExcerpt } from "@crewline/functions/domain/chat/messages";
 
+import withdrawAttachments from "../uploads/withdrawAttachments";
+
 const getMessagePath = (threadId, messageId) =>
   `threads/${threadId}/messages/${messageId}`;
 
@@ -16,6 +18,8 @@ export default {
         serverTimeField: "receivedAt",
       },
     ],
+    handleDiscarded: ({ payload }, context) =>
+      withdrawAttachments(payload.message.attachments, context),
     describeItem: ({ message }, t) => ({
       icon: "message-text-outline",
       title:
@@ -26,6 +30,7 @@ export default {
   },
 
   markThreadRead: {
+    isAutomatic: true,
     isBatchable: true,
     // A group of its own, so that a failed message does not keep a thread unread.
     getGroupKeys: ({ threadId }) => [`readReceipt:${threadId}`],

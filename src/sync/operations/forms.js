@@ -1,5 +1,9 @@
-import { getFormResponseId } from "@crewline/functions/domain/forms/answers";
+import {
+  getFormResponseId,
+  listFormAttachments,
+} from "@crewline/functions/domain/forms/answers";
 
+import withdrawAttachments from "../uploads/withdrawAttachments";
 import defineTaskWork from "./defineTaskWork";
 
 export default {
@@ -13,6 +17,11 @@ export default {
       },
     ],
     getFormResponse: ({ response }) => response,
+    handleDiscarded: ({ payload: { response } }, context) =>
+      withdrawAttachments(
+        listFormAttachments(response.fields, response.values),
+        context,
+      ),
     describeItem: ({ taskTitle, response }, t) => ({
       icon: "clipboard-text-outline",
       title: taskTitle,

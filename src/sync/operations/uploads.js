@@ -1,4 +1,5 @@
 import { deleteLocalFile } from "../uploads/attachmentFiles";
+import buildUploadInput from "../uploads/buildUploadInput";
 import sendUpload from "../uploads/sendUpload";
 
 // One group per file, so a failed video does not hold up the photo after it.
@@ -10,12 +11,28 @@ export default {
     lane: "uploads",
     getGroupKeys,
     sendItem: sendUpload,
-    handleDiscarded: ({ payload }, { adapters }) =>
-      deleteLocalFile(adapters.files, payload.attachment),
+    async handleDiscarded({ payload }, { adapters, queue }) {
+      deleteLocalFile(adapters.files, payload.attachment);
+      await queue.enqueueWrite("cancelUpload", payload);
+    },
     describeItem: ({ attachment }, t) => ({
       icon: "cloud-upload-outline",
       title: attachment.fileName,
       detail: t(`attachments.queue.upload.${attachment.kind}`),
+    }),
+  },
+
+  /** Tells the readers of a form or message that its file will not arrive. */
+  cancelUpload: {
+    lane: "uploads",
+    isAutomatic: true,
+    getGroupKeys,
+    sendItem: ({ payload }, { network }) =>
+      network.callFunction("cancelUpload", buildUploadInput(payload)),
+    describeItem: ({ attachment }, t) => ({
+      icon: "cloud-cancel-outline",
+      title: attachment.fileName,
+      detail: t("attachments.queue.cancel"),
     }),
   },
 

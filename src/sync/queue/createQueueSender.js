@@ -50,9 +50,6 @@ export default function createQueueSender({
       await storeAppliedWrites(writes, documentsBeforeRequest);
     }
     await queue.completeItems(items, outcome);
-    for (const item of items) {
-      await operations[item.type].handleSent?.(item, context);
-    }
   }
 
   const laneOptions = {
@@ -78,7 +75,19 @@ export default function createQueueSender({
     runners.forEach((runner) => runner.flushLane());
   }
 
+  /** Takes an item out of the queue and ends its request. */
+  async function cancelItem(itemId) {
+    const item = queue.getItem(itemId);
+    if (item) {
+      await queue.removeItem(item);
+      runners.forEach((runner) => runner.abortItem(itemId));
+    }
+    return item;
+  }
+
   return {
+    cancelItem,
+
     /** Call it once the signed-in Firebase user is known to own the queue. */
     startSending() {
       isStarted = true;
@@ -111,12 +120,15 @@ export default function createQueueSender({
       await queue.resetTries(itemId);
     },
 
+    /** Cancels an item and cleans up what depends on it. */
     async discardItem(itemId) {
-      const item = queue.getItem(itemId);
+      const item = await cancelItem(itemId);
       if (item) {
-        await queue.removeItem(item);
-        runners.forEach((runner) => runner.abortItem(itemId));
-        await operations[item.type].handleDiscarded?.(item, context);
+        await operations[item.type].handleDiscarded?.(item, {
+          ...context,
+          queue,
+          sender: { cancelItem },
+        });
       }
     },
 

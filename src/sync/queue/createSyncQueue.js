@@ -48,6 +48,11 @@ export default function createSyncQueue({ storage, clock, view, operations }) {
     return operations[type].getListKey?.(payload) ?? id;
   }
 
+  /** False for what the app queues by itself, such as a read receipt. */
+  function isUserAction({ type }) {
+    return !operations[type].isAutomatic;
+  }
+
   function isReadableItem(item) {
     return (
       Number.isInteger(item.sequence) &&
@@ -70,10 +75,12 @@ export default function createSyncQueue({ storage, clock, view, operations }) {
   function setItem(item) {
     const listKey = getListKey(item);
     itemsById.set(item.id, item);
-    idsByListKey.set(
-      listKey,
-      (idsByListKey.get(listKey) ?? new Set()).add(item.id),
-    );
+    if (isUserAction(item)) {
+      idsByListKey.set(
+        listKey,
+        (idsByListKey.get(listKey) ?? new Set()).add(item.id),
+      );
+    }
     if (hasItemFailed(item)) {
       failedIds.add(item.id);
       return "failed";
@@ -119,6 +126,7 @@ export default function createSyncQueue({ storage, clock, view, operations }) {
   return {
     state,
     getListKey,
+    isUserAction,
     getItem: (itemId) => itemsById.get(itemId),
     getItems: () => [...itemsById.values()],
     iterateItems: () => itemsById.values(),

@@ -5,6 +5,7 @@ import createLogger from "~/lib/createLogger";
 import { SECTIONS } from "~/storage/storageKeys";
 
 import { findStagedUri, getCachePath } from "./attachmentFiles";
+import buildUploadInput from "./buildUploadInput";
 
 const logger = createLogger("uploads");
 
@@ -12,21 +13,10 @@ const logger = createLogger("uploads");
 export default async function sendUpload(item, context) {
   const { adapters, network, storage, setProgress } = context;
   const { owner, attachment } = item.payload;
-  const {
-    id: attachmentId,
-    kind,
-    fileName,
-    contentType,
-    sizeBytes,
-  } = attachment;
+  const attachmentId = attachment.id;
 
   const request = await network.callFunction("createUploadUrl", {
-    attachmentId,
-    owner,
-    kind,
-    fileName,
-    contentType,
-    sizeBytes,
+    ...buildUploadInput(item.payload),
     ...(await readRetainedIds(storage, owner)),
   });
   const uri = findStagedUri(adapters.files, attachment);
