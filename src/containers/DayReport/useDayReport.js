@@ -5,9 +5,9 @@ import useCurrentUser from "~/hooks/useCurrentUser";
 import useDocuments from "~/hooks/useDocuments";
 import useNow from "~/hooks/useNow";
 import useTasksOfDay from "~/hooks/useTasksOfDay";
+import removeDuplicateIds from "~/lib/removeDuplicateIds";
 import buildDayReport from "~/lib/report/buildDayReport";
 import { isTrackInRange, spansMidnight } from "~/lib/report/getTravelOfDay";
-import removeDuplicateIds from "~/lib/report/removeDuplicateIds";
 import { hasStartedStatus } from "~/lib/report/summarizeTaskWork";
 import { getDayRange } from "~/lib/time";
 import {

@@ -1,6 +1,6 @@
 import { isAssignable } from "@crewline/functions/domain/tasks/assignees";
 
-import groupBy from "~/lib/report/groupBy";
+import groupBy from "~/lib/groupBy";
 
 /**
  * Splits a day's `tasks` into `rows` of `{ member, tasks }`, in the order of

@@ -2,7 +2,7 @@ import { isAssignable } from "@crewline/functions/domain/tasks/assignees";
 import { isTaskOpen } from "@crewline/functions/domain/tasks/statuses";
 import { getDistance } from "geolib";
 
-import groupBy from "~/lib/report/groupBy";
+import groupBy from "~/lib/groupBy";
 import { hasPin, hasTimeWindow } from "~/lib/tasks/dayRules";
 import { toDateKey } from "~/lib/time";
 

@@ -4,7 +4,7 @@ import {
 } from "@crewline/functions/domain/forms/answers";
 import { isMediaField } from "@crewline/functions/domain/forms/fieldTypes";
 
-import groupBy from "~/lib/report/groupBy";
+import groupBy from "~/lib/groupBy";
 import summarizeTaskWork from "~/lib/report/summarizeTaskWork";
 
 import { formatInstant, toMinutes } from "./formatCells";

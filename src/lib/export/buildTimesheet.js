@@ -1,4 +1,4 @@
-import groupBy from "~/lib/report/groupBy";
+import groupBy from "~/lib/groupBy";
 import summarizeWorkday, {
   isWorkdayEmpty,
 } from "~/lib/report/summarizeWorkday";

@@ -1,6 +1,6 @@
 import findTaskErrors from "@crewline/functions/domain/tasks/findTaskErrors";
 
-import groupBy from "~/lib/report/groupBy";
+import groupBy from "~/lib/groupBy";
 import { addDays, combineDateAndTime } from "~/lib/time";
 
 import findAssignee from "./findAssignee";

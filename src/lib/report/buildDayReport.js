@@ -1,7 +1,7 @@
+import groupBy from "~/lib/groupBy";
 import { compareTasks, selectTasksOfDay } from "~/lib/tasks/dayRules";
 import { getDayRange } from "~/lib/time";
 
-import groupBy from "./groupBy";
 import matchStopsToTasks from "./matchStopsToTasks";
 import summarizeTaskWork from "./summarizeTaskWork";
 import summarizeWorkday from "./summarizeWorkday";

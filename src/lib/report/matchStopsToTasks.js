@@ -1,10 +1,9 @@
 import { MAX_ON_SITE_DISTANCE_M } from "@crewline/functions/domain/tasks/assessArrival";
 
+import groupBy from "~/lib/groupBy";
 import { hasPin } from "~/lib/tasks/dayRules";
 import { MINUTE_MS } from "~/lib/time";
 import { getDistanceM } from "~/location/track/geometry";
-
-import groupBy from "./groupBy";
 
 const MAX_GAP_TO_VISIT_MS = 15 * MINUTE_MS;
 const MAX_GAP_TO_PLAN_MS = 240 * MINUTE_MS;

@@ -1,4 +1,4 @@
-import groupBy from "~/lib/report/groupBy";
+import groupBy from "~/lib/groupBy";
 import { HOUR_MS } from "~/lib/time";
 
 /** A status that is never changed stops counting after this long. */

@@ -1,6 +1,6 @@
 import { listFormAttachments } from "@crewline/functions/domain/forms/answers";
 
-import groupBy from "~/lib/report/groupBy";
+import groupBy from "~/lib/groupBy";
 
 function getHistoryKey({ event, taskId, userId, toStatus, note, nfcUid }) {
   if (event === "nfc") {
