@@ -1,4 +1,4 @@
-// Usage: npm run screenshots [-- FILTER] [--variant NAME]... [--state PATTERN]
+// Usage: npm run screenshots -- [SUBJECT]... [--variant NAME]... [--state PATTERN]
 import { randomUUID } from "node:crypto";
 import fs from "node:fs";
 import path from "node:path";
@@ -31,16 +31,12 @@ function parseOptions() {
     },
     allowPositionals: true,
   });
-  const [filter = ""] = positionals;
 
-  const subjects = fs
+  const allSubjects = fs
     .readdirSync(SCENE_DIRECTORY)
-    .map((fileName) => path.basename(fileName, ".mjs"))
-    .filter((subject) => subject.includes(filter));
-  if (subjects.length === 0) {
-    throw new CommandError(
-      `No file in dev/screenshots/scenes matches "${filter}".`,
-    );
+    .map((fileName) => path.basename(fileName, ".mjs"));
+  if (positionals.some((subject) => !allSubjects.includes(subject))) {
+    throw new CommandError(`SUBJECT must be one of ${allSubjects.join(", ")}.`);
   }
   if (values.variant.some((variantName) => !VARIANTS[variantName])) {
     throw new CommandError(
@@ -48,7 +44,7 @@ function parseOptions() {
     );
   }
   return {
-    subjects,
+    subjects: positionals.length > 0 ? positionals : allSubjects,
     variantNames: values.variant,
     statePattern: new RegExp(values.state),
   };
@@ -106,6 +102,7 @@ async function runScene({ browser, subject, variantNames, statePattern }) {
 
     return {
       ...phone,
+      login,
       ...createPageControls(phone),
       ...queryControls,
       async captureState(stateName) {

@@ -15,6 +15,19 @@ export default function createPageControls({ page }) {
         .filter({ visible: true })
         .last()
         .click(),
+    /** Closes every screen above home, then opens the route. */
+    resetToRoute: (name, params) =>
+      page.evaluate(
+        (route) => {
+          const { navigationRef } = globalThis.crewline;
+          const [homeRoute] =
+            navigationRef.getRootState().routes[0].state.routes;
+          const routes =
+            route.name === homeRoute.name ? [homeRoute] : [homeRoute, route];
+          navigationRef.reset({ routes });
+        },
+        { name, params },
+      ),
     scrollToTop: (testID) =>
       findById(testID).evaluate((element) => element.scrollIntoView()),
   };

@@ -40,11 +40,25 @@ function failListeners() {
 }
 
 function resumeListeners() {
-  const { network, subscribeToQuery, listeners } = globalThis.queryStall;
+  const { network, subscribeToQuery, listeners, hasFailed } =
+    globalThis.queryStall;
   network.subscribeToQuery = subscribeToQuery;
+  if (hasFailed) {
+    globalThis.crewline.services
+      .getUserScope()
+      .liveQueries.retryFailedQueries();
+    return;
+  }
   for (const listener of listeners) {
     listener.unsubscribe = subscribeToQuery(listener.query, listener.handlers);
   }
+}
+
+function haveQueriesSettled() {
+  const { statuses } = globalThis.crewline.services.getUserScope().liveQueries;
+  return Object.values(statuses.getState()).every((status) =>
+    ["confirmed", "denied"].includes(status),
+  );
 }
 
 /** Holds screens in their first-load and load-error states. */
@@ -56,8 +70,12 @@ export default function createQueryControls({ page, callAdapter, signIn }) {
     stallQueries,
     /** Every stalled query fails, and so does each later one. */
     failQueries: () => page.evaluate(failListeners),
-    /** Passes the stalled queries to the server. */
-    resumeQueries: () => page.evaluate(resumeListeners),
+
+    /** Passes the stalled queries to the server, and waits for their results. */
+    async resumeQueries() {
+      await page.evaluate(resumeListeners);
+      await page.waitForFunction(haveQueriesSettled);
+    },
 
     async signInWithStalledQueries(login) {
       // The stores open their listeners once the app is in the foreground.

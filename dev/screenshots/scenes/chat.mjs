@@ -1,96 +1,96 @@
+import captureLoadStates from "../captureLoadStates.mjs";
+
 const LONG_TEXT =
   "The roof hatch sticks. Lift the handle, push with your shoulder, and wedge it open: it locks from the inside. 🙂\nשלום, المفتاح عند الحارس";
+const UPLOAD_TIMEOUT_MS = 120_000;
 
-function createChatControls({ page }) {
-  const getVisible = (testId) =>
-    page.getByTestId(testId).filter({ visible: true });
-  const findText = (text) =>
-    page.getByText(text).filter({ visible: true }).last();
-
-  return {
-    getVisible,
-    findText,
-    async sendText(text) {
-      await getVisible("message-input").fill(text);
-      await getVisible("send-message").click();
-      await getVisible("record-voice").waitFor();
-    },
-    async attachFrom(source) {
-      await getVisible("attach-file").click();
-      await getVisible(`attach-${source}`).click();
-      await getVisible("draft-files").waitFor();
-    },
-  };
+async function attachFrom({ findById, pressControl }, source) {
+  await pressControl(`attach-${source}`);
+  await findById("draft-files").waitFor();
 }
 
-async function captureEmployee(phone) {
-  const { page, captureState } = phone;
-  const { getVisible, findText, sendText, attachFrom } =
-    createChatControls(phone);
-
-  await getVisible("chat-shortcut").click();
-  await findText("Urgent").waitFor();
+async function captureOfflineThread(phone) {
+  const { captureState, findById, findByText, pressControl } = phone;
+  await phone.resetToRoute("Inbox", { isTopLevel: true });
+  await findByText("Urgent").waitFor();
   await captureState("employee-inbox");
 
-  await findText(/Gas smell/).click();
-  await findText("(617) 555-0142").waitFor();
+  await findByText(/Gas smell/).click();
+  await findByText("(617) 555-0142").waitFor();
   await phone.setOnline(false);
-  await sendText("Turning around now.");
+  await findById("message-input").fill("Turning around now.");
+  await pressControl("send-message");
+  await findById("record-voice").waitFor();
   await captureState("thread-offline");
-  await phone.setOnline(true);
 
-  await getVisible("record-voice").click();
-  await findText("0:02").waitFor();
-  await page.getByRole("button", { name: "Stop and attach" }).click();
-  await getVisible("send-message").click();
-  await attachFrom("takePhoto");
+  await findByText("Turning around now.").click();
+  await findByText("Delete message").click();
+  await captureState("delete-message");
+  await pressControl("confirm-dialog-cancel");
+  await phone.setOnline(true);
+}
+
+async function captureAttachments(phone) {
+  const { captureState, findById, findByText, pressControl } = phone;
+  await pressControl("record-voice");
+  await findByText(/^0:0[2-9]$|^0:[1-5]\d$/).waitFor();
+  await phone.pressButton("Stop and attach");
+  await pressControl("send-message");
+
+  await pressControl("attach-file");
+  await captureState("attach");
+  await attachFrom(phone, "takePhoto");
   await phone.callAdapter("media", "queueFile", {
     name: "Rooftop unit wiring diagram.pdf",
     mimeType: "application/pdf",
     sizeBytes: 240_000,
   });
-  await attachFrom("pickFile");
-  await getVisible("message-input").fill(LONG_TEXT);
-  await getVisible("urgent-switch").click();
+  await pressControl("attach-file");
+  await attachFrom(phone, "pickFile");
+  await findById("message-input").fill(LONG_TEXT);
+  await pressControl("urgent-switch");
   await captureState("draft");
 
-  await getVisible("send-message").click();
-  await findText(/^Uploaded/).waitFor();
+  await pressControl("send-message");
+  await findByText(/^Uploaded/).waitFor({ timeout: UPLOAD_TIMEOUT_MS });
   await captureState("attachments");
-
-  await phone.navigate("Settings");
-  await getVisible("notification-settings").evaluate((card) =>
-    card.scrollIntoView(),
-  );
-  await captureState("settings");
 }
 
 async function captureDispatcher(phone) {
-  const { captureState } = phone;
-  const { getVisible, findText } = createChatControls(phone);
-
-  await getVisible("chat-shortcut").click();
-  await findText(/roof hatch sticks/).waitFor();
+  const { captureState, findById, findByText, pressControl } = phone;
+  await findByText(/roof hatch sticks/).waitFor();
   await captureState("dispatcher-inbox");
 
-  await findText(/tag by the chiller/).click();
-  await getVisible("thread-task").waitFor();
+  await findByText(/tag by the chiller/).click();
+  await findById("thread-task").waitFor();
   await captureState("task-thread");
-  await getVisible("bubble-text").click();
-  await findText("Flag as urgent").waitFor();
+  await pressControl("bubble-text");
+  await findByText("Flag as urgent").waitFor();
   await captureState("message-options");
-  await findText("Flag as urgent").click();
-  await getVisible("go-back").click();
+  await findByText("Flag as urgent").click();
+  await pressControl("go-back");
 
-  await getVisible("inbox-search").fill("nobody");
+  await findById("inbox-search").fill("nobody");
   await captureState("no-match");
-  await getVisible("inbox-search").fill("lena");
-  await findText("Start a conversation").click();
-  await findText("No messages yet").waitFor();
+  await pressControl("new-message");
+  await captureState("new-message");
+  await pressControl(/^recipient-lena/);
+  await findByText("No messages yet").waitFor();
   await captureState("empty-thread");
 }
 
 export default async function captureChat({ openPhone }) {
-  await captureEmployee(await openPhone("employee"));
-  await captureDispatcher(await openPhone("dispatcher"));
+  const phone = await openPhone("employee", { areQueriesStalled: true });
+  await captureLoadStates(phone, {
+    thread: ["Thread", { employeeId: phone.login.id }],
+  });
+  await captureOfflineThread(phone);
+  await captureAttachments(phone);
+  await phone.close();
+
+  const dispatcher = await openPhone("dispatcher", { areQueriesStalled: true });
+  await captureLoadStates(dispatcher, {
+    inbox: ["Inbox", { isTopLevel: true }],
+  });
+  await captureDispatcher(dispatcher);
 }

@@ -1,93 +1,98 @@
+import captureLoadStates from "../captureLoadStates.mjs";
+import { LONG_ADDRESS } from "../editDocuments.mjs";
+
+/** Changes a permission as the system settings would, while the app is in the background. */
+async function setPermission({ callAdapter }, name, status) {
+  await callAdapter("appState", "setActive", false);
+  await callAdapter("permissions", "setStatus", name, status);
+  await callAdapter("appState", "setActive", true);
+}
+
+async function captureMapSearch(phone) {
+  const { captureState, findById, findByText } = phone;
+  await phone.resetToRoute("Map", { isTopLevel: true });
+  await findById("map-show-all").waitFor();
+  await captureState("map");
+
+  await findById("map-search").fill("rooftop");
+  await findById("map-search-results")
+    .getByText(/rooftop/)
+    .click();
+  await captureState("map-task");
+  await phone.pressControl("pin-card-close");
+
+  await findById("map-search").fill("prospect");
+  await findByText(/Prospect St, Cambridge, MA/).waitFor();
+  await captureState("map-search");
+  await findById("map-search").fill("zzyzx");
+  await findByText(/^No address matches/).waitFor();
+  await captureState("map-no-match");
+  await findById("map-search").fill("");
+}
+
+async function captureMarkedPoints(phone) {
+  const { captureState, findById, pressControl } = phone;
+  await phone.setOnline(false);
+  await pressControl("map-mark-position");
+  await pressControl("point-save");
+  await findById("point-note").fill("Park behind the building.");
+  await captureState("map-point-editor");
+  await findById("point-label").fill(LONG_ADDRESS);
+  await pressControl("point-save");
+  await findById("point-delete").waitFor();
+  await captureState("map-point-offline");
+  await phone.setOnline(true);
+
+  await pressControl("point-delete");
+  await captureState("map-point-delete");
+  await pressControl("confirm-dialog-cancel");
+  await pressControl("map-point-list");
+  await findById("point-list").waitFor();
+  await captureState("map-point-list");
+}
+
 async function captureStatus(phone) {
-  const { page } = phone;
-  await phone.navigate("Status");
-  await page
-    .getByTestId("status-today")
+  const { captureState, findById, pressControl } = phone;
+  await phone.resetToRoute("Status", { isTopLevel: true });
+  await findById("status-today")
     .getByText(/\d:\d\d/)
     .first()
     .waitFor();
-  await phone.captureState("status");
+  await captureState("status");
 
   await phone.setOnline(false);
-  await setLocationPermission(phone, "denied");
-  await page.getByTestId("status-button-Lunch").click();
-  await page.getByTestId("permission-prompt-foreground").waitFor();
-  await phone.captureState("permission-prompt");
-  await page.getByTestId("permission-decline").click();
-  await phone.captureState("status-offline-no-location");
+  await setPermission(phone, "foregroundLocation", "denied");
+  await findById("location-banner").waitFor();
+  await pressControl("status-button-Lunch");
+  await findById("permission-prompt-foreground").waitFor();
+  await captureState("permission-prompt");
+  await pressControl("permission-decline");
+  await captureState("status-offline-no-location");
   await phone.setOnline(true);
-}
 
-async function captureMap(phone) {
-  const { page } = phone;
-  await phone.navigate("Map");
-  await page.getByTestId("map-show-all").waitFor();
-  await phone.captureState("map");
-
-  await page.getByTestId("map-search").fill("rooftop");
-  await page
-    .getByTestId("map-search-results")
-    .getByText(/rooftop/)
-    .click();
-  await phone.captureState("map-task");
-
-  await page.getByTestId("map-search").fill("prospect");
-  await page
-    .getByText(/Prospect St, Cambridge, MA/)
-    .first()
-    .waitFor();
-  await phone.captureState("map-search");
-  await page.getByTestId("map-search").fill("");
-  await page
-    .getByTestId("map")
-    .click({ position: { x: 90, y: 150 }, delay: 900 });
-  await page.getByTestId("point-label").fill("Side gate");
-  await page.getByTestId("point-note").fill("Park behind the building.");
-  await phone.captureState("map-point-editor");
-  await page.getByTestId("point-save").click();
-  await page.getByTestId("point-delete").waitFor();
-  await phone.captureState("map-point");
-
-  await page.getByTestId("map-point-list").click();
-  await page.getByTestId("point-list").waitFor();
-  await phone.captureState("map-point-list");
+  await phone.resetToRoute("Map", { isTopLevel: true });
+  await captureState("map-no-location");
 }
 
 async function captureLocationSettings(phone) {
   await phone.callAdapter("location", "setApproximate", true);
-  await phone.callAdapter(
-    "permissions",
-    "setStatus",
-    "backgroundLocation",
-    "denied",
-  );
-  await setLocationPermission(phone, "granted");
-  await phone.navigate("Settings");
-  await phone.page.getByTestId("location-remedy-precision").waitFor();
+  await setPermission(phone, "backgroundLocation", "denied");
+  await setPermission(phone, "foregroundLocation", "granted");
+  await phone.resetToRoute("Settings", { isTopLevel: true });
+  await phone.findById("location-remedy-precision").waitFor();
+  await phone.scrollToTop("location-access");
   await phone.captureState("location-settings");
 }
 
-/** Changes the permission as the system settings would, while the app is in the background. */
-async function setLocationPermission(phone, status) {
-  await phone.callAdapter("appState", "setActive", false);
-  await phone.callAdapter(
-    "permissions",
-    "setStatus",
-    "foregroundLocation",
-    status,
-  );
-  await phone.callAdapter("appState", "setActive", true);
-}
-
 export default async function captureField({ openPhone }) {
-  for (const captureScreens of [
-    captureMap,
-    captureStatus,
-    captureLocationSettings,
-  ]) {
-    const phone = await openPhone("employee");
-    await setLocationPermission(phone, "granted");
-    await captureScreens(phone);
-    await phone.close();
-  }
+  const phone = await openPhone("employee", { areQueriesStalled: true });
+  await captureLoadStates(phone, {
+    map: ["Map", { isTopLevel: true }],
+    status: ["Status", { isTopLevel: true }],
+  });
+
+  await captureMapSearch(phone);
+  await captureMarkedPoints(phone);
+  await captureStatus(phone);
+  await captureLocationSettings(phone);
 }

@@ -1,32 +1,11 @@
-function findTaskId(page, title) {
-  return page.evaluate(async (taskTitle) => {
-    const { getUser, network } = globalThis.crewline.services.getUserScope();
-    const { companyId, id } = getUser();
-    const [task] = await network.fetchDocuments({
-      collection: "tasks",
-      where: [
-        ["companyId", "==", companyId],
-        ["assigneeId", "==", id],
-        ["title", "==", taskTitle],
-      ],
-    });
-    return task.id;
-  }, title);
-}
+import captureLoadStates from "../captureLoadStates.mjs";
+import { findTaskId, updateDocument } from "../editDocuments.mjs";
 
-export default async function captureForms({ openPhone }) {
-  const phone = await openPhone("employee");
-  const { page, callAdapter, captureState } = phone;
-  const pressButton = (name) =>
-    page.getByRole("button", { name }).filter({ visible: true }).last().click();
-  const scrollToField = (key) =>
-    page
-      .getByTestId(`form-field-${key}`)
-      .evaluate((card) => card.scrollIntoView());
-  const taskId = await findTaskId(page, "Inspect rooftop unit");
+const UPLOAD_TIMEOUT_MS = 120_000;
 
-  await phone.navigate("FormFill", { taskId });
-  await page.getByText("0 of 4 required").waitFor();
+async function captureAnswers(phone) {
+  const { page, captureState, findByText, pressButton } = phone;
+  await findByText("0 of 4 required").waitFor();
   await captureState("blank");
 
   await page.getByRole("textbox", { name: "Supply air" }).fill("13.5");
@@ -36,38 +15,44 @@ export default async function captureForms({ openPhone }) {
       globalThis.crewline.adapters.files.pauseUploads();
   });
   await pressButton("Record video");
-  await page.getByText(/^Uploading/).waitFor();
+  await findByText(/^Uploading/).waitFor();
   await pressButton("Submit");
-  await page.getByText("Choose one to submit.").waitFor();
+  await findByText("Choose one to submit.").waitFor();
   await captureState("missing-answer");
   await page.evaluate(() => globalThis.resumeUploads());
-
   await page.getByRole("radio", { name: "Worn" }).click();
+
+  await pressButton("Delete draft");
+  await captureState("delete-draft");
+  await pressButton("Cancel");
+}
+
+async function captureAttachments(phone) {
+  const { page, callAdapter, captureState, findById, findByText, pressButton } =
+    phone;
+  const waitForUpload = (key) =>
+    findById(`form-field-${key}`)
+      .getByText(/^Uploaded/)
+      .waitFor({ timeout: UPLOAD_TIMEOUT_MS });
+
   await pressButton("Record audio");
-  await page.getByText("0:02").last().waitFor();
+  await findByText(/^0:0[2-9]$|^0:[1-5]\d$/).waitFor();
   await captureState("recording");
   await pressButton("Stop and attach");
-  await page
-    .getByText(/^Uploaded/)
-    .nth(1)
-    .waitFor();
+  await waitForUpload("voiceNote");
 
   await pressButton("Take photo");
-  await page
-    .getByText(/^Uploaded/)
-    .nth(2)
-    .waitFor();
+  await waitForUpload("photo");
   await callAdapter("files", "failNextUploads", 5);
   await pressButton("Take photo");
-  await page.getByText("Upload failed").waitFor({ timeout: 90_000 });
+  await findByText("Upload failed").waitFor({ timeout: UPLOAD_TIMEOUT_MS });
   await callAdapter("media", "queueFile", { sizeBytes: 51 * 1024 * 1024 });
   await pressButton("Choose file");
-  await scrollToField("voiceNote");
+  await phone.scrollToTop("form-field-voiceNote");
   await captureState("attachments");
   await pressButton(/^Retry the upload/);
 
-  await page
-    .getByTestId("form-field-photo")
+  await findById("form-field-photo")
     .getByRole("button", { name: /^Open/ })
     .first()
     .click();
@@ -79,25 +64,53 @@ export default async function captureForms({ openPhone }) {
     canAskAgain: false,
   });
   await pressButton("Take photo");
-  await page.getByText("Allow the camera").waitFor();
+  await findByText("Allow the camera").waitFor();
   await captureState("camera-denied");
   await pressButton("Cancel");
+}
 
+async function captureSubmission(phone, taskId) {
+  const { page, callAdapter, captureState, findByText, pressButton } = phone;
   await phone.setOnline(false);
   await pressButton("Scan tag");
   await callAdapter("nfc", "presentTag", "04FFEEDDCCBBAA");
-  await page.getByText("Not this task's tag").waitFor();
-  await page.getByTestId("nfc-close").click();
-  await page
-    .getByRole("textbox", { name: "Remarks" })
-    .fill("The belt squeals at start-up. Replace it on the next visit.");
+  await findByText("Not this task's tag").waitFor();
+  await phone.pressControl("nfc-close");
+  await callAdapter("keyValueStorage", "fillStorage");
+  const remarks = page.getByRole("textbox", { name: "Remarks" });
+  await remarks.fill("The belt squeals at start-up.");
+  await findByText(/^Your latest answers aren't saved/).waitFor();
+  await captureState("draft-not-saved");
+  await callAdapter("keyValueStorage", "freeStorage");
+  await remarks.fill(
+    "The belt squeals at start-up. Replace it on the next visit.",
+  );
+  await findByText(/Draft saved/).waitFor();
   await captureState("offline");
-  await pressButton("Submit");
-  await page.getByText("Form submitted").waitFor();
-  await phone.navigate("FormFill", { taskId });
-  await page.getByTestId("submitted-form").waitFor();
-  await captureState("submitted");
 
-  await phone.navigate("FormFill", { taskId: "missing" });
-  await captureState("not-downloaded");
+  await pressButton("Submit");
+  await page.getByTestId("form-fill").waitFor({ state: "detached" });
+  await phone.navigate("FormFill", { taskId });
+  await phone.findById("submitted-form").waitFor();
+  await captureState("submitted");
+  await phone.setOnline(true);
+}
+
+async function captureUnavailableForm(phone) {
+  const taskId = await findTaskId(phone.login, "Recalibrate thermostats");
+  await updateDocument(`tasks/${taskId}`, { status: "cancelled" });
+  await phone.resetToRoute("FormFill", { taskId });
+  await phone.findByText(/^The task is closed/).waitFor();
+  await phone.captureState("task-closed");
+}
+
+export default async function captureForms({ openPhone }) {
+  const phone = await openPhone("employee", { areQueriesStalled: true });
+  const taskId = await findTaskId(phone.login, "Inspect rooftop unit");
+  await captureLoadStates(phone, { form: ["FormFill", { taskId }] });
+
+  await captureAnswers(phone);
+  await captureAttachments(phone);
+  await captureSubmission(phone, taskId);
+  await captureUnavailableForm(phone);
 }

@@ -1,42 +1,54 @@
-async function captureSideMenu({ page, captureState }, role) {
-  await page.getByTestId("open-menu").click();
-  await page
-    .getByTestId("sync-indicator")
-    .getByText("Synced", { exact: true })
+import { updateDocument } from "../editDocuments.mjs";
+
+async function captureSideMenu(phone, stateName) {
+  await phone.pressControl("open-menu");
+  await phone
+    .findById("sync-indicator")
+    .getByText(/^Synced$/)
     .waitFor();
-  await captureState(`side-menu-${role}`);
+  await phone.captureState(stateName);
 }
 
-function deactivateUser({ page }, userId) {
-  return page.evaluate(
-    (id) =>
-      globalThis.crewline.services
-        .getUserScope()
-        .stores.admin.getState()
-        .setUserActive(id, false),
-    userId,
-  );
+async function captureLongNames(phone) {
+  const { id, companyId } = phone.login;
+  await updateDocument(`companies/${companyId}`, {
+    name: "Northside Heating, Ventilation and Air Conditioning Services",
+  });
+  await updateDocument(`users/${id}`, {
+    name: "María Guadalupe Fernández de la Torre-Villanueva",
+  });
+  await phone.findByText(/^María/).waitFor();
+  await phone.captureState("side-menu-long");
+}
+
+/** Task detail throws when its route has no params. */
+async function captureCrash(phone) {
+  const errorCount = phone.errors.length;
+  await phone.resetToRoute("TaskDetail");
+  await phone.findById("crash-screen").waitFor();
+  await phone.captureState("crash");
+  await phone.pressButton("Retry");
+  await phone.findById("tasks-screen").waitFor();
+  // The errors that the crash logs are expected.
+  phone.errors.splice(errorCount);
 }
 
 export default async function captureShell({ openPhone }) {
-  const dispatcherPhone = await openPhone("dispatcher");
-  await captureSideMenu(dispatcherPhone, "dispatcher");
-  await dispatcherPhone.close();
-
-  const adminPhone = await openPhone("admin");
-  await captureSideMenu(adminPhone, "admin");
+  for (const role of ["dispatcher", "admin"]) {
+    const phone = await openPhone(role);
+    await captureSideMenu(phone, `side-menu-${role}`);
+    await phone.close();
+  }
 
   const phone = await openPhone("employee");
-  const { page, captureState } = phone;
-  await captureSideMenu(phone, "employee");
-  await page.getByTestId("menu-sign-out").click();
-  await page.getByTestId("confirm-dialog").waitFor();
-  await captureState("sign-out");
+  await captureSideMenu(phone, "side-menu-employee");
+  await captureLongNames(phone);
+  await phone.pressControl("menu-sign-out");
+  await phone.captureState("sign-out");
+  await phone.pressControl("confirm-dialog-cancel");
+  await captureCrash(phone);
 
-  const userId = await page.evaluate(
-    () => globalThis.crewline.services.getUserScope().getUser().id,
-  );
-  await deactivateUser(adminPhone, userId);
-  await page.getByTestId("not-enabled-screen").waitFor();
-  await captureState("not-enabled");
+  await updateDocument(`users/${phone.login.id}`, { active: false });
+  await phone.findById("not-enabled-screen").waitFor();
+  await phone.captureState("not-enabled");
 }

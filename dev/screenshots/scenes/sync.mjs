@@ -21,8 +21,7 @@ function queueRefusedItem(page) {
   });
 }
 
-export default async function captureSync({ openPhone }) {
-  const phone = await openPhone("employee");
+async function captureQueue(phone) {
   const { page } = phone;
 
   await phone.navigate("Sync");
@@ -50,11 +49,28 @@ export default async function captureSync({ openPhone }) {
   await phone.setOnline(true);
   await page.getByTestId("failed-item").waitFor({ timeout: 90_000 });
   await phone.captureState("failed");
+}
 
-  await phone.navigate("Settings");
-  await page.getByTestId("clear-cache").waitFor();
-  await phone.captureState("settings");
-  await page.getByTestId("clear-cache").click();
-  await page.getByTestId("freed-bytes").waitFor();
-  await phone.captureState("cache-cleared");
+async function captureSettings(phone) {
+  const { captureState, findById, pressControl } = phone;
+  await phone.resetToRoute("Settings", { isTopLevel: true });
+  await findById("clear-cache").waitFor();
+  await captureState("settings");
+  await phone.scrollToTop("notification-settings");
+  await captureState("settings-notifications");
+  await pressControl("clear-cache");
+  await findById("freed-bytes").waitFor();
+  await phone.scrollToTop("freed-bytes");
+  await captureState("cache-cleared");
+  await pressControl("open-password-dialog");
+  await captureState("password");
+  await phone.pressButton("Cancel");
+  await pressControl("settings-sign-out");
+  await captureState("sign-out-unsent");
+}
+
+export default async function captureSync({ openPhone }) {
+  const phone = await openPhone("employee");
+  await captureQueue(phone);
+  await captureSettings(phone);
 }

@@ -1,74 +1,110 @@
 import { TAGS } from "../../seed/tags.mjs";
+import captureLoadStates from "../captureLoadStates.mjs";
+import {
+  findTaskId,
+  LONG_ADDRESS,
+  LONG_TITLE,
+  updateDocument,
+} from "../editDocuments.mjs";
 
 const WRONG_TAG_UID = "04112233445566";
 
-function findVisible(phone, testID) {
-  return phone.page.getByTestId(testID).filter({ visible: true });
-}
-
 async function openTask(phone, title) {
-  await phone.page.getByTestId("task-list").getByText(title).click();
-  await findVisible(phone, "task-detail").waitFor();
+  const taskId = await findTaskId(phone.login, title);
+  await phone.resetToRoute("TaskDetail", { taskId });
+  await phone.findById("history-entry").waitFor();
+  return taskId;
 }
 
 async function captureList(phone) {
-  await phone.page.getByText("Inspect rooftop unit").waitFor();
-  await phone.captureState("today");
-  await phone.page
+  const { page, captureState, findByText, pressControl, pressButton } = phone;
+  await phone.resetToRoute("Tasks");
+  await findByText("Inspect rooftop unit").waitFor();
+  await captureState("today");
+  await page
     .getByTestId(/^gantt-bar-/)
     .nth(2)
     .click();
-  await phone.captureState("bar-selected");
-  await findVisible(phone, "choose-date").click();
-  await phone.captureState("date-picker");
-  await findVisible(phone, "date-picker").getByText("Cancel").click();
+  await captureState("bar-selected");
+  await pressControl("choose-date");
+  await captureState("date-picker");
+  await pressButton("Cancel");
 }
 
 async function captureScan(phone) {
-  const { page } = phone;
+  const { callAdapter, captureState, findById, findByText, pressControl } =
+    phone;
   await openTask(phone, "Inspect rooftop unit");
-  await page.getByTestId("history-entry").first().waitFor();
-  await phone.captureState("detail");
-  await page.getByTestId("next-step").click();
-  await page.getByText("Hold phone to tag").waitFor();
-  await phone.captureState("scan-waiting");
-  await phone.callAdapter("nfc", "presentTag", WRONG_TAG_UID);
-  await page.getByText("Wrong tag", { exact: true }).waitFor();
-  await phone.captureState("scan-mismatch");
-  await phone.callAdapter("nfc", "setStatus", "disabled");
-  await page.getByText("Scan again").click();
-  await page.getByText("NFC is off").waitFor();
-  await phone.captureState("scan-off");
-  await page.getByTestId("nfc-ask-dispatcher").click();
-  await page.getByTestId("problem-send").waitFor();
-  await phone.captureState("problem");
+  await captureState("detail");
+  await pressControl("next-step");
+  await findByText("Hold phone to tag").waitFor();
+  await captureState("scan-waiting");
+  await callAdapter("nfc", "presentTag", WRONG_TAG_UID);
+  await findByText(/^Wrong tag$/).waitFor();
+  await captureState("scan-mismatch");
+  await callAdapter("nfc", "setStatus", "disabled");
+  await findByText("Scan again").click();
+  await findByText("NFC is off").waitFor();
+  await captureState("scan-off");
+  await callAdapter("nfc", "setStatus", "ready");
+  await pressControl("nfc-ask-dispatcher");
+  await findById("problem-send").waitFor();
+  await captureState("problem");
   await phone.setOnline(false);
-  await page.getByTestId("problem-send").click();
-  await page.getByTestId("next-step").click();
-  await page.getByTestId("stepper-in_progress").waitFor();
-  await page.getByTestId("report-problem").scrollIntoViewIfNeeded();
-  await phone.captureState("history-offline");
+  await pressControl("problem-send");
+  await pressControl("next-step");
+  await findById("stepper-in_progress").waitFor();
+  await phone.scrollToTop("task-history");
+  await captureState("history-offline");
+  await pressControl("go-back");
+  await pressControl("filter-in_progress");
+  await captureState("list-offline");
   await phone.setOnline(true);
-  await findVisible(phone, "go-back").click();
 }
 
-async function captureOtherTasks(phone) {
+async function captureOnSiteStart(phone) {
+  const { captureState, findByText, pressControl } = phone;
   await openTask(phone, "Boiler pressure check");
-  await phone.captureState("detail-accepted");
-  await phone.callAdapter("nfc", "setStatus", "ready");
-  await findVisible(phone, "already-on-site").click();
-  await phone.captureState("scan-required");
-  await findVisible(phone, "confirm-dialog-confirm").click();
-  await phone.page.getByText("Hold phone to tag").waitFor();
+  await captureState("detail-accepted");
+  await pressControl("already-on-site");
+  await captureState("scan-required");
+  await pressControl("confirm-dialog-confirm");
+  await findByText("Hold phone to tag").waitFor();
   await phone.callAdapter("nfc", "presentTag", TAGS.boilerRoom.uid);
-  await phone.page.getByText("Tag matches").waitFor();
-  await phone.captureState("scan-match");
-  await findVisible(phone, "nfc-close").click();
-  await findVisible(phone, "go-back").click();
+  await findByText("Tag matches").waitFor();
+  await captureState("scan-match");
+  await pressControl("nfc-close");
+  await pressControl("next-step");
+  await captureState("finish-dialog");
+  await pressControl("confirm-dialog-cancel");
+
   await openTask(phone, "Replace air filters");
-  await phone.page.getByTestId("task-answers").waitFor();
-  await phone.captureState("detail-done");
-  await findVisible(phone, "go-back").click();
+  await phone.findById("task-answers").waitFor();
+  await captureState("detail-done");
+}
+
+async function captureChangedTask(phone) {
+  const { captureState, findById, findByText, pressControl } = phone;
+  const taskId = await openTask(phone, "Recalibrate thermostats");
+  const updateTask = (fields) => updateDocument(`tasks/${taskId}`, fields);
+
+  await updateTask({ title: LONG_TITLE, address: LONG_ADDRESS });
+  await findByText(LONG_ADDRESS).waitFor();
+  await captureState("detail-long");
+  await updateTask({ status: "cancelled" });
+  await findById("stepper-cancelled").waitFor();
+  await captureState("detail-cancelled");
+  await pressControl("go-back");
+  await pressControl("filter-cancelled");
+  await captureState("list-long");
+
+  await updateTask({ assigneeId: null });
+  await findByText("No tasks match this filter").waitFor();
+  await captureState("no-match");
+  await phone.navigate("TaskDetail", { taskId });
+  await findByText("This task is no longer yours").waitFor();
+  await captureState("detail-reassigned");
+  await pressControl("go-back");
 }
 
 /** The demo has tasks up to two days from today, so one end of the week has none. */
@@ -79,30 +115,34 @@ async function captureEmptyDay(phone) {
   );
   const todayIndex = labels.findIndex((label) => label.startsWith("Today"));
   await (todayIndex < 3 ? days.last() : days.first()).click();
-  await phone.page.getByText("No tasks assigned for this day.").waitFor();
+  await phone.findByText("No tasks assigned for this day.").waitFor();
   await phone.captureState("empty");
 }
 
 async function captureDispatcherDetail(phone) {
-  await phone.page.getByText("Tom Berg", { exact: true }).click();
-  await phone.page
-    .getByTestId(/^task-card-/)
-    .getByText("Service chiller")
-    .click();
-  await phone.page.getByTestId("history-entry").first().waitFor();
-  await phone.captureState("dispatcher-detail");
-  await phone.page.getByTestId("history-entry").last().scrollIntoViewIfNeeded();
-  await phone.captureState("dispatcher-history");
-  await findVisible(phone, "open-in-map").click();
-  await findVisible(phone, "pin-card").waitFor();
-  await phone.captureState("dispatcher-map");
+  const { captureState, findById, pressControl } = phone;
+  await openTask(phone, "Service chiller");
+  await captureState("dispatcher-detail");
+  await phone.scrollToTop("task-history");
+  await captureState("dispatcher-history");
+  await pressControl("open-in-map");
+  await findById("pin-card").waitFor();
+  await captureState("dispatcher-map");
+  await phone.close();
 }
 
 export default async function captureTasks({ openPhone }) {
-  const phone = await openPhone("employee");
+  const phone = await openPhone("employee", { areQueriesStalled: true });
+  const taskId = await findTaskId(phone.login, "Inspect rooftop unit");
+  await captureLoadStates(phone, {
+    list: ["Tasks"],
+    detail: ["TaskDetail", { taskId }],
+  });
+
   await captureList(phone);
   await captureScan(phone);
-  await captureOtherTasks(phone);
+  await captureOnSiteStart(phone);
+  await captureChangedTask(phone);
   await captureEmptyDay(phone);
   await phone.close();
   await captureDispatcherDetail(await openPhone("dispatcher"));

@@ -1,5 +1,7 @@
 import { computeDestinationPoint } from "geolib";
 
+import captureLoadStates from "../captureLoadStates.mjs";
+
 const MINUTE_MS = 60_000;
 const FIX_INTERVAL_S = 10;
 
@@ -27,32 +29,25 @@ async function playLegs({ callAdapter }, legs) {
   await callAdapter("location", "playRoute", fixes);
 }
 
-function createControls({ page }) {
-  const findVisible = (testID) =>
-    page.getByTestId(testID).filter({ visible: true }).first();
-  return { findVisible, pressControl: (testID) => findVisible(testID).click() };
-}
-
 async function capturePastTracks(phone) {
-  const { findVisible, pressControl } = createControls(phone);
-  await phone.navigate("Tracks");
-  await findVisible(/^track-row-/).waitFor();
+  const { findById, pressControl } = phone;
+  await phone.resetToRoute("Tracks", { isTopLevel: true });
+  await findById(/^track-row-/).waitFor();
   await phone.captureState("idle");
 
   await pressControl(/^track-row-/);
-  await findVisible("stop-row-1").waitFor();
+  await findById("stop-row-1").waitFor();
   await phone.captureState("map");
   await pressControl("stop-row-2");
-  await findVisible("stop-card").waitFor();
+  await findById("stop-card").waitFor();
   await phone.captureState("map-stop");
   await pressControl("go-back");
 }
 
 async function captureRecording(phone) {
-  const { page, callAdapter, captureState } = phone;
-  const { findVisible, pressControl } = createControls(phone);
+  const { page, callAdapter, captureState, findById, pressControl } = phone;
   await pressControl("start-recording");
-  await findVisible("live-card").waitFor();
+  await findById("live-card").waitFor();
   await playLegs(phone, [
     { minutes: 4, bearingDegrees: 80, speedMps: 6 },
     { minutes: 12 },
@@ -81,7 +76,7 @@ async function captureRecording(phone) {
     { canAskAgain: false },
   );
   await pressControl("resume-recording");
-  await findVisible("stop-recording").waitFor();
+  await findById("stop-recording").waitFor();
   await playLegs(phone, [
     { minutes: 3, bearingDegrees: 350, speedMps: 5 },
     { minutes: 6 },
@@ -89,10 +84,9 @@ async function captureRecording(phone) {
   await captureState("foreground-only");
 
   await pressControl("view-live-track");
-  await findVisible("gap-row").waitFor();
+  await findById("gap-row").waitFor();
   await captureState("map-live");
-  await pressControl("go-back");
-  await pressControl("go-back");
+  await phone.resetToRoute("Tasks");
   await captureState("bar");
   await pressControl("open-menu");
   await captureState("menu");
@@ -100,12 +94,12 @@ async function captureRecording(phone) {
 }
 
 async function captureStopping(phone) {
-  const { findVisible, pressControl } = createControls(phone);
+  const { findById, pressControl } = phone;
   await phone.setOnline(false);
   await pressControl("stop-recording");
   await phone.captureState("stop-dialog");
   await pressControl("confirm-dialog-confirm");
-  await findVisible("start-recording").waitFor();
+  await findById("start-recording").waitFor();
   await phone.captureState("saved-offline");
 
   await pressControl("start-recording");
@@ -114,30 +108,41 @@ async function captureStopping(phone) {
   await phone.captureState("location-off");
 }
 
-export default async function captureTracks({ openPhone }) {
-  const phone = await openPhone("employee");
-  await capturePastTracks(phone);
-  await captureRecording(phone);
-
-  const userId = await phone.page.evaluate(
-    () => globalThis.crewline.services.getUserScope().getUser().id,
-  );
-  const dispatcher = await openPhone("dispatcher");
-  const { findVisible, pressControl } = createControls(dispatcher);
+async function captureDispatcher(dispatcher, { phone, logins }) {
+  const { captureState, findById, findByText, pressControl } = dispatcher;
+  // The recorder publishes every two minutes.
+  await playLegs(phone, [{ minutes: 3 }]);
   await dispatcher.callAdapter(
     "clock",
     "setNow",
     await phone.callAdapter("clock", "getNow"),
   );
-  await dispatcher.navigate("Tracks", { userId });
-  await findVisible(/^track-row-/).waitFor();
-  await dispatcher.captureState("dispatcher-list");
+  await dispatcher.navigate("Tracks", { userId: phone.login.id });
+  await findById(/^track-row-/).waitFor();
+  await captureState("dispatcher-list");
   await pressControl(/^track-row-/);
-  await findVisible("stop-row-2").waitFor();
-  await dispatcher.captureState("dispatcher-live");
-  await dispatcher.navigate("TrackMap", { trackId: "missing" });
-  await dispatcher.page.getByText("Track not found").waitFor();
-  await dispatcher.captureState("not-found");
+  await findById("stop-row-2").waitFor();
+  await captureState("dispatcher-live");
+  await dispatcher.resetToRoute("TrackMap", { trackId: "missing" });
+  await findByText("Track not found").waitFor();
+  await captureState("not-found");
 
+  const { id: userId } = logins.find(({ name }) => name === "Jo Walsh");
+  await dispatcher.resetToRoute("Tracks", { userId });
+  await findByText("No tracks yet").waitFor();
+  await captureState("empty");
+  await dispatcher.close();
+}
+
+export default async function captureTracks({ openPhone, logins }) {
+  const phone = await openPhone("employee", { areQueriesStalled: true });
+  await captureLoadStates(phone, {
+    list: ["Tracks", { isTopLevel: true }],
+    map: ["TrackMap", { trackId: "missing" }],
+  });
+
+  await capturePastTracks(phone);
+  await captureRecording(phone);
+  await captureDispatcher(await openPhone("dispatcher"), { phone, logins });
   await captureStopping(phone);
 }
