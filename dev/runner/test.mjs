@@ -25,13 +25,16 @@ function planRuns(args) {
 await runCommand(async ({ addCleanup }) => {
   const runs = planRuns(process.argv.slice(2));
   const usesBrowser = ({ projects }) => projects.includes("browser");
+  const needsPreview = runs.some(usesBrowser);
 
-  if (runs.some(usesBrowser)) findChromium();
-  await ensureBackend({ addCleanup });
+  if (needsPreview) findChromium();
+  await Promise.all([
+    ensureBackend({ addCleanup }),
+    needsPreview && ensurePreview({ addCleanup }),
+  ]);
 
   const exitCodes = [];
   for (const run of runs) {
-    if (usesBrowser(run)) await ensurePreview({ addCleanup });
     const workerArgs = usesBrowser(run) ? ["--runInBand"] : [];
     exitCodes.push(
       await runJest(

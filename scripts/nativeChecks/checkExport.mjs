@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { readFileSync, statSync } from "node:fs";
+import { availableParallelism } from "node:os";
 import path from "node:path";
 
 import runExpo, { ROOT_DIRECTORY } from "./runExpo.mjs";
@@ -39,6 +40,8 @@ export default function checkExport(outputDirectory) {
       ...PLATFORMS.flatMap((platform) => ["--platform", platform]),
       ...(HAS_HERMES_COMPILER ? [] : ["--no-bytecode"]),
       "--source-maps",
+      // Metro's default is a single worker on two cores.
+      `--max-workers=${availableParallelism()}`,
       "--output-dir",
       outputDirectory,
     ],
