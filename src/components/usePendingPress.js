@@ -1,7 +1,10 @@
-import { useRef, useState } from "react";
+import { useContext, useRef, useState } from "react";
+
+import IsConfirmingContext from "~/components/FeedbackProvider/IsConfirmingContext";
 
 /** Wraps `onPress` so that, while a promise that it returned is unsettled, further presses are ignored. */
 export default function usePendingPress(onPress) {
+  const isConfirming = useContext(IsConfirmingContext);
   const [isPending, setIsPending] = useState(false);
   // A second press can arrive before the render that follows setIsPending.
   const isPendingRef = useRef(false);
@@ -21,5 +24,6 @@ export default function usePendingPress(onPress) {
     }
   }
 
-  return { isPending, handlePress };
+  // A spinner behind a confirmation would suggest that the action has begun.
+  return { isPending: isPending && !isConfirming, handlePress };
 }

@@ -96,5 +96,5 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     minHeight: 56,
     paddingHorizontal: spacing.xs,
   },
-  titles: { flex: 1, paddingLeft: spacing.xs },
+  titles: { flex: 1, paddingLeft: spacing.xs, paddingVertical: spacing.xs },
 }));

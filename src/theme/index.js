@@ -6,3 +6,4 @@ export { default as FONT_ASSETS } from "./fontAssets";
 export { BRAND_COLORS } from "./palettes";
 export { default as resolveColor } from "./resolveColor";
 export { default as ThemeProvider } from "./ThemeProvider";
+export { default as useIsLargeText } from "./useIsLargeText";

@@ -23,6 +23,7 @@ export const LIGHT_PALETTE = {
     textSecondary: "#526785",
     divider: "#dde4ec",
     outline: "#788ca6",
+    floatingBorder: "#dde4ec",
     ownMessage: blue[1],
     inversePrimary: blue[2],
     backdrop: "rgba(11, 22, 36, 0.55)",
@@ -57,6 +58,8 @@ export const DARK_PALETTE = {
     textSecondary: "#9db0c7",
     divider: "#2a3745",
     outline: "#66798f",
+    // A shadow does not show on a dark map, so the border is stronger.
+    floatingBorder: "#526479",
     ownMessage: "#17324d",
     inversePrimary: blue[9],
     backdrop: "rgba(0, 0, 0, 0.65)",

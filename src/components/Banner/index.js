@@ -5,6 +5,8 @@ import Text from "~/components/Text";
 import Touchable from "~/components/Touchable";
 import { createStyles, useTheme } from "~/theme";
 
+// A banner that is fixed above the content must leave room for it.
+const MAX_FONT_SCALE = 1.5;
 const DEFAULT_ICONS = {
   warning: "alert-outline",
   danger: "alert-circle-outline",
@@ -42,7 +44,12 @@ export default function Banner({
         size={18}
         color={tone}
       />
-      <Text variant="caption" color="text" style={styles.message}>
+      <Text
+        variant="caption"
+        color="text"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.message}
+      >
         {message}
       </Text>
       {action ? (
@@ -55,6 +62,7 @@ export default function Banner({
             variant="label"
             color={tone === "neutral" ? "primary" : tone}
             align="center"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
           >
             {action.label}
           </Text>

@@ -79,9 +79,10 @@ const useStyles = createStyles(({ radii, sizes, spacing }) => ({
     borderColor: "transparent",
     borderRadius: radii.card,
   },
-  solid: { minHeight: sizes.mainAction },
+  solid: { minHeight: sizes.mainAction, minWidth: 88 },
   compact: {
     minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
     gap: 6,
     paddingHorizontal: spacing.sm,
   },

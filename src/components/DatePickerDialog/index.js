@@ -1,17 +1,29 @@
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { ThemeProvider } from "react-native-paper";
 import { Calendar } from "react-native-paper-dates";
 
 import Button from "~/components/Button";
 import Dialog from "~/components/Dialog";
 import usePickerLocale from "~/components/usePickerLocale";
 import { getDayRange, toDateKey } from "~/lib/time";
-import { createStyles, useTheme } from "~/theme";
+import { useTheme } from "~/theme";
 
 const SUNDAY = 1;
-// Calendar's day cells have a fixed size, so a narrow window scales it down, to 44-point cells at 320.
-const CALENDAR_WIDTH = 336;
+// Calendar's day buttons have a fixed size of 46 points. This makes them 48-point targets.
+const CALENDAR_SCALE = 48 / 46;
+const MAX_CALENDAR_WIDTH = 344;
+// Calendar fills its parent. This height fits its header and a six-week month.
 const CALENDAR_HEIGHT = 440;
+
+/** Calendar sets its days in `bodySmall`, and dims its month's name below the minimum contrast. */
+function createCalendarTheme(theme) {
+  return {
+    ...theme,
+    colors: { ...theme.colors, onSurfaceVariant: theme.colors.text },
+    fonts: { ...theme.fonts, bodySmall: theme.fonts.bodyMedium },
+  };
+}
 
 function toDate(dateKey) {
   return dateKey ? new Date(getDayRange(dateKey).startMs) : undefined;
@@ -28,11 +40,10 @@ export default function DatePickerDialog({
   testID = "date-picker",
 }) {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const { spacing } = useTheme();
+  const theme = useTheme();
   const { languageTag, firstWeekday } = usePickerLocale();
   const { width } = useWindowDimensions();
-  const scale = Math.min(1, (width - 2 * spacing.xs) / CALENDAR_WIDTH);
+  const dialogWidth = Math.min(width, MAX_CALENDAR_WIDTH);
 
   function handleChange({ date }) {
     onClose();
@@ -47,36 +58,35 @@ export default function DatePickerDialog({
       actions={
         <Button variant="text" label={t("common.cancel")} onPress={onClose} />
       }
-      hasNarrowMargins={width < CALENDAR_WIDTH + 2 * spacing.lg}
+      minWidth={dialogWidth}
       testID={testID}
     >
       <View
         style={[
           styles.calendar,
-          {
-            transform: [{ scale }],
-            marginVertical: (CALENDAR_HEIGHT * (scale - 1)) / 2 - spacing.md,
-          },
+          { width: (dialogWidth - theme.spacing.sm) / CALENDAR_SCALE },
         ]}
       >
-        <Calendar
-          mode="single"
-          locale={languageTag}
-          startWeekOnMonday={firstWeekday !== SUNDAY}
-          date={toDate(value)}
-          validRange={{ startDate: toDate(minDate) }}
-          onChange={handleChange}
-        />
+        <ThemeProvider theme={createCalendarTheme(theme)}>
+          <Calendar
+            mode="single"
+            locale={languageTag}
+            startWeekOnMonday={firstWeekday !== SUNDAY}
+            date={toDate(value)}
+            validRange={{ startDate: toDate(minDate) }}
+            onChange={handleChange}
+          />
+        </ThemeProvider>
       </View>
     </Dialog>
   );
 }
 
-const useStyles = createStyles(() => ({
-  // Calendar fills its parent. This height fits its header and a six-week month.
+const styles = StyleSheet.create({
   calendar: {
-    width: CALENDAR_WIDTH,
     height: CALENDAR_HEIGHT,
     alignSelf: "center",
+    marginVertical: -12,
+    transform: [{ scale: CALENDAR_SCALE }],
   },
-}));
+});

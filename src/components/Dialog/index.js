@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import Overlay from "~/components/Overlay";
 import Text from "~/components/Text";
-import { createStyles } from "~/theme";
+import { createStyles, useIsLargeText } from "~/theme";
 
 export default function Dialog({
   isOpen,
@@ -11,12 +11,13 @@ export default function Dialog({
   title,
   message,
   actions,
-  hasNarrowMargins = false,
+  minWidth,
   testID,
   children,
 }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   if (!isOpen) return null;
 
   return (
@@ -30,11 +31,14 @@ export default function Dialog({
       <View
         style={[
           styles.frame,
-          hasNarrowMargins && styles.narrowMargins,
           { marginTop: insets.top, marginBottom: insets.bottom },
         ]}
       >
-        <View role="dialog" style={styles.dialog} testID={testID}>
+        <View
+          role="dialog"
+          style={[styles.dialog, { minWidth }]}
+          testID={testID}
+        >
           <ScrollView
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
@@ -51,7 +55,16 @@ export default function Dialog({
             {message ? <Text color="secondary">{message}</Text> : null}
             {children}
           </ScrollView>
-          {actions ? <View style={styles.actions}>{actions}</View> : null}
+          {actions ? (
+            <View
+              style={[
+                styles.actions,
+                isLargeText ? styles.actionColumn : styles.actionRow,
+              ]}
+            >
+              {actions}
+            </View>
+          ) : null}
         </View>
       </View>
     </Overlay>
@@ -67,7 +80,6 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     padding: spacing.lg,
     pointerEvents: "box-none",
   },
-  narrowMargins: { paddingHorizontal: spacing.xs },
   dialog: {
     width: "100%",
     maxWidth: 400,
@@ -78,12 +90,22 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   },
   content: { gap: spacing.md, padding: spacing.xl },
   actions: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    paddingBottom: spacing.xl,
+  },
+  actionRow: {
     flexDirection: "row",
     flexWrap: "wrap-reverse",
     justifyContent: "flex-end",
     alignItems: "center",
-    gap: spacing.sm,
-    paddingHorizontal: spacing.xl,
-    paddingBottom: spacing.xl,
+  },
+  // Large text usually scrolls, and the border marks where it ends.
+  actionColumn: {
+    flexDirection: "column-reverse",
+    paddingTop: spacing.md,
+    paddingBottom: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
   },
 }));

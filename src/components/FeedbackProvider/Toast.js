@@ -4,6 +4,7 @@ import { useKeyboardState } from "react-native-keyboard-controller";
 import { Snackbar } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useIsOverlayOpen } from "~/components/Overlay/OverlayStack";
 import { createStyles, useTheme } from "~/theme";
 
 const DURATION_MS = 4000;
@@ -16,6 +17,15 @@ export default function Toast({ text, action, onDismiss }) {
   const keyboardHeight = useKeyboardState(({ isVisible, height }) =>
     isVisible ? height : 0,
   );
+  // Stays clear of the keyboard, a Screen's footer or Fab, and the buttons of a sheet or dialog.
+  const positionStyle = useIsOverlayOpen()
+    ? { top: insets.top, bottom: "auto" }
+    : {
+        paddingBottom:
+          Math.max(insets.bottom, keyboardHeight) +
+          sizes.mainAction +
+          spacing.xl,
+      };
 
   useEffect(() => {
     // Snackbar is a live region, which only TalkBack announces.
@@ -28,13 +38,7 @@ export default function Toast({ text, action, onDismiss }) {
       action={action}
       duration={action ? DURATION_WITH_ACTION_MS : DURATION_MS}
       onDismiss={onDismiss}
-      // Stays above the keyboard and a Screen's footer or Fab, which remain usable.
-      wrapperStyle={{
-        paddingBottom:
-          Math.max(insets.bottom, keyboardHeight) +
-          sizes.mainAction +
-          spacing.xl,
-      }}
+      wrapperStyle={positionStyle}
       style={styles.toast}
       testID="toast"
     >

@@ -13,6 +13,7 @@ import {
   OverlayStackProvider,
 } from "~/components/Overlay/OverlayStack";
 
+import IsConfirmingContext from "./IsConfirmingContext";
 import Toast from "./Toast";
 
 const ToastContext = createContext(null);
@@ -47,9 +48,11 @@ export default function FeedbackProvider({ children }) {
     <ToastContext value={showToast}>
       <ConfirmContext value={confirm}>
         <OverlayStackProvider>
-          <Portal.Host>
-            <BaseLayer>{children}</BaseLayer>
-          </Portal.Host>
+          <IsConfirmingContext value={confirmation !== null}>
+            <Portal.Host>
+              <BaseLayer>{children}</BaseLayer>
+            </Portal.Host>
+          </IsConfirmingContext>
           {toast ? (
             <Toast
               key={toast.id}

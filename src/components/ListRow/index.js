@@ -6,7 +6,7 @@ import Icon from "~/components/Icon";
 import IconCircle from "~/components/IconCircle";
 import Text from "~/components/Text";
 import Touchable from "~/components/Touchable";
-import { createStyles } from "~/theme";
+import { createStyles, useIsLargeText } from "~/theme";
 
 /** `subtitle` and `trailing` are text or an element. `action` is a control of its own beside the row. */
 export default function ListRow({
@@ -27,17 +27,22 @@ export default function ListRow({
   ...containerProps
 }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const rowStyle = [
+    styles.row,
+    isLargeText && [styles.wrapping, styles.wideRow],
+  ];
 
   const content = (
     <>
       {leading}
       {avatarName ? <Avatar name={avatarName} tone={tone} /> : null}
       {icon ? <IconCircle icon={icon} tone={tone} /> : null}
-      <View style={styles.texts}>
+      <View style={[styles.texts, isLargeText && styles.wideTexts]}>
         <Text
           variant="bodyStrong"
           color={titleColor}
-          numberOfLines={titleLineCount}
+          numberOfLines={isLargeText ? titleLineCount + 1 : titleLineCount}
         >
           {title}
         </Text>
@@ -53,18 +58,18 @@ export default function ListRow({
   );
 
   return (
-    <View style={[styles.frame, style]}>
+    <View style={[styles.frame, isLargeText && styles.wrapping, style]}>
       {onPress ? (
         <Touchable
           onPress={onPress}
           isDisabled={isDisabled}
-          style={[styles.row, styles.pressable]}
+          style={[rowStyle, styles.pressable]}
           {...containerProps}
         >
           {content}
         </Touchable>
       ) : (
-        <View style={styles.row} {...containerProps}>
+        <View style={rowStyle} {...containerProps}>
           {content}
         </View>
       )}
@@ -81,12 +86,12 @@ function renderSlot(content, textProps) {
 }
 
 const useStyles = createStyles(({ radii, sizes, spacing }) => ({
-  frame: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  frame: { flexDirection: "row", alignItems: "center", columnGap: spacing.sm },
   row: {
     flex: 1,
     flexDirection: "row",
     alignItems: "center",
-    gap: spacing.md,
+    columnGap: spacing.md,
     minHeight: sizes.touchTarget,
     paddingVertical: spacing.xs,
   },
@@ -97,5 +102,9 @@ const useStyles = createStyles(({ radii, sizes, spacing }) => ({
     borderRadius: radii.field,
   },
   texts: { flex: 1, minWidth: "35%" },
+  // With large text, a wide `trailing` or `action` moves below the texts.
+  wrapping: { flexWrap: "wrap", justifyContent: "flex-end" },
+  wideRow: { minWidth: "75%" },
+  wideTexts: { minWidth: "55%" },
   trailingText: { flexShrink: 1, maxWidth: "45%" },
 }));

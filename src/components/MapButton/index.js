@@ -12,7 +12,7 @@ export default function MapButton({ style, ...buttonProps }) {
 const useStyles = createStyles(({ colors, radii, shadows }) => ({
   button: {
     borderWidth: 1,
-    borderColor: colors.divider,
+    borderColor: colors.floatingBorder,
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,

@@ -19,6 +19,13 @@ function useImportance(layerId) {
   );
 }
 
+export function useIsOverlayOpen() {
+  return useStore(
+    useContext(OverlayStackContext),
+    ({ overlayIds }) => overlayIds.length > 0,
+  );
+}
+
 /** Adds an overlay to the stack while it is mounted. Returns its `importantForAccessibility`. */
 export function useOverlayLayer() {
   const store = useContext(OverlayStackContext);

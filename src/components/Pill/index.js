@@ -18,6 +18,7 @@ export default function Pill({ label, tone = "neutral", icon, style, testID }) {
           weight="semiBold"
           color={tone}
           numberOfLines={1}
+          maxFontSizeMultiplier={1.5}
           style={styles.label}
         >
           {label}

@@ -28,6 +28,7 @@ export default function SearchField({
       autoCapitalize="none"
       autoCorrect={false}
       returnKeyType="search"
+      maxFontSizeMultiplier={1.4}
       boxStyle={styles.box}
       inputStyle={styles.input}
       leading={

@@ -89,8 +89,13 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     borderRadius: 4,
     backgroundColor: colors.divider,
   },
-  totals: { flexDirection: "row", flexWrap: "wrap", rowGap: spacing.sm },
-  total: { minWidth: "33%", maxWidth: "100%", paddingRight: spacing.xs },
-  name: { flexDirection: "row", alignItems: "center", gap: 2 },
+  totals: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: spacing.md,
+    rowGap: spacing.sm,
+  },
+  total: { minWidth: "28%", maxWidth: "100%" },
+  name: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
   label: { flexShrink: 1 },
 }));

@@ -6,6 +6,9 @@ import Touchable from "~/components/Touchable";
 import { useFormatters } from "~/lib/format";
 import { createStyles } from "~/theme";
 
+// Seven days in a 320-point window are 44 points wide. This extends each to a 48-point target.
+const HIT_SLOP = { left: 2, right: 2 };
+
 export default function DayButton({
   dateKey,
   isSelected,
@@ -26,6 +29,7 @@ export default function DayButton({
         isToday ? `${t("common.today")}, ${fullDate}` : fullDate
       }
       aria-selected={isSelected}
+      hitSlop={HIT_SLOP}
       style={styles.day}
       testID={`week-day-${dateKey}`}
       {...touchableProps}

@@ -64,7 +64,6 @@ const useStyles = createStyles(({ colors, spacing }) => ({
   strip: {
     flexDirection: "row",
     justifyContent: "space-between",
-    // Seven days are then at least 44 points wide in a 320-point window.
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm,
     backgroundColor: colors.surface,

@@ -22,9 +22,10 @@ export default function LiveProgress({ recording, style }) {
       <Text
         variant="caption"
         numberOfLines={1}
+        maxFontSizeMultiplier={1.4}
         style={[style, { fontVariant: ["tabular-nums"] }]}
       >
-        <Text variant="label" color="text">
+        <Text variant="label" color="text" maxFontSizeMultiplier={1.4}>
           {formatElapsed(durationS * SECOND_MS)}
         </Text>
         {` · ${formatDistanceKm(distanceM)} · ${t("tracks.stopCount", { count: stopCount })}`}

@@ -57,6 +57,7 @@ export default function RecordingBar() {
             variant="label"
             color={appearance.color}
             numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
             style={styles.label}
           >
             {t(`tracks.bar.${appearance.labelKey}`)}

@@ -10,7 +10,7 @@ import SyncMark from "~/components/SyncMark";
 import TaskStatusPill from "~/components/TaskStatusPill";
 import Text from "~/components/Text";
 import { useFormatters } from "~/lib/format";
-import { createStyles, useTheme } from "~/theme";
+import { createStyles, useIsLargeText, useTheme } from "~/theme";
 
 import TimeColumn from "./TimeColumn";
 
@@ -29,6 +29,7 @@ function TaskCard({
   const { t } = useTranslation();
   const { tones } = useTheme();
   const { formatDistanceKm } = useFormatters();
+  const isLargeText = useIsLargeText();
   const isCancelled = task.status === "cancelled";
   const { tone } = TASK_STATUS_APPEARANCE[task.status];
 
@@ -39,9 +40,10 @@ function TaskCard({
       style={[styles.card, style]}
       testID={`task-card-${task.id}`}
     >
-      <TimeColumn task={task} day={day} />
+      {isLargeText ? null : <TimeColumn task={task} day={day} />}
       <View style={[styles.rule, { backgroundColor: tones[tone].text }]} />
       <View style={styles.body}>
+        {isLargeText ? <TimeColumn task={task} day={day} isRow /> : null}
         <View style={styles.line}>
           {number ? (
             <Text variant="title" color="secondary" style={styles.rigid}>
@@ -51,7 +53,7 @@ function TaskCard({
           <Text
             variant="title"
             color={isCancelled ? "secondary" : "text"}
-            numberOfLines={2}
+            numberOfLines={isLargeText ? 3 : 2}
             style={[styles.shrinking, isCancelled && styles.struck]}
           >
             {task.title}
@@ -63,7 +65,11 @@ function TaskCard({
           </Text>
         ) : null}
         <View style={styles.line}>
-          <Text variant="caption" numberOfLines={1} style={styles.shrinking}>
+          <Text
+            variant="caption"
+            numberOfLines={isLargeText ? 2 : 1}
+            style={styles.shrinking}
+          >
             {task.address ?? t("tasks.card.noAddress")}
           </Text>
           {Number.isFinite(distanceM) ? (

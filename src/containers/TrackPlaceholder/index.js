@@ -29,7 +29,13 @@ export default function TrackPlaceholder({
     );
   }
   if (result.hasError) {
-    return <ErrorState isCompact={isCompact} onRetry={refreshData} />;
+    return (
+      <ErrorState
+        isCompact={isCompact}
+        title={t("tracks.loadError")}
+        onRetry={refreshData}
+      />
+    );
   }
   return (
     <EmptyState

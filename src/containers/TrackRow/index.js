@@ -11,11 +11,12 @@ import TrackPhasePill from "~/components/TrackPhasePill";
 import { useFormatters } from "~/lib/format";
 import { SECOND_MS } from "~/lib/time";
 import { addTrackPhase, getTrackEndMs } from "~/lib/tracks/trackPhase";
-import { createStyles } from "~/theme";
+import { createStyles, useIsLargeText } from "~/theme";
 
 export default function TrackRow({ track, nowMs, style }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const navigation = useNavigation();
   const {
     formatDay,
@@ -38,7 +39,7 @@ export default function TrackRow({ track, nowMs, style }) {
       style={[styles.card, style]}
       testID={`track-row-${track.id}`}
     >
-      <IconCircle icon="map-marker-path" />
+      {isLargeText ? null : <IconCircle icon="map-marker-path" />}
       <View style={styles.texts}>
         <View style={styles.line}>
           <Text variant="bodyStrong" style={styles.fill}>
@@ -69,8 +70,13 @@ const useStyles = createStyles(({ spacing }) => ({
     paddingRight: spacing.sm,
   },
   texts: { flex: 1, marginLeft: spacing.xs },
-  line: { flexDirection: "row", alignItems: "center", columnGap: spacing.sm },
-  details: { flexWrap: "wrap", justifyContent: "space-between" },
-  fill: { flex: 1 },
+  line: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.sm,
+  },
+  details: { justifyContent: "space-between" },
+  fill: { flexGrow: 1 },
   pill: { marginTop: spacing.xs },
 }));

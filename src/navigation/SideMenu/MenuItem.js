@@ -22,7 +22,12 @@ export default function MenuItem({
       testID={testID}
     >
       <Icon name={icon} color={color} />
-      <Text variant="bodyStrong" color={color} style={styles.label}>
+      <Text
+        variant="bodyStrong"
+        color={color}
+        maxFontSizeMultiplier={1.5}
+        style={styles.label}
+      >
         {label}
       </Text>
       {children}

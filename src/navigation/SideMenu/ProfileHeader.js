@@ -33,10 +33,16 @@ export default function ProfileHeader({ onPressStatus }) {
             weight="semiBold"
             color="onHeader"
             numberOfLines={2}
+            maxFontSizeMultiplier={1.5}
           >
             {user.name}
           </Text>
-          <Text variant="caption" color="onHeader" numberOfLines={1}>
+          <Text
+            variant="caption"
+            color="onHeader"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.5}
+          >
             {company.name}
           </Text>
         </View>

@@ -64,9 +64,7 @@ export default function FormFill({ navigation, route }) {
   function renderState() {
     if (taskState.isLoading || templateState.isLoading) return <SkeletonList />;
     if (taskState.hasError || templateState.hasError)
-      return (
-        <ErrorState message={t("common.errorMessage")} onRetry={refreshData} />
-      );
+      return <ErrorState title={t("forms.loadError")} onRetry={refreshData} />;
     const reason = getUnavailableReason({
       task,
       isAssignee,
@@ -77,6 +75,7 @@ export default function FormFill({ navigation, route }) {
         icon={
           reason === "notLoaded" ? "cloud-off-outline" : "clipboard-off-outline"
         }
+        tone="neutral"
         title={t("forms.unavailable.title")}
         message={t(`forms.unavailable.${reason}`)}
         action={{ label: t("common.back"), onPress: () => navigation.goBack() }}
@@ -84,5 +83,9 @@ export default function FormFill({ navigation, route }) {
     );
   }
 
-  return <Screen>{renderState()}</Screen>;
+  return (
+    <Screen isScrollable contentStyle={{ padding: 0 }}>
+      {renderState()}
+    </Screen>
+  );
 }

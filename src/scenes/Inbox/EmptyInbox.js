@@ -13,6 +13,8 @@ export default function EmptyInbox({ inbox, searchText }) {
     return (
       <EmptyState
         icon="magnify"
+        tone="neutral"
+        isCompact
         title={t("chat.inbox.noMatchTitle", { query })}
         message={t("chat.inbox.noMatchMessage")}
       />
@@ -27,6 +29,7 @@ export default function EmptyInbox({ inbox, searchText }) {
   return (
     <EmptyState
       icon={inbox.isUnavailable ? "cloud-off-outline" : "message-text-outline"}
+      tone={inbox.isUnavailable ? "neutral" : "primary"}
       title={t(`${keyPrefix}Title`)}
       message={t(`${keyPrefix}Message`)}
     />

@@ -13,7 +13,7 @@ import useCurrentUser from "~/hooks/useCurrentUser";
 import useUserStore from "~/hooks/useUserStore";
 import { useFormatters } from "~/lib/format";
 import { toDateKey } from "~/lib/time";
-import { createStyles } from "~/theme";
+import { createStyles, useIsLargeText } from "~/theme";
 
 const AVATAR_SIZE = 44;
 
@@ -41,6 +41,7 @@ export default function ThreadRow({ row, nowMs, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatDay, formatTime } = useFormatters();
+  const isLargeText = useIsLargeText();
   const userId = useCurrentUser().id;
   const draft = useUserStore("chat", (state) => state.draftsByThreadId[row.id]);
   const { personName, taskTitle, lastMessage, lastMessageAt } = row;
@@ -84,8 +85,12 @@ export default function ThreadRow({ row, nowMs, onPress }) {
         <Avatar name={personName} size={AVATAR_SIZE} />
       )}
       <View style={styles.body}>
-        <View style={styles.line}>
-          <Text variant="title" numberOfLines={1} style={styles.fill}>
+        <View style={isLargeText ? null : styles.line}>
+          <Text
+            variant="title"
+            numberOfLines={1}
+            style={!isLargeText && styles.fill}
+          >
             {title}
           </Text>
           {time ? <Text variant="small">{time}</Text> : null}
@@ -109,7 +114,7 @@ export default function ThreadRow({ row, nowMs, onPress }) {
             variant="secondary"
             color={draftPreview ? "warning" : previewColor}
             weight={unreadCount > 0 ? "semiBold" : "regular"}
-            numberOfLines={2}
+            numberOfLines={isLargeText ? 3 : 2}
             style={styles.fill}
           >
             {preview}

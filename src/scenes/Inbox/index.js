@@ -3,9 +3,11 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import Banner from "~/components/Banner";
 import Button from "~/components/Button";
 import Fab from "~/components/Fab";
 import FieldError from "~/components/FieldError";
+import Icon from "~/components/Icon";
 import OptionSheet from "~/components/OptionSheet";
 import Screen from "~/components/Screen";
 import SearchField from "~/components/SearchField";
@@ -13,6 +15,7 @@ import SkeletonList from "~/components/SkeletonList";
 import Text from "~/components/Text";
 import useNow from "~/hooks/useNow";
 import useRefreshControl from "~/hooks/useRefreshControl";
+import useUserScope from "~/hooks/useUserScope";
 import skipMissingItems from "~/lib/skipMissingItems";
 import { createStyles } from "~/theme";
 
@@ -26,9 +29,18 @@ const POSITION_OPTIONS = { disabled: true };
 function Footer({ inbox, isSearching }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { refreshData } = useUserScope();
 
   return (
     <View style={styles.footer}>
+      {inbox.hasError && inbox.rows.length > 0 ? (
+        <Banner
+          isRounded
+          tone="danger"
+          message={t("chat.inbox.loadFailed")}
+          action={{ label: t("common.retry"), onPress: refreshData }}
+        />
+      ) : null}
       {inbox.olderState === "failed" ? (
         <FieldError message={t("chat.olderFailed")} />
       ) : null}
@@ -114,6 +126,7 @@ export default function Inbox({ navigation }) {
           value: id,
           label: name,
           avatarName: name,
+          trailing: <Icon name="chevron-right" color="secondary" />,
           testID: `recipient-${id}`,
         }))}
         onSelect={(employeeId) => openThread({ employeeId })}
@@ -125,6 +138,7 @@ export default function Inbox({ navigation }) {
 const useStyles = createStyles(({ sizes, spacing }) => ({
   search: { marginHorizontal: spacing.lg, marginTop: spacing.md },
   list: {
+    flexGrow: 1,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
     paddingBottom: sizes.fabClearance,

@@ -35,6 +35,7 @@ export default function LoadingProfile({ syncStatus }) {
       {phase === "offline" ? (
         <EmptyState
           icon="cloud-off-outline"
+          tone="neutral"
           title={t("shell.loadingProfile.offlineTitle")}
           message={t("shell.loadingProfile.offlineMessage")}
         />

@@ -8,6 +8,7 @@ import { createStyles } from "~/theme";
 export default function MapNotice({
   hasError,
   isLoading,
+  isUnavailable,
   isRequestedPinMissing,
   hasHint,
 }) {
@@ -22,6 +23,10 @@ export default function MapNotice({
       action: { label: t("common.retry"), onPress: refreshData },
     },
     isLoading && { icon: "timer-sand", message: t("map.loading") },
+    isUnavailable && {
+      icon: "cloud-off-outline",
+      message: t("map.unavailable"),
+    },
     isRequestedPinMissing && { message: t("map.taskWithoutPin") },
     hasHint && {
       tone: "primary",
@@ -35,6 +40,10 @@ export default function MapNotice({
   ) : null;
 }
 
-const useStyles = createStyles(({ spacing }) => ({
-  notice: { marginHorizontal: spacing.lg, marginBottom: spacing.lg },
+const useStyles = createStyles(({ shadows, spacing }) => ({
+  notice: {
+    marginHorizontal: spacing.lg,
+    marginBottom: spacing.lg,
+    boxShadow: shadows.floating,
+  },
 }));

@@ -74,6 +74,7 @@ export default function MapSearch({ pins, onSelect }) {
             {hasMessage ? (
               <Banner
                 isRounded
+                style={!hasFailed && styles.hint}
                 tone={hasFailed ? "danger" : "neutral"}
                 icon={ICONS_BY_PHASE[phase]}
                 message={message}
@@ -102,10 +103,11 @@ const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
     flexShrink: 1,
     marginVertical: spacing.sm,
     borderWidth: 1,
-    borderColor: colors.divider,
+    borderColor: colors.floatingBorder,
     borderRadius: radii.card,
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },
+  hint: { borderWidth: 0, backgroundColor: colors.surface },
   list: { gap: spacing.xs, padding: spacing.md },
 }));

@@ -12,9 +12,12 @@ import useNow from "~/hooks/useNow";
 import { useFormatters } from "~/lib/format";
 import { hasTimeWindow } from "~/lib/tasks/dayRules";
 import { getDistanceM } from "~/location/track/geometry";
-import { createStyles } from "~/theme";
+import { createStyles, useIsLargeText } from "~/theme";
 
 import PinActions from "./PinActions";
+
+// A shorter distance would round to 0.0 km.
+const MIN_AWAY_DISTANCE_M = 50;
 
 /** The details of the selected pin. `editing` is null for a user who cannot mark points. */
 export default function PinCard({ pin, fix, editing, onClose }) {
@@ -22,6 +25,7 @@ export default function PinCard({ pin, fix, editing, onClose }) {
   const styles = useStyles();
   const { formatDateTime, formatDay, formatDistanceKm, formatTimeRange } =
     useFormatters();
+  const isLargeText = useIsLargeText();
   const nowMs = useNow();
   const { task, point } = pin;
 
@@ -32,7 +36,10 @@ export default function PinCard({ pin, fix, editing, onClose }) {
       formatTimeRange(task.plannedStart, task.plannedEnd),
     point && formatDateTime(point.createdAt, nowMs),
   ].filter(Boolean);
-  const distance = fix && formatDistanceKm(getDistanceM(fix, pin));
+  const describeDistance = (distanceM) =>
+    distanceM < MIN_AWAY_DISTANCE_M
+      ? t("map.here")
+      : t("map.away", { distance: formatDistanceKm(distanceM) });
 
   return (
     <View aria-live="polite" style={styles.card} testID="pin-card">
@@ -41,10 +48,12 @@ export default function PinCard({ pin, fix, editing, onClose }) {
         contentContainerStyle={styles.details}
       >
         <View style={styles.heading}>
-          <IconCircle
-            {...(pin.number ? { label: pin.number } : { icon: pin.icon })}
-            tone={pin.tone}
-          />
+          {isLargeText ? null : (
+            <IconCircle
+              {...(pin.number ? { label: pin.number } : { icon: pin.icon })}
+              tone={pin.tone}
+            />
+          )}
           <View style={styles.texts}>
             <Text variant="title" role="heading" numberOfLines={3}>
               {pin.title}
@@ -53,7 +62,6 @@ export default function PinCard({ pin, fix, editing, onClose }) {
               <Text variant="caption">{facts.join(" · ")}</Text>
             ) : null}
           </View>
-          <SyncMark syncState={(task ?? point)?.syncState} />
           <IconButton
             icon="close"
             accessibilityLabel={t("common.close")}
@@ -69,9 +77,13 @@ export default function PinCard({ pin, fix, editing, onClose }) {
         <View style={styles.pills}>
           {task ? <TaskStatusPill status={task.status} /> : null}
           {task ? <LatenessPill task={task} nowMs={nowMs} /> : null}
-          {distance ? (
-            <Pill tone="neutral" label={t("map.away", { distance })} />
+          {fix ? (
+            <Pill
+              tone="neutral"
+              label={describeDistance(getDistanceM(fix, pin))}
+            />
           ) : null}
+          <SyncMark syncState={(task ?? point)?.syncState} />
         </View>
       </ScrollView>
       <PinActions pin={pin} editing={editing} />
@@ -87,7 +99,7 @@ const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
     marginBottom: spacing.md,
     padding: spacing.md,
     borderWidth: 1,
-    borderColor: colors.divider,
+    borderColor: colors.floatingBorder,
     borderRadius: radii.card,
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
@@ -95,5 +107,10 @@ const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
   details: { gap: spacing.sm },
   heading: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   texts: { flex: 1 },
-  pills: { flexDirection: "row", flexWrap: "wrap", gap: spacing.xs },
+  pills: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: spacing.xs,
+  },
 }));

@@ -60,6 +60,11 @@ export default function MapScene({ route }) {
     focusOn(pin);
   }
 
+  function markPosition(fix) {
+    focusOn(fix);
+    editing.startMarking(fix);
+  }
+
   function handleMapPress() {
     Keyboard.dismiss();
     selectPin(null);
@@ -95,7 +100,7 @@ export default function MapScene({ route }) {
     isEmployee && {
       icon: "map-marker-plus-outline",
       accessibilityLabel: t("map.markPosition"),
-      onPress: () => position.runWithAccurateFix(editing.startMarking),
+      onPress: () => position.runWithAccurateFix(markPosition),
       testID: "map-mark-position",
     },
     isEmployee && {

@@ -19,10 +19,22 @@ function listOverviewCoordinates(pins, fix) {
   return coordinates.length > 0 ? coordinates : pins;
 }
 
-/** Frames the requested pin, or else the day, once. After that only the user moves the camera. */
-export default function useCamera({ pins, requestedPin, fix, isLoading }) {
+/**
+ * Frames the requested pin, or else the day, once, and again when tasks that
+ * failed to load arrive. After that only the user moves the camera.
+ */
+export default function useCamera({
+  pins,
+  requestedPin,
+  fix,
+  isLoading,
+  isUnavailable,
+  hasError,
+}) {
   const mapRef = useRef(null);
-  const isFramedRef = useRef(false);
+  // "none", "partial" or "complete".
+  const framingRef = useRef("none");
+  const framing = isUnavailable || hasError ? "partial" : "complete";
   const [initialCamera] = useState(() =>
     requestedPin
       ? { initialRegion: toRegion(requestedPin) }
@@ -30,20 +42,21 @@ export default function useCamera({ pins, requestedPin, fix, isLoading }) {
   );
 
   useEffect(() => {
-    if (isFramedRef.current || isLoading || (pins.length === 0 && !fix)) return;
-    isFramedRef.current = true;
+    const isFramed = [framing, "complete"].includes(framingRef.current);
+    if (isFramed || isLoading || (pins.length === 0 && !fix)) return;
+    framingRef.current = framing;
     if (requestedPin) {
       mapRef.current.centerOn(toRegion(requestedPin));
     } else {
       mapRef.current.fitToCoordinates(listOverviewCoordinates(pins, fix));
     }
-  }, [fix, isLoading, pins, requestedPin]);
+  }, [fix, framing, isLoading, pins, requestedPin]);
 
   return {
     mapRef,
     initialCamera,
     focusOn(coordinate) {
-      isFramedRef.current = true;
+      framingRef.current = "complete";
       mapRef.current?.centerOn(toRegion(coordinate));
     },
     showAll: () => mapRef.current.fitToCoordinates(fix ? [...pins, fix] : pins),

@@ -56,6 +56,7 @@ export default function usePins({ taskId, isEmployee }) {
       selection?.type === "address" ? selection : findPin(selection?.id),
     selectPin: setSelection,
     isLoading: isTaskLoading || today.isLoading,
+    isUnavailable: today.isUnavailable,
     isRequestedPinMissing: Boolean(taskId) && !isTaskLoading && !requestedPin,
     hasNoPoints: !points.isLoading && points.documents.length === 0,
     hasError: today.hasError || points.hasError,

@@ -20,12 +20,13 @@ export default function HistoryEntry({ entry, nowMs, isLast }) {
   const { t } = useTranslation();
   const { formatDateTime, formatTime } = useFormatters();
   const { getUser } = useUserScope();
-  const { icon, tone, title, fix } = describeEntry(entry, t);
+  const isOwn = entry.userId === getUser().id;
+  const { icon, tone, title, fix } = describeEntry(entry, t, { isOwn });
   const time =
     toDateKey(entry.at) === toDateKey(nowMs)
       ? formatTime(entry.at)
       : formatDateTime(entry.at, nowMs);
-  const author = entry.userId === getUser().id ? null : entry.userName;
+  const author = isOwn ? null : entry.userName;
   const hasArrival =
     entry.toStatus === "in_progress" && entry.distanceM !== null;
 

@@ -92,10 +92,12 @@ const useStyles = createStyles(({ spacing }) => ({
   body: { gap: spacing.md, padding: 14 },
   addressLine: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "baseline",
-    gap: spacing.sm,
+    justifyContent: "space-between",
+    columnGap: spacing.sm,
   },
-  address: { flex: 1 },
+  address: { flexShrink: 1 },
   // Three buttons then fit one row on a 320-wide screen.
   button: { paddingHorizontal: spacing.xs },
 }));

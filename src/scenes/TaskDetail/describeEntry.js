@@ -66,11 +66,11 @@ const DESCRIBERS_BY_EVENT = {
   }),
 };
 
-function describeFix(entry, t) {
+function describeFix(entry, t, isOwn) {
   if (entry.lat === null) {
     return t("taskDetail.history.noFix");
   }
-  return t("taskDetail.history.fix", {
+  return t(`taskDetail.history.${isOwn ? "ownFix" : "fix"}`, {
     context: entry.accuracyM === null ? undefined : "accuracy",
     latitude: entry.lat.toFixed(COORDINATE_DIGIT_COUNT),
     // i18next reads an option named `lng` as the language.
@@ -79,12 +79,12 @@ function describeFix(entry, t) {
   });
 }
 
-/** A dispatcher's actions carry no position, so they get no `fix` text. */
-export default function describeEntry(entry, t) {
+/** A dispatcher's actions carry no position, so they get no `fix` text. The reader's own entries omit the coordinates. */
+export default function describeEntry(entry, t, { isOwn = false } = {}) {
   const isFieldWork =
     ASSIGNEE_EVENTS.includes(entry.event) && entry.toStatus !== "cancelled";
   return {
     ...DESCRIBERS_BY_EVENT[entry.event](entry, t),
-    fix: isFieldWork ? describeFix(entry, t) : null,
+    fix: isFieldWork ? describeFix(entry, t, isOwn) : null,
   };
 }

@@ -41,6 +41,18 @@ test("gives the fix with its accuracy", () => {
   expect(fix).toMatch(/^42\.36710,\s-71\.10580 ±8\sm$/);
 });
 
+test("gives only the accuracy in the reader's own entry", () => {
+  const entry = buildHistoryEntry({
+    event: "form",
+    lat: 42.3671,
+    lng: -71.1058,
+    accuracyM: 7.6,
+  });
+  expect(describeEntry(entry, i18n.t, { isOwn: true }).fix).toMatch(
+    /^location ±8\sm$/,
+  );
+});
+
 test("says 'location unavailable' for field work without a fix", () => {
   expect(describeFields({ event: "status", toStatus: "done" }).fix).toBe(
     "location unavailable",

@@ -11,16 +11,20 @@ export default function BottomBar() {
 
   return (
     <View style={styles.bar}>
-      <WorkStatusChip
-        onPress={() => navigation.navigate("Status")}
-        testID="tasks-work-status"
-      />
+      <View style={styles.status}>
+        <WorkStatusChip
+          onPress={() => navigation.navigate("Status")}
+          testID="tasks-work-status"
+        />
+      </View>
       <RecordingBar />
     </View>
   );
 }
 
 const useStyles = createStyles(({ spacing }) => ({
+  // The recording's figures truncate before the status does.
+  status: { maxWidth: "50%", paddingVertical: spacing.md },
   bar: {
     flexDirection: "row",
     alignItems: "center",

@@ -39,6 +39,7 @@ export default function EmptyDay({
   return (
     <EmptyState
       icon={dayState.isUnavailable ? "cloud-off-outline" : "calendar-check"}
+      tone={dayState.isUnavailable ? "neutral" : "primary"}
       title={t(`tasks.${stateKey}.title`)}
       message={t(`tasks.${stateKey}.message`)}
       isCompact={isCompact}

@@ -9,7 +9,12 @@ export default function MenuCount() {
   const { totalCount } = countTasks(tasks);
 
   return totalCount > 0 ? (
-    <Text variant="secondary" weight="semiBold" testID="menu-task-count">
+    <Text
+      variant="secondary"
+      weight="semiBold"
+      maxFontSizeMultiplier={1.5}
+      testID="menu-task-count"
+    >
       {totalCount}
     </Text>
   ) : null;

@@ -5,6 +5,7 @@ import DatePickerDialog from "~/components/DatePickerDialog";
 import GanttStrip from "~/components/GanttStrip";
 import Screen from "~/components/Screen";
 import WeekStrip from "~/components/WeekStrip";
+import useAdapters from "~/hooks/useAdapters";
 import useHeaderOptions from "~/hooks/useHeaderOptions";
 import useNow from "~/hooks/useNow";
 import useOverdueTasks from "~/hooks/useOverdueTasks";
@@ -21,6 +22,7 @@ import useDaysWithTasks from "./useDaysWithTasks";
 export default function Tasks() {
   const { t } = useTranslation();
   const { formatFullDate } = useFormatters();
+  const { haptics } = useAdapters();
   const nowMs = useNow();
   const todayKey = useTodayKey();
   // Null follows today across midnight.
@@ -37,6 +39,7 @@ export default function Tasks() {
   const daysWithTasks = useDaysWithTasks(day);
 
   function changeDay(dateKey) {
+    haptics.playFeedback("selection");
     setChosenDay(dateKey === todayKey ? null : dateKey);
     setStatusFilter(null);
     setSelection(null);

@@ -17,6 +17,7 @@ export default function DraftFiles({ files, onRemove }) {
     <ScrollView
       horizontal
       keyboardShouldPersistTaps="handled"
+      style={styles.scroll}
       contentContainerStyle={styles.strip}
       testID="draft-files"
     >
@@ -46,7 +47,9 @@ export default function DraftFiles({ files, onRemove }) {
 }
 
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
-  strip: { gap: spacing.sm },
+  // The files scroll to the edges of the screen, past the footer's padding.
+  scroll: { marginHorizontal: -spacing.lg },
+  strip: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   file: {
     flexDirection: "row",
     alignItems: "center",

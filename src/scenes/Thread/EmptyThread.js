@@ -41,6 +41,7 @@ export default function EmptyThread({ state, side, name }) {
     return state.isUnavailable ? (
       <EmptyState
         icon="cloud-off-outline"
+        tone="neutral"
         title={t("chat.thread.offlineTitle")}
         message={t("chat.thread.offlineMessage")}
       />

@@ -35,7 +35,9 @@ export default function MessageSheet({ row, canFlag, onClose }) {
   async function confirmDiscard(message) {
     const isConfirmed = await confirm({
       title: t("chat.message.deleteTitle"),
-      message: getExcerpt(message.text) || message.attachments[0].fileName,
+      message: t("chat.message.deleteMessage", {
+        excerpt: getExcerpt(message.text) || message.attachments[0].fileName,
+      }),
       confirmLabel: t("common.delete"),
       isDestructive: true,
     });

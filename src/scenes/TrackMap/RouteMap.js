@@ -65,7 +65,7 @@ export default function RouteMap({
         style={[styles.map, { marginBottom: sheetHeight - radii.sheet }]}
         controls={[
           {
-            icon: "fit-to-screen-outline",
+            icon: "arrow-expand-all",
             accessibilityLabel: t("tracks.map.showAll"),
             onPress: () => mapRef.current.fitToCoordinates(routePoints),
             testID: "fit-track",

@@ -17,6 +17,7 @@ export default function StopCard({ stop, style }) {
       <StopRow
         stop={stop}
         isSelected
+        titleLineCount={1}
         trailing={null}
         onPress={stop.task ? openTask : undefined}
         testID="stop-card"
@@ -25,6 +26,10 @@ export default function StopCard({ stop, style }) {
   );
 }
 
-const useStyles = createStyles(({ shadows, spacing }) => ({
-  card: { paddingVertical: spacing.xs, boxShadow: shadows.floating },
+const useStyles = createStyles(({ colors, shadows, spacing }) => ({
+  card: {
+    paddingVertical: spacing.xs,
+    borderColor: colors.floatingBorder,
+    boxShadow: shadows.floating,
+  },
 }));

@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import Screen from "~/components/Screen";
+import SkeletonList from "~/components/SkeletonList";
 import TrackPlaceholder from "~/containers/TrackPlaceholder";
 import useHeaderOptions from "~/hooks/useHeaderOptions";
 import useNow from "~/hooks/useNow";
@@ -13,6 +14,7 @@ import { useFormatters } from "~/lib/format";
 import listGaps from "~/lib/tracks/listGaps";
 import { createStyles } from "~/theme";
 
+import MapSkeleton from "./MapSkeleton";
 import RouteMap from "./RouteMap";
 import SummarySheet from "./SummarySheet";
 import useMatchedStops from "./useMatchedStops";
@@ -63,6 +65,14 @@ export default function TrackMap({ route: { params } }) {
     ],
   });
 
+  if (!track && result.isLoading) {
+    return (
+      <Screen testID="track-map-screen">
+        <MapSkeleton />
+        <SkeletonList rowCount={2} />
+      </Screen>
+    );
+  }
   if (!track) {
     return (
       <Screen isScrollable testID="track-map-screen">
@@ -78,7 +88,8 @@ export default function TrackMap({ route: { params } }) {
 
   const emptyKey = track.phase === "recording" ? "waiting" : "noRoute";
   // The camera is fitted once, so the map waits for the points that are loading.
-  const hasRoute = points.length > 0 || (position && !result.isLoading);
+  const isLoadingRoute = result.isLoading && !route.isRecordedHere;
+  const hasRoute = !isLoadingRoute && (points.length > 0 || Boolean(position));
   return (
     <Screen hasBottomInset={false} testID="track-map-screen">
       {hasRoute ? (
@@ -89,7 +100,9 @@ export default function TrackMap({ route: { params } }) {
           onSelectStop={selectStop}
           sheetHeight={collapsedHeight}
         />
-      ) : (
+      ) : null}
+      {isLoadingRoute ? <MapSkeleton /> : null}
+      {hasRoute || isLoadingRoute ? null : (
         <View style={[styles.placeholder, { marginBottom: collapsedHeight }]}>
           <TrackPlaceholder
             result={route.isRecordedHere ? {} : result}

@@ -10,9 +10,11 @@ import useRunAction from "~/hooks/useRunAction";
 import useTrackRecording from "~/hooks/useTrackRecording";
 import useUserScope from "~/hooks/useUserScope";
 import { useFormatters } from "~/lib/format";
+import { useTheme } from "~/theme";
 
 export default function RecordingButtons() {
   const { t } = useTranslation();
+  const { sizes } = useTheme();
   const navigation = useNavigation();
   const { formatTime } = useFormatters();
   const { haptics } = useAdapters();
@@ -78,6 +80,7 @@ export default function RecordingButtons() {
           icon="flag-checkered"
           label={t("tracks.actions.finish")}
           onPress={requestStop}
+          style={{ minHeight: sizes.mainAction }}
           testID="finish-recording"
         />
         <Button
