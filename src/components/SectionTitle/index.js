@@ -20,7 +20,13 @@ export default function SectionTitle({ title, tone, action, style, testID }) {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
-  title: { flex: 1 },
-  action: { marginVertical: -spacing.md, marginRight: -spacing.sm },
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.sm,
+    rowGap: spacing.md,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
+  action: { marginVertical: -spacing.md, marginHorizontal: -spacing.sm },
 }));
