@@ -2,7 +2,10 @@ import { createStore } from "zustand/vanilla";
 
 import getBackoffDelayMs from "~/lib/async/getBackoffDelayMs";
 
-const MAX_PROBE_DELAY_MS = 5000;
+// Probes are frequent only while the screen is on, for about the first 5 minutes of an outage.
+const MAX_FAST_PROBE_COUNT = 200;
+const MAX_FAST_PROBE_DELAY_MS = 2000;
+const MAX_SLOW_PROBE_DELAY_MS = 15_000;
 
 /**
  * Tracks whether the phone has a network (`isConnected`) and whether the server
@@ -16,16 +19,22 @@ export default function createConnection({ adapters, network, probePath }) {
   let failureCount = 0;
   let isDisposed = false;
 
+  function getProbeDelayMs() {
+    const isFast =
+      adapters.appState.isActive() && failureCount <= MAX_FAST_PROBE_COUNT;
+    return getBackoffDelayMs(
+      failureCount,
+      isFast ? MAX_FAST_PROBE_DELAY_MS : MAX_SLOW_PROBE_DELAY_MS,
+    );
+  }
+
   function reportUnreachable() {
     if (isDisposed) {
       return;
     }
     failureCount += 1;
     clearTimeout(probeTimer);
-    probeTimer = setTimeout(
-      verifyConnection,
-      getBackoffDelayMs(failureCount, MAX_PROBE_DELAY_MS),
-    );
+    probeTimer = setTimeout(verifyConnection, getProbeDelayMs());
     state.setState({ isReachable: false });
   }
 
