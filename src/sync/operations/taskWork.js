@@ -17,6 +17,12 @@ function buildTaskUpdate({ taskId, entry }, data, canApply) {
 
 export default {
   changeTaskStatus: defineTaskWork({
+    isBatchable: true,
+    // The rules allow a task one status step per transaction.
+    isOnePerGroup: true,
+    // The task before and after the write, and its form.
+    ruleLookupCount: 3,
+    getListKey: ({ actionId }) => actionId,
     getExtraWrites(payload) {
       const status = payload.entry.toStatus;
       // Cancelled has the highest rank, so the server's cancellation shows through.

@@ -4,6 +4,12 @@ import selectBatch from "./selectBatch";
 const getGroupKeys = ({ group }) => [group];
 const operations = {
   append: { getGroupKeys, isBatchable: true },
+  advance: {
+    getGroupKeys,
+    isBatchable: true,
+    isOnePerGroup: true,
+    ruleLookupCount: 3,
+  },
   update: { getGroupKeys },
   upload: { getGroupKeys, lane: "uploads" },
 };
@@ -45,6 +51,30 @@ test("limits a batch to 50 items", () => {
   );
   expect(selectIds(items)).toHaveLength(50);
 });
+
+test("ends a batch before a group's second item with isOnePerGroup", () => {
+  const items = [
+    buildItem(1, "advance", "a"),
+    buildItem(2, "append", "b"),
+    buildItem(3, "advance", "c"),
+    buildItem(4, "advance", "a"),
+    buildItem(5, "append", "b"),
+  ];
+  expect(selectIds(items)).toEqual([1, 2, 3]);
+});
+
+test.each([
+  ["append", 12],
+  ["advance", 4],
+])(
+  "keeps a batch of %s items within the rules' lookup limit",
+  (type, expectedLength) => {
+    const items = Array.from({ length: 20 }, (_, index) =>
+      buildItem(index, type, `group${index}`),
+    );
+    expect(selectIds(items)).toHaveLength(expectedLength);
+  },
+);
 
 test("a failed item blocks only the later items of its group", () => {
   const items = [
