@@ -21,6 +21,7 @@ export default function EmptyTeam() {
 
   const setUpAction = {
     label: t("board.empty.setUp"),
+    variant: "primary",
     icon: "account-plus-outline",
     onPress: () => navigation.navigate("Admin"),
     testID: "set-up-company",

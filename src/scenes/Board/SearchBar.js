@@ -28,6 +28,8 @@ const useStyles = createStyles(({ colors, spacing }) => ({
   bar: {
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.sm,
+    // The focus outline is drawn outside the field.
+    paddingBottom: 2,
     backgroundColor: colors.surface,
   },
 }));

@@ -5,6 +5,7 @@ import Banner from "~/components/Banner";
 import EmptyState from "~/components/EmptyState";
 import Fab from "~/components/Fab";
 import DayState from "~/containers/DayState";
+import Placeholder from "~/containers/DayState/Placeholder";
 
 import { useBoard } from "./BoardContext";
 import EmptyTeam from "./EmptyTeam";
@@ -30,9 +31,10 @@ export default function TabFrame({ hasFab = true, testID, children }) {
   const { createTask } = useBoardNavigation(day);
   const isEmpty = team.rows.length + team.unassignedTasks.length === 0;
   // Today's statuses and positions are worth showing without its tasks.
-  const hasOnlyPeople = isToday && dayState.isUnavailable;
+  const hasOnlyPeople =
+    isToday && dayState.isUnavailable && (!isEmpty || isSearching);
   const emptyState = isSearching ? <NoMatches /> : <EmptyTeam />;
-  const content = isEmpty ? emptyState : children;
+  const content = isEmpty ? <Placeholder>{emptyState}</Placeholder> : children;
 
   return (
     <View style={styles.frame} testID={testID}>

@@ -8,11 +8,12 @@ import MemberStatus from "~/containers/MemberStatus";
 import useMember from "~/hooks/useMember";
 import useMemberContact from "~/hooks/useMemberContact";
 import useNow from "~/hooks/useNow";
-import { createStyles } from "~/theme";
+import { createStyles, useIsLargeText } from "~/theme";
 
 export default function Profile({ userId }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const nowMs = useNow();
   const member = useMember(userId);
   const { callMember, messageMember } = useMemberContact(member);
@@ -21,7 +22,7 @@ export default function Profile({ userId }) {
   const { name } = member;
   return (
     <View style={styles.profile} testID="employee-profile">
-      <Avatar name={name} size={48} />
+      {isLargeText ? null : <Avatar name={name} size={48} />}
       <View style={styles.texts}>
         <MemberStatus member={member} />
         <LastSeen member={member} nowMs={nowMs} />

@@ -5,8 +5,8 @@ import Text from "~/components/Text";
 import { createStyles } from "~/theme";
 
 export const MEMBER_PIN_HEIGHT = 76;
-// Anchors at least this far apart leave two pins readable.
-export const MEMBER_PIN_SPACING = 72;
+// Pins closer than this merge.
+export const MEMBER_PIN_SPACING = 64;
 
 /** One person, or two of a group, under `label`. Its stem points at the position, so a task's pin there stays visible. Old positions are grey. */
 export default function MemberPin({

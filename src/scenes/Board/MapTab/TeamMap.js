@@ -40,7 +40,7 @@ export default function TeamMap() {
   const nowMs = useNow();
   const users = useSampledUsers();
   const mapRef = useRef(null);
-  const [filter, setFilter] = useState("all");
+  const [chosenFilter, setChosenFilter] = useState(null);
   const [selectedId, setSelectedId] = useState(null);
   const [cardHeight, setCardHeight] = useState(0);
 
@@ -50,6 +50,8 @@ export default function TeamMap() {
     () => (isToday ? selectLocatedPeople(users, team) : []),
     [isToday, team, users],
   );
+  const filter =
+    chosenFilter ?? (people.length > 0 && !query ? "people" : "all");
   const { taskMarkers, personMarkers, describeGroup } = useMarkers({
     people,
     tasks,
@@ -73,9 +75,9 @@ export default function TeamMap() {
   useEffect(() => handleContentChange(), [filter, isEmpty, query]);
 
   const countsByFilter = {
-    all: tasks.length + people.length,
     people: people.length,
     tasks: tasks.length,
+    all: tasks.length + people.length,
   };
 
   return (
@@ -117,7 +119,7 @@ export default function TeamMap() {
               count,
             }))}
             value={filter}
-            onChange={setFilter}
+            onChange={setChosenFilter}
           />
         </View>
       ) : null}

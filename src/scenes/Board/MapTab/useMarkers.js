@@ -67,7 +67,7 @@ export default function useMarkers({
           isFresh,
           icon: "account-outline",
           anchor: "bottom",
-          zIndex: isFresh ? 2 : 1,
+          zIndex: id === selectedId ? 2 : 1,
           view: getView(id, MemberPin, {
             name,
             label: age,
@@ -90,7 +90,7 @@ export default function useMarkers({
           names: members.map(({ name }) => name).join(", "),
         }),
         anchor: "bottom",
-        zIndex: 2,
+        zIndex: 1,
         view: getView(`group-${first.id}`, MemberPin, {
           name: first.name,
           secondName: second.name,

@@ -16,6 +16,7 @@ import UnassignedRow from "./UnassignedRow";
 export default function ListItem({
   item,
   day,
+  isToday,
   nowMs,
   attentionCount,
   handlers,
@@ -75,6 +76,7 @@ export default function ListItem({
       return (
         <MemberCard
           userId={item.userId}
+          isToday={isToday}
           doneCount={doneCount}
           taskCount={totalCount}
           nowMs={nowMs}

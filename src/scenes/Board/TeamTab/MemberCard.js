@@ -7,7 +7,16 @@ import TaskProgress from "~/components/TaskProgress";
 import MemberStatus from "~/containers/MemberStatus";
 import useMember from "~/hooks/useMember";
 
-function MemberCard({ userId, doneCount, taskCount, nowMs, onPress, style }) {
+/** A status and a last seen time are about now, so only today shows them. */
+function MemberCard({
+  userId,
+  isToday,
+  doneCount,
+  taskCount,
+  nowMs,
+  onPress,
+  style,
+}) {
   const member = useMember(userId);
   if (!member) return null;
 
@@ -20,8 +29,10 @@ function MemberCard({ userId, doneCount, taskCount, nowMs, onPress, style }) {
       <ListRow
         avatarName={member.name}
         title={member.name}
-        subtitle={<LastSeen member={member} nowMs={nowMs} />}
-        trailing={<MemberStatus member={member} />}
+        subtitle={isToday ? <LastSeen member={member} nowMs={nowMs} /> : null}
+        trailing={
+          isToday || !member.active ? <MemberStatus member={member} /> : null
+        }
       />
       <TaskProgress doneCount={doneCount} taskCount={taskCount} />
     </Card>

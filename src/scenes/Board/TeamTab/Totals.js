@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import Card from "~/components/Card";
+import EmptyState from "~/components/EmptyState";
 import StatRow from "~/components/StatRow";
 import useCompany from "~/hooks/useCompany";
 import useUserStore from "~/hooks/useUserStore";
@@ -21,6 +22,18 @@ export default function Totals({ attentionCount, style }) {
   const scheduledRows = team.rows.filter(
     ({ tasks }) => countTasks(tasks).totalCount > 0,
   );
+
+  if (!isToday && dayState.tasks.length === 0) {
+    return (
+      <EmptyState
+        isCompact
+        icon="calendar-blank-outline"
+        title={t("board.emptyDay.title")}
+        message={t("board.emptyDay.message")}
+        testID="empty-day"
+      />
+    );
+  }
 
   return (
     <Card style={style}>

@@ -53,6 +53,7 @@ export default function TeamTab() {
       <ListItem
         item={item}
         day={day}
+        isToday={isToday}
         nowMs={nowMs}
         attentionCount={attentionItems.length}
         handlers={handlers}

@@ -16,6 +16,7 @@ import { createStyles } from "~/theme";
 
 import { useBoard } from "../BoardContext";
 import useBoardNavigation from "../useBoardNavigation";
+import Backdrop from "./Backdrop";
 import NameColumn, { NAME_COLUMN_WIDTH } from "./NameColumn";
 import TimelineRow from "./TimelineRow";
 
@@ -74,26 +75,28 @@ export default function Timeline() {
           <NameColumn scrollX={scrollX} />
           <HourAxis scale={scale} style={styles.hours} />
         </View>
-        <FlashList
-          data={rows}
-          keyExtractor={({ member }) => member?.id ?? "unassigned"}
-          renderItem={skipMissingItems(({ item }) => (
-            <TimelineRow
-              member={item.member}
-              tasks={item.tasks}
-              highlightedTasks={
-                item.isNameMatch ? undefined : item.matchingTasks
-              }
-              scale={scale}
-              scrollX={scrollX}
-              nowMs={nowMs}
-              handlers={handlers}
-            />
-          ))}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={styles.rows}
-        />
+        <View style={styles.body}>
+          <Backdrop scale={scale} scrollX={scrollX} nowMs={nowMs} />
+          <FlashList
+            data={rows}
+            keyExtractor={({ member }) => member?.id ?? "unassigned"}
+            renderItem={skipMissingItems(({ item }) => (
+              <TimelineRow
+                member={item.member}
+                tasks={item.tasks}
+                highlightedTasks={
+                  item.isNameMatch ? undefined : item.matchingTasks
+                }
+                scale={scale}
+                scrollX={scrollX}
+                handlers={handlers}
+              />
+            ))}
+            keyboardShouldPersistTaps="handled"
+            maintainVisibleContentPosition={{ disabled: true }}
+            contentContainerStyle={styles.rows}
+          />
+        </View>
       </View>
     </Animated.ScrollView>
   );
@@ -107,5 +110,6 @@ const useStyles = createStyles(({ colors, sizes }) => ({
     borderBottomColor: colors.divider,
   },
   hours: { height: 32 },
+  body: { flex: 1 },
   rows: { paddingBottom: sizes.fabClearance },
 }));

@@ -4,8 +4,6 @@ import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, View } from "react-native";
 import { shallow } from "zustand/shallow";
 
-import HourGrid from "~/components/Gantt/HourGrid";
-import NowLine from "~/components/Gantt/NowLine";
 import TaskBar from "~/components/Gantt/TaskBar";
 import getSlotStart from "~/lib/dispatch/getSlotStart";
 import { getLanesHeight, layoutBars } from "~/lib/gantt";
@@ -24,7 +22,6 @@ function TimelineRow({
   highlightedTasks,
   scale,
   scrollX,
-  nowMs,
   handlers,
 }) {
   const { t } = useTranslation();
@@ -79,8 +76,6 @@ function TimelineRow({
           ]}
           testID={`timeline-slots-${member?.id ?? "unassigned"}`}
         />
-        <HourGrid scale={scale} />
-        <NowLine scale={scale} nowMs={nowMs} hasDot={false} />
         {visibleBars.map((bar) => (
           <TaskBar
             key={bar.task.id}
