@@ -18,6 +18,8 @@ import { createStyles, useTheme } from "~/theme";
 
 import { buildPinMarker, getPinRegion } from "./pinMap";
 
+const MAX_HEADER_FONT_SCALE = 1.3;
+
 /** Where the company works: today's tasks, else its people's last positions. */
 function useWorkArea() {
   const { tasks } = useTasksOfDay({ day: useTodayKey() });
@@ -62,10 +64,20 @@ export default function PinPicker({
         onPress={onClose}
       />
       <View style={styles.titles}>
-        <Text variant="title" color="onHeader" role="heading" numberOfLines={2}>
+        <Text
+          variant="title"
+          color="onHeader"
+          role="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        >
           {address || t("editor.pin.pickerTitle")}
         </Text>
-        <Text variant="small" color="onHeader">
+        <Text
+          variant="small"
+          color="onHeader"
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        >
           {t(pin ? "editor.pin.moveHint" : "editor.pin.setHint")}
         </Text>
       </View>

@@ -4,6 +4,7 @@ import { Keyboard } from "react-native";
 
 import Banner from "~/components/Banner";
 import ChoiceButtons from "~/components/ChoiceButtons";
+import Field from "~/components/Field";
 import FormTextField from "~/components/FormTextField";
 import useAdapters from "~/hooks/useAdapters";
 import resolveAddressMatch from "~/lib/dispatch/resolveAddressMatch";
@@ -49,13 +50,15 @@ function AddressFields({ form, onMatchesLayout }) {
           setPin({ lat, lng, ...resolveAddressMatch(address, label) })
         }
       />
-      <PinField
-        address={address}
-        pin={pin}
-        isUnconfirmed={isPinUnconfirmed({ subtype: "address", address, pin })}
-        error={errors.pin?.message}
-        onChange={(position) => setPin({ ...position, address })}
-      />
+      {address.trim() || pin ? (
+        <PinField
+          address={address}
+          pin={pin}
+          isUnconfirmed={isPinUnconfirmed({ subtype: "address", address, pin })}
+          error={errors.pin?.message}
+          onChange={(position) => setPin({ ...position, address })}
+        />
+      ) : null}
     </>
   );
 }
@@ -77,18 +80,20 @@ export default function LocationSection({
 
   return (
     <>
-      <ChoiceButtons
-        variant="chips"
-        accessibilityLabel={t("editor.subtype.label")}
-        options={Object.entries(SUBTYPE_ICONS).map(([value, icon]) => ({
-          value,
-          icon,
-          label: t(`editor.subtype.${value}`),
-          testID: `task-subtype-${value}`,
-        }))}
-        value={subtype}
-        onChange={onChange}
-      />
+      <Field label={t("editor.subtype.label")}>
+        <ChoiceButtons
+          variant="chips"
+          accessibilityLabel={t("editor.subtype.label")}
+          options={Object.entries(SUBTYPE_ICONS).map(([value, icon]) => ({
+            value,
+            icon,
+            label: t(`editor.subtype.${value}`),
+            testID: `task-subtype-${value}`,
+          }))}
+          value={subtype}
+          onChange={onChange}
+        />
+      </Field>
       {subtype === "address" ? (
         <AddressFields form={form} onMatchesLayout={onMatchesLayout} />
       ) : null}

@@ -105,10 +105,12 @@ const useStyles = createStyles(({ radii, spacing }) => ({
   map: { height: 132 },
   caption: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
+    justifyContent: "flex-end",
     marginRight: -spacing.sm,
     marginBottom: -spacing.sm,
   },
-  hint: { flex: 1, paddingVertical: spacing.sm },
+  hint: { flexGrow: 1, flexBasis: "55%", paddingVertical: spacing.sm },
   missing: { gap: spacing.xs },
 }));

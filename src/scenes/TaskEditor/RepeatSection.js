@@ -1,6 +1,6 @@
 import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import Chip from "~/components/Chip";
 import Field from "~/components/Field";
@@ -12,16 +12,20 @@ import {
 } from "~/lib/dispatch/repeat";
 import { useFormatters } from "~/lib/format";
 import { getIsoWeekday, getWeekDateKeys } from "~/lib/time";
-import { createStyles } from "~/theme";
+import { createStyles, useIsLargeText } from "~/theme";
 
 import DateField from "./DateField";
 import useFieldErrorMessage from "./useFieldErrorMessage";
+
+const MIN_WIDTH_FOR_ONE_LINE = 390;
 
 function RepeatFields({ firstDay, repeat, onChange }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatDate, formatWeekday, locale } = useFormatters();
   const getMessage = useFieldErrorMessage();
+  const { width } = useWindowDimensions();
+  const hasTwoLines = useIsLargeText() || width < MIN_WIDTH_FOR_ONE_LINE;
   const reason = findRepeatError(firstDay, repeat);
   const isWeekdayError = reason === "weekdayRequired";
   const days = listRepeatDays(firstDay, repeat);
@@ -47,7 +51,7 @@ function RepeatFields({ firstDay, repeat, onChange }) {
               label={formatWeekday(day)}
               isSelected={repeat.weekdays.includes(getIsoWeekday(day))}
               onPress={() => toggleWeekday(getIsoWeekday(day))}
-              style={styles.weekday}
+              style={[styles.weekday, hasTwoLines && styles.wideWeekday]}
               testID={`repeat-weekday-${getIsoWeekday(day)}`}
             />
           ))}
@@ -106,6 +110,6 @@ const useStyles = createStyles(({ spacing }) => ({
     columnGap: 3,
     rowGap: spacing.md,
   },
-  // A whole week fits on one line of a 390-point screen.
   weekday: { minWidth: 44, paddingHorizontal: spacing.xs },
+  wideWeekday: { minWidth: "24%" },
 }));

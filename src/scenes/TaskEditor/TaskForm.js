@@ -1,7 +1,7 @@
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 
-import Card from "~/components/Card";
+import FieldsCard from "~/components/FieldsCard";
 import FormTextField from "~/components/FormTextField";
 import Screen from "~/components/Screen";
 import { createStyles, useTheme } from "~/theme";
@@ -78,10 +78,7 @@ export default function TaskForm({ mode, sourceTask, params }) {
       footer={<SaveBar form={form} isEditing={Boolean(editedTask)} />}
       testID="task-editor"
     >
-      <Card
-        onLayout={(event) => handleSectionLayout("where", event)}
-        style={styles.card}
-      >
+      <FieldsCard onLayout={(event) => handleSectionLayout("where", event)}>
         <FormTextField
           control={control}
           name="title"
@@ -97,38 +94,34 @@ export default function TaskForm({ mode, sourceTask, params }) {
           initialValues={initialValues}
           onMatchesLayout={scrollToAddress}
         />
-      </Card>
-      <Card
+      </FieldsCard>
+      <FieldsCard
         onLayout={(event) => handleSectionLayout("when", event)}
-        style={[styles.card, { paddingBottom: spacing.sm }]}
+        style={{ paddingBottom: spacing.sm }}
       >
         <ScheduleSection control={control} />
-      </Card>
-      <Card style={styles.card}>
+      </FieldsCard>
+      <FieldsCard>
         <AssigneeSection control={control} editedTask={editedTask} />
-      </Card>
+      </FieldsCard>
       {editedTask ? null : (
-        <Card
+        <FieldsCard
           onLayout={(event) => handleSectionLayout("repeat", event)}
-          style={[styles.card, styles.switchCard]}
+          style={styles.switchCard}
         >
           <RepeatSection control={control} />
-        </Card>
+        </FieldsCard>
       )}
-      <Card
-        onLayout={(event) => handleSectionLayout("details", event)}
-        style={styles.card}
-      >
+      <FieldsCard onLayout={(event) => handleSectionLayout("details", event)}>
         <DetailsSection form={form} />
-      </Card>
-      <Card style={styles.card}>
+      </FieldsCard>
+      <FieldsCard>
         <ProofSection control={control} />
-      </Card>
+      </FieldsCard>
     </Screen>
   );
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  card: { gap: spacing.md },
   switchCard: { paddingVertical: spacing.sm },
 }));

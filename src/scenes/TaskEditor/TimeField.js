@@ -6,6 +6,7 @@ import SelectField from "~/components/SelectField";
 import TimePickerDialog from "~/components/TimePickerDialog";
 import { useFormatters } from "~/lib/format";
 import { toTimeKey } from "~/lib/time";
+import { useIsLargeText } from "~/theme";
 
 import TimeSlotSheet from "./TimeSlotSheet";
 
@@ -17,6 +18,7 @@ export default function TimeField({
   ...fieldProps
 }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { formatTime } = useFormatters();
   // null, "slots" or "clock".
   const [pickerName, setPickerName] = useState(null);
@@ -33,7 +35,7 @@ export default function TimeField({
         value={value && formatTime(value)}
         placeholder={t("editor.schedule.noTime")}
         onPress={() => setPickerName("slots")}
-        style={styles.field}
+        style={isLargeText ? styles.wideField : styles.field}
         {...fieldProps}
       />
       {pickerName === "slots" ? (
@@ -48,4 +50,7 @@ export default function TimeField({
   );
 }
 
-const styles = StyleSheet.create({ field: { flexGrow: 1, flexBasis: 110 } });
+const styles = StyleSheet.create({
+  field: { flexGrow: 1, flexBasis: 110 },
+  wideField: { width: "100%" },
+});

@@ -6,7 +6,7 @@ import Chip from "~/components/Chip";
 import Sheet from "~/components/Sheet";
 import { useFormatters } from "~/lib/format";
 import { combineDateAndTime, MINUTE_MS, toTimeKey } from "~/lib/time";
-import { createStyles } from "~/theme";
+import { createStyles, useIsLargeText } from "~/theme";
 
 // Any day without a clock change serves for formatting times of day.
 const REFERENCE_DAY = "2027-01-11";
@@ -33,6 +33,7 @@ export default function TimeSlotSheet({
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { formatTime } = useFormatters();
 
   function chooseSlot(timeKey) {
@@ -44,7 +45,10 @@ export default function TimeSlotSheet({
     <Sheet isOpen title={title} onClose={onClose} testID="time-slots">
       <View role="radiogroup" style={styles.grid}>
         {listSlots(minTimeKey).map(({ timeMs, timeKey }) => (
-          <View key={timeKey} style={styles.cell}>
+          <View
+            key={timeKey}
+            style={[styles.cell, isLargeText && styles.wideCell]}
+          >
             <Chip
               role="radio"
               label={formatTime(timeMs)}
@@ -70,5 +74,6 @@ export default function TimeSlotSheet({
 const useStyles = createStyles(() => ({
   grid: { flexDirection: "row", flexWrap: "wrap", marginHorizontal: -2 },
   cell: { minWidth: "25%", paddingHorizontal: 2, paddingVertical: 6 },
+  wideCell: { minWidth: "50%" },
   slot: { paddingHorizontal: 2 },
 }));

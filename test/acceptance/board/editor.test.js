@@ -46,7 +46,19 @@ test("keeps an invalid task in the editor, with inline errors and a question bef
   await detail.cancelDialog();
 
   expect(await phone.screen.findByText("Enter a title.")).toBeVisible();
-  expect(phone.screen.getByText("Set the pin on the map.")).toBeVisible();
+  expect(phone.screen.getByText("Enter the address.")).toBeVisible();
+});
+
+test("refuses an address without a pin", async () => {
+  const { phone, editor } = await openNewTask();
+  await editor.typeTitle("Service chiller");
+  await editor.typeAddress("7 Unknown Lane");
+
+  await editor.pressSave();
+
+  expect(
+    await phone.screen.findByText("Choose a match, or set the pin by hand."),
+  ).toBeVisible();
 });
 
 test("shows an inline error for an end before the start, which ending on the next day resolves", async () => {
@@ -110,7 +122,7 @@ test("repeats a task on the chosen weekdays until a date, and warns of an occurr
   await editor.toggleWeekday(4);
   await editor.chooseDate("repeat-until", "2027-01-19");
   expect(await phone.screen.findByTestId("overlap-warning")).toHaveTextContent(
-    /Overlaps Maya Reyes's “Replace air filters”, Tue, Jan 19, 10:30–12:00/,
+    /Maya Reyes already has “Replace air filters”, Tue, Jan 19, 10:30–12:00/,
   );
   await editor.saveTask();
 
