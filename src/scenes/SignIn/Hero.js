@@ -1,9 +1,11 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import Logo from "~/components/Logo";
 import Text from "~/components/Text";
-import { createStyles } from "~/theme";
+import { createStyles, useIsLargeText } from "~/theme";
+
+const MIN_FULL_HERO_HEIGHT = 740;
 
 /** The dark header colour equals the form's surface, so the dark hero uses the background. */
 export function getHeroColor({ colors, dark }) {
@@ -13,14 +15,20 @@ export function getHeroColor({ colors, dark }) {
 export default function Hero() {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const { height } = useWindowDimensions();
+  // Leaves room for the code button, which is how a new user signs in.
+  const isCompact = isLargeText || height < MIN_FULL_HERO_HEIGHT;
 
   return (
     <View style={styles.hero}>
-      <Logo size={56} />
-      <Text variant="display" color="onHeader">
-        {t("common.appName")}
-      </Text>
-      <Text color="onHeader">{t("signIn.tagline")}</Text>
+      <View style={[styles.brand, isCompact && styles.compactBrand]}>
+        <Logo size={isCompact ? 44 : 56} />
+        <Text variant="display" color="onHeader" maxFontSizeMultiplier={1.2}>
+          {t("common.appName")}
+        </Text>
+      </View>
+      {isCompact ? null : <Text color="onHeader">{t("signIn.tagline")}</Text>}
     </View>
   );
 }
@@ -35,5 +43,11 @@ const useStyles = createStyles((theme) => ({
     paddingBottom: theme.spacing.xl + theme.radii.sheet,
     marginBottom: -theme.radii.sheet,
     backgroundColor: getHeroColor(theme),
+  },
+  brand: { gap: theme.spacing.sm },
+  compactBrand: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: theme.spacing.md,
   },
 }));

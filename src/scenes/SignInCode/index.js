@@ -72,7 +72,7 @@ export default function SignInCode({ navigation, route }) {
         testID="back-to-sign-in"
       />
       {resetToken ? null : (
-        <Text variant="caption" align="center" style={styles.footnote}>
+        <Text variant="caption" align="center">
           {t("signIn.code.noMail")}
         </Text>
       )}
@@ -82,5 +82,4 @@ export default function SignInCode({ navigation, route }) {
 
 const useStyles = createStyles(({ spacing }) => ({
   content: { gap: spacing.lg, padding: spacing.xl },
-  footnote: { marginTop: "auto" },
 }));
