@@ -1,6 +1,7 @@
 import Button from "~/components/Button";
 import FieldError from "~/components/FieldError";
 import Screen from "~/components/Screen";
+import Text from "~/components/Text";
 
 /** A scrolling screen for a useSchemaForm `form`, with its error and submit button in the footer. */
 export default function AdminEditor({
@@ -8,12 +9,18 @@ export default function AdminEditor({
   submitLabel,
   error = form.formError,
   isDisabled,
+  disabledReason,
   children,
   ...screenProps
 }) {
   const footer = (
     <>
       <FieldError message={error} />
+      {disabledReason ? (
+        <Text variant="caption" align="center">
+          {disabledReason}
+        </Text>
+      ) : null}
       <Button
         label={submitLabel}
         onPress={form.submitForm}

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import EmptyState from "~/components/EmptyState";
 import ErrorState from "~/components/ErrorState";
@@ -11,7 +12,7 @@ export default function ListPlaceholder({ result, children }) {
   const { refreshData } = useUserScope();
 
   if (result.isLoading) {
-    return <SkeletonList />;
+    return <SkeletonList style={styles.skeleton} />;
   }
   if (result.isUnavailable) {
     return (
@@ -24,7 +25,9 @@ export default function ListPlaceholder({ result, children }) {
     );
   }
   if (result.hasError) {
-    return <ErrorState onRetry={refreshData} />;
+    return <ErrorState title={t("admin.loadError")} onRetry={refreshData} />;
   }
   return children;
 }
+
+const styles = StyleSheet.create({ skeleton: { padding: 0 } });

@@ -3,6 +3,7 @@ import { COMPANY_UPDATE_SCHEMA } from "@crewline/functions/domain/company/compan
 import { useTranslation } from "react-i18next";
 
 import Card from "~/components/Card";
+import FieldsCard from "~/components/FieldsCard";
 import FormTextField from "~/components/FormTextField";
 import {
   NAME_INPUT_PROPS,
@@ -39,7 +40,7 @@ export default function AdminCompany() {
       isDisabled={!form.isDirty}
       testID="admin-company"
     >
-      <Card>
+      <FieldsCard>
         <FormTextField
           {...NAME_INPUT_PROPS}
           control={form.control}
@@ -56,7 +57,7 @@ export default function AdminCompany() {
           helperText={t("admin.company.dispatchPhoneHint")}
           testID="company-dispatch-phone"
         />
-      </Card>
+      </FieldsCard>
       <Card title={t("admin.company.plan")}>
         <ListRow
           icon="seat-outline"

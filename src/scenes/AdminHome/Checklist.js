@@ -64,8 +64,12 @@ export default function Checklist({ summary, onNavigate }) {
           }
           title={t(`admin.checklist.${name}.title`)}
           titleColor={isDone ? "secondary" : undefined}
-          subtitle={t(isDone ? "common.done" : `admin.checklist.${name}.hint`)}
-          onPress={isDone ? undefined : () => onNavigate(routeName)}
+          subtitle={t(
+            isDone
+              ? [`admin.checklist.${name}.doneHint`, "common.done"]
+              : `admin.checklist.${name}.hint`,
+          )}
+          onPress={() => onNavigate(routeName)}
           testID={`checklist-${name}`}
         />
       ))}

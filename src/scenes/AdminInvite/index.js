@@ -3,8 +3,8 @@ import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import Banner from "~/components/Banner";
-import Card from "~/components/Card";
 import ContactFields from "~/components/ContactFields";
+import FieldsCard from "~/components/FieldsCard";
 import FormTextField from "~/components/FormTextField";
 import { EMAIL_INPUT_PROPS } from "~/components/FormTextField/inputProps";
 import RoleChoice from "~/components/RoleChoice";
@@ -51,11 +51,7 @@ export default function AdminInvite() {
       form={form}
       submitLabel={t("admin.invite.submit")}
       isDisabled={isOffline}
-      header={
-        isOffline ? (
-          <Banner tone="warning" message={t("admin.invite.offline")} />
-        ) : null
-      }
+      disabledReason={isOffline ? t("admin.invite.offline") : null}
       testID="admin-invite"
     >
       {isFull && !form.formState.isSubmitted && !form.isSubmitting ? (
@@ -65,7 +61,7 @@ export default function AdminInvite() {
           message={t("errors.seatLimitReached", { count: seatLimit })}
         />
       ) : null}
-      <Card>
+      <FieldsCard>
         <FormTextField
           {...EMAIL_INPUT_PROPS}
           control={form.control}
@@ -73,13 +69,14 @@ export default function AdminInvite() {
           label={t("admin.invite.email")}
           helperText={t("admin.invite.emailHint")}
           invalidMessage={t("admin.invite.invalidEmail")}
+          autoFocus={!isFull}
           returnKeyType="next"
           submitBehavior="submit"
           onSubmitEditing={() => form.setFocus("name")}
           testID="user-email"
         />
         <ContactFields control={form.control} />
-      </Card>
+      </FieldsCard>
       <RoleChoice value={roleField.value} onChange={roleField.onChange} />
     </AdminEditor>
   );

@@ -16,6 +16,7 @@ import Sheet from "~/components/Sheet";
 import { getWorkKindAppearance } from "~/components/statusAppearance";
 import Text from "~/components/Text";
 import useActions from "~/hooks/useActions";
+import useAdapters from "~/hooks/useAdapters";
 import useCompany from "~/hooks/useCompany";
 import useIsOffline from "~/hooks/useIsOffline";
 import useRunAction from "~/hooks/useRunAction";
@@ -24,6 +25,7 @@ import StatusForm from "./StatusForm";
 
 export default function AdminStatuses() {
   const { t } = useTranslation();
+  const { haptics } = useAdapters();
   const confirm = useConfirm();
   const runAction = useRunAction();
   const company = useCompany();
@@ -45,6 +47,7 @@ export default function AdminStatuses() {
             index === editedIndex ? savedStatus : status,
           ),
     );
+    haptics.playFeedback("success");
     setEditor(null);
   }
 
@@ -93,7 +96,7 @@ export default function AdminStatuses() {
             key={status.name}
             {...getWorkKindAppearance(status.kind)}
             title={status.name}
-            subtitle={t(`common.workKind.${status.kind}`)}
+            subtitle={t(`admin.statuses.countsAs.${status.kind}`)}
             accessibilityLabel={t("admin.editItem", { name: status.name })}
             onPress={() => setEditor({ status })}
             action={

@@ -7,7 +7,7 @@ import { useTranslation } from "react-i18next";
 
 import Banner from "~/components/Banner";
 import Button from "~/components/Button";
-import Card from "~/components/Card";
+import FieldsCard from "~/components/FieldsCard";
 import FormTextField from "~/components/FormTextField";
 import AdminEditor from "~/containers/AdminEditor";
 import ArchiveButton from "~/containers/AdminEditor/ArchiveButton";
@@ -87,7 +87,7 @@ export default function TagEditor({ tag }) {
           message={t("admin.tags.archived")}
         />
       ) : null}
-      <Card>
+      <FieldsCard>
         <Button
           variant="tonal"
           icon="nfc"
@@ -116,7 +116,7 @@ export default function TagEditor({ tag }) {
           maxLength={LABEL_SCHEMA.maxLength}
           testID="tag-label"
         />
-      </Card>
+      </FieldsCard>
       <TagPosition
         position={positionField.value}
         onChange={positionField.onChange}

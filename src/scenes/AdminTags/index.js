@@ -22,7 +22,14 @@ export default function AdminTags({ navigation }) {
       title: label,
       subtitle: (
         <View style={styles.subtitle}>
-          <Text variant="caption">{formatTagUid(uid)}</Text>
+          <Text
+            variant="caption"
+            numberOfLines={1}
+            ellipsizeMode="middle"
+            style={styles.uid}
+          >
+            {formatTagUid(uid)}
+          </Text>
           {lat === null ? null : (
             <Icon
               name="map-marker"
@@ -53,8 +60,8 @@ export default function AdminTags({ navigation }) {
 const useStyles = createStyles(({ spacing }) => ({
   subtitle: {
     flexDirection: "row",
-    flexWrap: "wrap",
     alignItems: "center",
     columnGap: spacing.xs,
   },
+  uid: { flexShrink: 1 },
 }));

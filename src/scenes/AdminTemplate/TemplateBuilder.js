@@ -84,7 +84,11 @@ export default function TemplateBuilder({ template, draft = EMPTY_TEMPLATE }) {
     const index = findInvalidIndex(errors);
     const fieldError =
       index >= 0
-        ? t("admin.template.fixField", { number: index + 1 })
+        ? t("admin.template.fixField", {
+            label:
+              form.getValues(`fields.${index}.label`).trim() ||
+              t("admin.template.untitledField"),
+          })
         : undefined;
     return form.formError ?? errors.fields?.root?.message ?? fieldError;
   }
@@ -111,6 +115,7 @@ export default function TemplateBuilder({ template, draft = EMPTY_TEMPLATE }) {
           placeholder={t("admin.template.namePlaceholder")}
           helperText={template ? t("admin.template.editHint") : undefined}
           maxLength={MAX_TEMPLATE_NAME_LENGTH}
+          autoFocus={!template}
           testID="template-name"
         />
       </Card>

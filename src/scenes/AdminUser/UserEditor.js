@@ -7,6 +7,7 @@ import Banner from "~/components/Banner";
 import Button from "~/components/Button";
 import Card from "~/components/Card";
 import ContactFields from "~/components/ContactFields";
+import FieldsCard from "~/components/FieldsCard";
 import InvitationPill from "~/components/InvitationPill";
 import ListRow from "~/components/ListRow";
 import RoleChoice from "~/components/RoleChoice";
@@ -50,11 +51,6 @@ export default function UserEditor({ user }) {
       form={form}
       submitLabel={t("common.save")}
       isDisabled={!form.isDirty}
-      header={
-        isOffline ? (
-          <Banner tone="warning" message={t("admin.user.offline")} />
-        ) : null
-      }
       testID="admin-user"
     >
       <Card>
@@ -90,9 +86,16 @@ export default function UserEditor({ user }) {
           />
         )}
       </Card>
-      <Card>
+      <FieldsCard>
         <ContactFields control={form.control} />
-      </Card>
+      </FieldsCard>
+      {isOffline ? (
+        <Banner
+          isRounded
+          icon="cloud-off-outline"
+          message={t("admin.user.offline")}
+        />
+      ) : null}
       <RoleChoice
         value={user.role}
         onChange={access.changeRole}
