@@ -20,7 +20,13 @@ export function failNextCall({ page }, name) {
     (route) =>
       route.fulfill({
         status: 500,
-        json: { error: { status: "INTERNAL", message: "Injected failure", details: { reason: "serverError" } } },
+        json: {
+          error: {
+            status: "INTERNAL",
+            message: "Injected failure",
+            details: { reason: "serverError" },
+          },
+        },
       }),
     { times: 1 },
   );
