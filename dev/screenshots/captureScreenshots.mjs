@@ -92,6 +92,7 @@ async function runScene({ browser, subject, variantNames, statePattern }) {
     });
     phones.push(phone);
 
+    const pageControls = createPageControls(phone);
     const queryControls = createQueryControls(phone);
     const login = logins.find(({ role }) => role === user) ?? user;
     if (areQueriesStalled) {
@@ -103,15 +104,16 @@ async function runScene({ browser, subject, variantNames, statePattern }) {
     return {
       ...phone,
       login,
-      ...createPageControls(phone),
+      ...pageControls,
       ...queryControls,
-      async captureState(stateName) {
+      async captureState(stateName, { topTestID } = {}) {
         if (!statePattern.test(stateName)) return;
         console.log(
           await captureState(phone.page, {
             stateName,
             variantNames,
             outputDirectory,
+            topElement: topTestID && pageControls.findById(topTestID),
           }),
         );
       },

@@ -72,11 +72,12 @@ async function writeContactSheet(browser, images, filePath) {
 
 /**
  * Captures what `page` shows in each of `variantNames`, without a reload.
+ * The locator `topElement` is scrolled to the top in each.
  * Returns the path of the contact sheet, or of the only variant.
  */
 export default async function captureState(
   page,
-  { stateName, variantNames, outputDirectory },
+  { stateName, variantNames, outputDirectory, topElement },
 ) {
   await fs.mkdir(outputDirectory, { recursive: true });
   const getPath = (suffix) =>
@@ -88,6 +89,7 @@ export default async function captureState(
   const images = [];
   for (const variantName of variantNames) {
     await applyVariant(page, VARIANTS[variantName]);
+    await topElement?.evaluate((element) => element.scrollIntoView());
     images.push(
       await page.screenshot({
         path: getPath(`.${variantName}`),

@@ -80,8 +80,9 @@ async function captureLocationSettings(phone) {
   await setPermission(phone, "foregroundLocation", "granted");
   await phone.resetToRoute("Settings", { isTopLevel: true });
   await phone.findById("location-remedy-precision").waitFor();
-  await phone.scrollToTop("location-access");
-  await phone.captureState("location-settings");
+  await phone.captureState("location-settings", {
+    topTestID: "location-access",
+  });
 }
 
 export default async function captureField({ openPhone }) {

@@ -48,8 +48,8 @@ async function captureAttachments(phone) {
   await findByText("Upload failed").waitFor({ timeout: UPLOAD_TIMEOUT_MS });
   await callAdapter("media", "queueFile", { sizeBytes: 51 * 1024 * 1024 });
   await pressButton("Choose file");
-  await phone.scrollToTop("form-field-voiceNote");
-  await captureState("attachments");
+  await captureState("attachments", { topTestID: "form-field-voiceNote" });
+  await captureState("upload-failed", { topTestID: "form-field-photo" });
   await pressButton(/^Retry the upload/);
 
   await findById("form-field-photo")
@@ -86,7 +86,7 @@ async function captureSubmission(phone, taskId) {
     "The belt squeals at start-up. Replace it on the next visit.",
   );
   await findByText(/Draft saved/).waitFor();
-  await captureState("offline");
+  await captureState("offline", { topTestID: "form-field-unitTag" });
 
   await pressButton("Submit");
   await page.getByTestId("form-fill").waitFor({ state: "detached" });

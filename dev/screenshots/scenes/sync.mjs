@@ -56,12 +56,12 @@ async function captureSettings(phone) {
   await phone.resetToRoute("Settings", { isTopLevel: true });
   await findById("clear-cache").waitFor();
   await captureState("settings");
-  await phone.scrollToTop("notification-settings");
-  await captureState("settings-notifications");
+  await captureState("settings-notifications", {
+    topTestID: "notification-settings",
+  });
   await pressControl("clear-cache");
   await findById("freed-bytes").waitFor();
-  await phone.scrollToTop("freed-bytes");
-  await captureState("cache-cleared");
+  await captureState("cache-cleared", { topTestID: "freed-bytes" });
   await pressControl("open-password-dialog");
   await captureState("password");
   await phone.pressButton("Cancel");

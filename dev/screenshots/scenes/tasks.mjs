@@ -54,8 +54,7 @@ async function captureScan(phone) {
   await pressControl("problem-send");
   await pressControl("next-step");
   await findById("stepper-in_progress").waitFor();
-  await phone.scrollToTop("task-history");
-  await captureState("history-offline");
+  await captureState("history-offline", { topTestID: "task-history" });
   await pressControl("go-back");
   await pressControl("filter-in_progress");
   await captureState("list-offline");
@@ -123,8 +122,7 @@ async function captureDispatcherDetail(phone) {
   const { captureState, findById, pressControl } = phone;
   await openTask(phone, "Service chiller");
   await captureState("dispatcher-detail");
-  await phone.scrollToTop("task-history");
-  await captureState("dispatcher-history");
+  await captureState("dispatcher-history", { topTestID: "task-history" });
   await pressControl("open-in-map");
   await findById("pin-card").waitFor();
   await captureState("dispatcher-map");

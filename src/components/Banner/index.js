@@ -75,8 +75,10 @@ export default function Banner({
 const useStyles = createStyles(({ radii, sizes, spacing }) => ({
   banner: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
-    gap: spacing.sm,
+    justifyContent: "flex-end",
+    columnGap: spacing.sm,
     paddingHorizontal: spacing.lg,
   },
   rounded: {
@@ -84,12 +86,12 @@ const useStyles = createStyles(({ radii, sizes, spacing }) => ({
     paddingHorizontal: spacing.md,
     borderRadius: radii.field,
   },
-  message: { flex: 1, paddingVertical: 10 },
+  // An action that is too wide for the remaining space takes a line of its own.
+  message: { flex: 1, minWidth: "60%", paddingVertical: 10 },
   action: {
     justifyContent: "center",
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
-    maxWidth: "40%",
     marginRight: -spacing.sm,
     paddingHorizontal: spacing.sm,
     borderRadius: radii.sm,

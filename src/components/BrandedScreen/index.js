@@ -17,7 +17,12 @@ export default function BrandedScreen({ children, ...screenProps }) {
     <View style={[styles.frame, { paddingTop: insets.top }]}>
       <View style={styles.bar}>
         <Logo size={32} />
-        <Text variant="heading" weight="semiBold" color="onHeader">
+        <Text
+          variant="heading"
+          weight="semiBold"
+          color="onHeader"
+          maxFontSizeMultiplier={1.3}
+        >
           {t("common.appName")}
         </Text>
       </View>

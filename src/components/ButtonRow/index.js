@@ -6,11 +6,15 @@ import { createStyles } from "~/theme";
 /** Its children share one row, and wrap when their labels do not fit. */
 export default function ButtonRow({ children, style, ...viewProps }) {
   const styles = useStyles();
+  const buttons = Children.toArray(children);
 
   return (
     <View style={[styles.row, style]} {...viewProps}>
-      {Children.toArray(children).map((child) => (
-        <View key={child.key} style={styles.cell}>
+      {buttons.map((child) => (
+        <View
+          key={child.key}
+          style={[styles.cell, buttons.length === 2 && styles.half]}
+        >
           {child}
         </View>
       ))}
@@ -26,4 +30,5 @@ const useStyles = createStyles(({ spacing }) => ({
     gap: spacing.sm,
   },
   cell: { flexGrow: 1, maxWidth: "100%" },
+  half: { minWidth: "46%" },
 }));

@@ -16,7 +16,14 @@ export default function FieldError({ message, style, testID }) {
       style={[styles.row, style]}
       testID={testID}
     >
-      <Icon name="alert-circle" size={15} color="danger" style={styles.icon} />
+      <Icon
+        name="alert-circle"
+        size={15}
+        color="danger"
+        allowFontScaling
+        maxFontSizeMultiplier={2}
+        style={styles.icon}
+      />
       <Text variant="caption" color="danger" style={styles.message}>
         {message}
       </Text>

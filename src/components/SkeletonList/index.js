@@ -11,8 +11,10 @@ import Animated, {
 import Card from "~/components/Card";
 import { createStyles } from "~/theme";
 
+/** `shape` is that of each card: a "row" with an icon, a "task" with its time, or a form's "field". */
 export default function SkeletonList({
   rowCount = 4,
+  shape = "row",
   style,
   testID = "skeleton-list",
 }) {
@@ -37,7 +39,10 @@ export default function SkeletonList({
       {Array.from({ length: rowCount }, (_, index) => (
         <Card key={index}>
           <Animated.View style={[styles.row, pulseStyle]}>
-            <View style={styles.circle} />
+            {shape === "row" ? <View style={styles.circle} /> : null}
+            {shape === "task" ? (
+              <View style={[styles.line, styles.time]} />
+            ) : null}
             <View style={styles.lines}>
               <View
                 style={[
@@ -45,7 +50,15 @@ export default function SkeletonList({
                   { width: index % 2 === 0 ? "75%" : "60%" },
                 ]}
               />
-              <View style={[styles.line, styles.shortLine]} />
+              <View
+                style={[
+                  styles.line,
+                  shape === "field" ? styles.input : styles.shortLine,
+                ]}
+              />
+              {shape === "task" ? (
+                <View style={[styles.line, styles.pill]} />
+              ) : null}
             </View>
           </Animated.View>
         </Card>
@@ -75,4 +88,7 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     backgroundColor: colors.divider,
   },
   shortLine: { width: "40%", height: 10 },
+  time: { alignSelf: "flex-start", width: 56, marginRight: spacing.md },
+  pill: { width: 80, height: 22 },
+  input: { height: 48, borderRadius: radii.field },
 }));

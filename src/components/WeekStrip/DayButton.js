@@ -28,6 +28,7 @@ export default function DayButton({
       accessibilityLabel={
         isToday ? `${t("common.today")}, ${fullDate}` : fullDate
       }
+      accessibilityHint={isMarked ? t("common.hasTasks") : undefined}
       aria-selected={isSelected}
       hitSlop={HIT_SLOP}
       style={styles.day}

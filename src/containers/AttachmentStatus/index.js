@@ -57,10 +57,17 @@ export default function AttachmentStatus({
   return (
     <View style={[styles.status, style]}>
       <View style={styles.line}>
-        {icon ? <Icon name={icon} size={15} color={color} /> : null}
-        <Text variant="caption" color={color} style={styles.label}>
-          {label}
-        </Text>
+        <View style={styles.state}>
+          {icon ? <Icon name={icon} size={15} color={color} /> : null}
+          <Text
+            variant="caption"
+            color={color}
+            maxFontSizeMultiplier={1.5}
+            style={styles.label}
+          >
+            {label}
+          </Text>
+        </View>
         {phase === "failed" ? (
           <Button
             variant="text"
@@ -81,8 +88,19 @@ export default function AttachmentStatus({
 
 const useStyles = createStyles(({ spacing }) => ({
   status: { gap: spacing.xs },
-  line: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  line: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.md,
+  },
+  state: {
+    flexDirection: "row",
+    flexShrink: 1,
+    alignItems: "center",
+    gap: spacing.xs,
+  },
   label: { flexShrink: 1 },
   // The touch target overlaps the lines around it, so the row keeps its height.
-  retry: { marginVertical: -spacing.md },
+  retry: { marginVertical: -spacing.md, marginHorizontal: -spacing.sm },
 }));

@@ -22,6 +22,7 @@ function getResultPhase(isMatch) {
 export default function Scanner({
   task,
   isMismatchFlagged,
+  matchNote,
   nextAction,
   onScan,
   onAskDispatcher,
@@ -65,6 +66,7 @@ export default function Scanner({
         label: expectedTag?.label,
       }),
     phase === "mismatch" && isMismatchFlagged && t("nfc.mismatch.flagged"),
+    phase === "match" && matchNote,
   ]
     .filter(Boolean)
     .join(" ");

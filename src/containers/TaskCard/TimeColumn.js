@@ -9,7 +9,7 @@ import { createStyles } from "~/theme";
 const WIDTH_24_HOUR = 42;
 const WIDTH_12_HOUR = 64;
 
-/** A time that is not on `day` gets its weekday. `isRow` sets the times side by side, for large text. */
+/** A time that is not on `day` gets its weekday. `isRow` sets the times side by side. */
 export default function TimeColumn({ task, day, isRow = false }) {
   const styles = useStyles();
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import Card from "~/components/Card";
 import Icon from "~/components/Icon";
@@ -13,6 +13,9 @@ import { useFormatters } from "~/lib/format";
 import { createStyles, useIsLargeText, useTheme } from "~/theme";
 
 import TimeColumn from "./TimeColumn";
+
+// In a narrower window, the time column would leave too little width for the title.
+const MIN_WIDTH_FOR_TIME_COLUMN = 360;
 
 function TaskCard({
   task,
@@ -30,6 +33,8 @@ function TaskCard({
   const { tones } = useTheme();
   const { formatDistanceKm } = useFormatters();
   const isLargeText = useIsLargeText();
+  const { width } = useWindowDimensions();
+  const isStacked = isLargeText || width < MIN_WIDTH_FOR_TIME_COLUMN;
   const isCancelled = task.status === "cancelled";
   const { tone } = TASK_STATUS_APPEARANCE[task.status];
 
@@ -40,10 +45,10 @@ function TaskCard({
       style={[styles.card, style]}
       testID={`task-card-${task.id}`}
     >
-      {isLargeText ? null : <TimeColumn task={task} day={day} />}
+      {isStacked ? null : <TimeColumn task={task} day={day} />}
       <View style={[styles.rule, { backgroundColor: tones[tone].text }]} />
       <View style={styles.body}>
-        {isLargeText ? <TimeColumn task={task} day={day} isRow /> : null}
+        {isStacked ? <TimeColumn task={task} day={day} isRow /> : null}
         <View style={styles.line}>
           {number ? (
             <Text variant="title" color="secondary" style={styles.rigid}>

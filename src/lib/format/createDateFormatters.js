@@ -24,7 +24,13 @@ export default function createDateFormatters(
     ? { hour: "2-digit", hourCycle: "h23" }
     : { hour: "numeric", hourCycle: "h12" };
   const dateOptions = { day: "numeric", month: "short" };
-  const formatTime = createFormatter({ ...hourOptions, minute: "2-digit" });
+  const formatHourAndMinute = createFormatter({
+    ...hourOptions,
+    minute: "2-digit",
+  });
+  // A no-break space keeps AM or PM on the line of its time.
+  const formatTime = (timeMs) =>
+    formatHourAndMinute(timeMs).replace(/\s/g, "\u00a0");
   const formatDayAndMonth = createFormatter(dateOptions);
   const formatDayInCurrentYear = createFormatter({
     ...dateOptions,

@@ -1,3 +1,5 @@
+import { View } from "react-native";
+
 import Icon from "~/components/Icon";
 import Text from "~/components/Text";
 import Touchable from "~/components/Touchable";
@@ -22,15 +24,12 @@ export default function MenuItem({
       testID={testID}
     >
       <Icon name={icon} color={color} />
-      <Text
-        variant="bodyStrong"
-        color={color}
-        maxFontSizeMultiplier={1.5}
-        style={styles.label}
-      >
-        {label}
-      </Text>
-      {children}
+      <View style={styles.body}>
+        <Text variant="bodyStrong" color={color}>
+          {label}
+        </Text>
+        {children}
+      </View>
     </Touchable>
   );
 }
@@ -45,5 +44,13 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
     borderRadius: radii.card,
   },
   selected: { backgroundColor: colors.primaryContainer },
-  label: { flex: 1 },
+  body: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
 }));

@@ -51,7 +51,7 @@ export default function ProfileHeader({ onPressStatus }) {
         {canDispatch(user) ? (
           <Pill
             tone="primary"
-            icon="headset"
+            icon={user.role === "admin" ? "shield-account" : "headset"}
             label={t(`shell.role.${user.role}`)}
           />
         ) : (

@@ -32,7 +32,7 @@ export default function ProgressHeader({ form, hasDraft }) {
           accessibilityLabel={progressText}
           style={styles.bar}
         />
-        <Text variant="small" style={styles.text}>
+        <Text variant="small" maxFontSizeMultiplier={1.4} style={styles.text}>
           {hasDraft && !hasSaveFailed
             ? `${progressText} · ${t("forms.draftSaved")}`
             : progressText}

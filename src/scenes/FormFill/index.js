@@ -62,7 +62,8 @@ export default function FormFill({ navigation, route }) {
   }
 
   function renderState() {
-    if (taskState.isLoading || templateState.isLoading) return <SkeletonList />;
+    if (taskState.isLoading || templateState.isLoading)
+      return <SkeletonList shape="field" />;
     if (taskState.hasError || templateState.hasError)
       return <ErrorState title={t("forms.loadError")} onRetry={refreshData} />;
     const reason = getUnavailableReason({

@@ -5,9 +5,11 @@ import { useStore } from "zustand";
 import Button from "~/components/Button";
 import Card from "~/components/Card";
 import EmptyState from "~/components/EmptyState";
+import { useToast } from "~/components/FeedbackProvider";
 import Screen from "~/components/Screen";
 import SectionTitle from "~/components/SectionTitle";
 import SyncIndicator from "~/containers/SyncIndicator";
+import useAdapters from "~/hooks/useAdapters";
 import useIsOffline from "~/hooks/useIsOffline";
 import useNow from "~/hooks/useNow";
 import useRefreshControl from "~/hooks/useRefreshControl";
@@ -25,7 +27,9 @@ export default function Sync() {
   const nowMs = useNow();
   const isOffline = useIsOffline();
   const refreshControl = useRefreshControl();
-  const { queue, sender, refreshData } = useUserScope();
+  const { haptics } = useAdapters();
+  const showToast = useToast();
+  const { queue, sender, status, refreshData } = useUserScope();
   useStore(queue.state, ({ revision }) => revision);
 
   const items = queue.getItems();
@@ -34,6 +38,12 @@ export default function Sync() {
   async function syncNow() {
     await Promise.all(failedItems.map(({ id }) => sender.retryItem(id)));
     await refreshData();
+    if (status.getState().phase === "offline") {
+      haptics.playFeedback("warning");
+      showToast(t("sync.stillOffline"));
+    } else {
+      haptics.playFeedback("selection");
+    }
   }
 
   const footer = (
@@ -86,6 +96,6 @@ export default function Sync() {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  list: { padding: spacing.lg },
+  list: { flexGrow: 1, padding: spacing.lg },
   row: { marginTop: spacing.md },
 }));

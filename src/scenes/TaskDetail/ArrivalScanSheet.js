@@ -31,6 +31,7 @@ export default function ArrivalScanSheet({
     <NfcSheet
       task={task}
       isMismatchFlagged
+      matchNote={shouldStart && !canStart && t("taskDetail.scan.started")}
       nextAction={
         canStart && {
           label: t("taskDetail.next.startAnyway"),

@@ -42,7 +42,7 @@ export default function MissingTask({
   if (isLoading) {
     return (
       <Screen>
-        <SkeletonList rowCount={3} />
+        <SkeletonList rowCount={3} shape="field" />
       </Screen>
     );
   }

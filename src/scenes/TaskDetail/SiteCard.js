@@ -9,7 +9,7 @@ import useDialNumber from "~/hooks/useDialNumber";
 import useDirections from "~/hooks/useDirections";
 import { useFormatters } from "~/lib/format";
 import { hasPin } from "~/lib/tasks/dayRules";
-import { createStyles } from "~/theme";
+import { createStyles, useIsLargeText } from "~/theme";
 
 import MapPreview from "./MapPreview";
 
@@ -18,10 +18,13 @@ export default function SiteCard({ task, number, distanceM, onOpenChat }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatDistanceKm } = useFormatters();
+  const isLargeText = useIsLargeText();
   const dialNumber = useDialNumber();
   const openDirections = useDirections();
   const { address, contactName, contactPhone, description } = task;
-  const contact = [contactName, contactPhone].filter(Boolean).join(" · ");
+  const contact = [contactName, contactPhone]
+    .filter(Boolean)
+    .join(isLargeText ? "\n" : " · ");
 
   const buttons = [
     (hasPin(task) || address) && {

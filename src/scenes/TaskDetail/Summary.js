@@ -12,6 +12,7 @@ import { createStyles } from "~/theme";
 
 import Stepper from "./Stepper";
 
+const MAX_HEADLINE_LENGTH = 60;
 const SYNC_PILLS = {
   pending: { icon: "clock-outline", tone: "neutral" },
   failed: { icon: "alert-circle", tone: "danger" },
@@ -36,7 +37,14 @@ export default function Summary({ task }) {
 
   return (
     <View style={styles.summary}>
-      <Text variant="headline" weight="bold" role="heading" selectable>
+      <Text
+        variant={
+          task.title.length > MAX_HEADLINE_LENGTH ? "heading" : "headline"
+        }
+        weight="bold"
+        role="heading"
+        selectable
+      >
         {task.title}
       </Text>
       <View style={styles.facts}>

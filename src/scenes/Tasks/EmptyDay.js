@@ -17,7 +17,7 @@ export default function EmptyDay({
   const { refreshData } = useUserScope();
 
   if (dayState.isLoading) {
-    return <SkeletonList />;
+    return <SkeletonList shape="task" />;
   }
   if (dayState.tasks.length > 0) {
     return (

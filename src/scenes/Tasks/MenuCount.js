@@ -12,7 +12,7 @@ export default function MenuCount() {
     <Text
       variant="secondary"
       weight="semiBold"
-      maxFontSizeMultiplier={1.5}
+
       testID="menu-task-count"
     >
       {totalCount}

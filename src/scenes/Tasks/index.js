@@ -1,4 +1,5 @@
-import { useState } from "react";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import DatePickerDialog from "~/components/DatePickerDialog";
@@ -38,6 +39,9 @@ export default function Tasks() {
   const { tasks: overdueTasks } = useOverdueTasks({ isEnabled: isToday });
   const daysWithTasks = useDaysWithTasks(day);
 
+  // On return from a task, the highlight goes back to the current one.
+  useFocusEffect(useCallback(() => () => setSelection(null), []));
+
   function changeDay(dateKey) {
     haptics.playFeedback("selection");
     setChosenDay(dateKey === todayKey ? null : dateKey);
@@ -52,8 +56,12 @@ export default function Tasks() {
     setSelection({ taskId: task.id });
   }
 
+  const isCountUnknown =
+    dayState.isLoading ||
+    dayState.isUnavailable ||
+    (dayState.hasError && tasks.length === 0);
   useHeaderOptions({
-    title: dayState.isLoading
+    title: isCountUnknown
       ? t("tasks.title")
       : t("tasks.counter", { count: countTasks(tasks).totalCount }),
     subtitle: isToday ? null : formatFullDate(day),

@@ -1,5 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import { useMemo, useRef } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -9,6 +10,7 @@ import SyncMark from "~/components/SyncMark";
 import Text from "~/components/Text";
 import TrackPhasePill from "~/components/TrackPhasePill";
 import TrackStats from "~/components/TrackStats";
+import useHardwareBack from "~/components/useHardwareBack";
 import { useFormatters } from "~/lib/format";
 import { getTrackEndMs } from "~/lib/tracks/trackPhase";
 import { createStyles, useTheme } from "~/theme";
@@ -32,6 +34,8 @@ export default function SummarySheet({
   const { spacing } = useTheme();
   const insets = useSafeAreaInsets();
   const { formatAge, formatTime, formatTimeRange } = useFormatters();
+  const isFocused = useIsFocused();
+  const [isExpanded, setIsExpanded] = useState(false);
   const sheetRef = useRef(null);
   const snapPoints = useMemo(() => [collapsedHeight, "85%"], [collapsedHeight]);
   const rows = [...stops, ...gaps].sort(
@@ -43,6 +47,8 @@ export default function SummarySheet({
       ? t("tracks.since", { time: formatTime(track.startedAt) })
       : formatTimeRange(track.startedAt, endMs);
   const isUpdatedElsewhere = track.phase !== "stopped" && !isRecordedHere;
+
+  useHardwareBack(() => sheetRef.current.collapse(), isFocused && isExpanded);
 
   function selectStop(stop) {
     sheetRef.current.collapse();
@@ -57,6 +63,7 @@ export default function SummarySheet({
       enableDynamicSizing={false}
       animateOnMount={false}
       snapPoints={snapPoints}
+      onChange={(index) => setIsExpanded(index > 0)}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
     >

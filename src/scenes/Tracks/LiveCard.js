@@ -75,7 +75,13 @@ export default function LiveCard({ recording }) {
       </View>
       <TrackStats track={track} hasSeconds />
       <View style={styles.activity}>
-        <Icon name={icon} size={18} color={color} />
+        <Icon
+          name={icon}
+          size={18}
+          color={color}
+          allowFontScaling
+          maxFontSizeMultiplier={2}
+        />
         <Text variant="caption" color={color} style={styles.activityText}>
           {t(`tracks.live.${name}`, { time: at && formatTime(at) })}
         </Text>
