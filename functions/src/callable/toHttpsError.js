@@ -12,6 +12,15 @@ const CODES_BY_REASON = {
   notFound: "not-found",
 };
 
+/** A transaction that waited too long for a lock is aborted, or found closed by its next read. */
+function isContention({ code, message }) {
+  return (
+    code === GrpcStatus.ABORTED ||
+    (code === GrpcStatus.INVALID_ARGUMENT &&
+      /transaction.*(expired|closed)/i.test(message))
+  );
+}
+
 /**
  * Every error carries `details.reason`. The client SDK reports an unreachable
  * server as `internal` too, and the missing details are what tells them apart.
@@ -22,7 +31,7 @@ export default function toHttpsError(error) {
     const code = CODES_BY_REASON[reason] ?? "failed-precondition";
     return new HttpsError(code, message, { reason, values });
   }
-  if (error.code === GrpcStatus.ABORTED) {
+  if (isContention(error)) {
     return new HttpsError("aborted", error.message, { reason: "contention" });
   }
   logger.error(error);
