@@ -103,7 +103,7 @@ async function createUser(firestore, fields) {
 }
 
 /** The emulator fails a commit with UNKNOWN when a listener closes during it, so that is repeated once. */
-function runWrite(sendWrite) {
+export function runWrite(sendWrite) {
   return sendWrite().catch((error) => {
     if (error.code !== GrpcStatus.UNKNOWN) throw error;
     return sendWrite();

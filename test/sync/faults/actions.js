@@ -4,8 +4,6 @@ import {
   isTaskOpen,
 } from "@crewline/functions/domain/tasks/statuses";
 
-import { toDateKey } from "~/lib/time";
-
 import buildRoute from "../../../dev/fakes/buildRoute";
 
 // A planner takes `{ scope, user, company, phone, marker, seed }` and returns
@@ -176,7 +174,7 @@ function planWalk({ scope, phone }) {
 function planNewTask({ scope, company, marker, seed }) {
   const fields = {
     title: marker,
-    scheduledDate: toDateKey(Date.now()),
+    scheduledDate: company.scheduledDate,
     assigneeId: pickOne([company.employee, company.colleague], seed).id,
     formTemplateId: seed % 3 === 0 ? null : company.template.id,
     nfcTagId: seed % 5 < 2 ? company.tag.id : null,

@@ -11,7 +11,7 @@ const SEED = Number(process.env.FAULT_SEED ?? 1);
 const ACTION_COUNT = Number(process.env.FAULT_ACTION_COUNT ?? 100);
 const MAX_ROUND_ACTION_COUNT = 250;
 // A round mostly waits for timeouts and backoff.
-const CONCURRENT_ROUND_COUNT = 5;
+const CONCURRENT_ROUND_COUNT = 8;
 const ROUND_TIMEOUT_MS = 600_000;
 const ROUND_COUNT = Math.ceil(ACTION_COUNT / MAX_ROUND_ACTION_COUNT);
 // Enough steps for a round's actions, after faults, recoveries and refused actions.

@@ -1,5 +1,7 @@
 import { setTimeout as delay } from "node:timers/promises";
 
+import { toDateKey } from "~/lib/time";
+
 import { buildTemplateField } from "../../support/builders/taskBuilders";
 import { seedCompany } from "../../support/seedCompany";
 import plannersByRole from "./actions";
@@ -67,8 +69,10 @@ async function runAction(
 
 /** Runs `steps` in a new project until `actionCount` actions are accepted, then checks the outcome. */
 export default async function runRound(steps, { actionCount, ports }) {
-  const { projectId, firestore, deleteProject } = createProject();
+  const { projectId, firestore, flushSnapshots, deleteProject } =
+    createProject();
   const company = await seedCompany({}, firestore);
+  company.scheduledDate = toDateKey(Date.now());
   company.tag = await company.addTag();
   company.template = await company.addTemplate({
     fields: [
@@ -112,6 +116,7 @@ export default async function runRound(steps, { actionCount, ports }) {
     }
 
     await Promise.all(actors.map((actor) => settleActor(actor, round.ledger)));
+    await flushSnapshots();
     const server = await readServerState(firestore);
     await Promise.all(
       actors.map((actor) => expectViewToEqualServer(actor, company, server)),

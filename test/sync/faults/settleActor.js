@@ -6,6 +6,7 @@ import {
   getRecentMessagesQuery,
   MESSAGE_PAGE_SIZE,
 } from "~/network/queries/chat";
+import { getDayQueries } from "~/network/queries/tasks";
 import { hasItemFailed } from "~/sync/queue/createSyncQueue";
 
 // Longer than the longest backoff of a listener plus a request's timeout.
@@ -85,6 +86,12 @@ export async function expectViewToEqualServer(actor, company, server) {
     taskId: null,
   });
   liveQueries.watchQuery(messagesQuery);
+  // Near midnight, a wrong clock puts the dispatcher's today on another date.
+  if (!isEmployee) {
+    getDayQueries({ companyId: company.id }, company.scheduledDate).forEach(
+      liveQueries.watchQuery,
+    );
+  }
 
   const expectedTasks = server.tasks.filter(
     ({ assigneeId, deletedAt }) =>
