@@ -1,7 +1,7 @@
-import { fireEvent, render, screen } from "@testing-library/react-native";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { createInstance } from "i18next";
 import { I18nextProvider } from "react-i18next";
-import { Platform } from "react-native";
+import { BackHandler, Platform } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { Snackbar } from "react-native-paper";
 
@@ -9,9 +9,10 @@ import common from "~/i18n/locales/en/common.json";
 import { ThemeProvider } from "~/theme";
 
 import Button from "./Button";
-import FeedbackProvider, { useConfirm } from "./FeedbackProvider";
+import FeedbackProvider, { useConfirm, useToast } from "./FeedbackProvider";
 import Toast from "./FeedbackProvider/Toast";
 import OptionSheet from "./OptionSheet";
+import Screen from "./Screen";
 
 const i18n = createInstance();
 i18n.init({ lng: "en", resources: { en: { translation: { common } } } });
@@ -24,6 +25,11 @@ function renderWithProviders(element) {
       </ThemeProvider>
     </I18nextProvider>,
   );
+}
+
+function SaveButton() {
+  const showToast = useToast();
+  return <Button label="Save" onPress={() => showToast("Saved")} />;
 }
 
 function DeleteButton({ onAnswer }) {
@@ -62,6 +68,47 @@ test("shows a toast above the open keyboard", () => {
   expect(wrapperStyle.paddingBottom).toBeGreaterThan(keyboardState.height);
 });
 
+test("a button shows no spinner while its confirmation is open", async () => {
+  renderWithProviders(<DeleteButton onAnswer={jest.fn()} />);
+
+  fireEvent.press(screen.getByText("Remove task"));
+  await screen.findByText("Delete this task?");
+
+  expect(
+    screen.getByLabelText("Remove task", { includeHiddenElements: true }),
+  ).not.toBeBusy();
+});
+
+test("shows a toast above a tall footer", () => {
+  renderWithProviders(<Screen footer={<SaveButton />} />);
+  fireEvent(screen.getByText("Save"), "layout", {
+    nativeEvent: { layout: { height: 140 } },
+  });
+
+  fireEvent.press(screen.getByText("Save"));
+
+  const { wrapperStyle } = screen.UNSAFE_getByType(Snackbar).props;
+  expect(wrapperStyle.paddingBottom).toBe(140);
+});
+
+test("a toast moves to the top when a dialog opens", async () => {
+  renderWithProviders(
+    <>
+      <SaveButton />
+      <DeleteButton onAnswer={jest.fn()} />
+    </>,
+  );
+  fireEvent.press(screen.getByText("Save"));
+
+  fireEvent.press(screen.getByText("Remove task"));
+  await screen.findByText("Delete this task?");
+
+  expect(screen.UNSAFE_getByType(Snackbar).props.wrapperStyle).toEqual({
+    top: 0,
+    bottom: "auto",
+  });
+});
+
 describe("on Android", () => {
   let platformProperty;
 
@@ -69,6 +116,39 @@ describe("on Android", () => {
     platformProperty = jest.replaceProperty(Platform, "OS", "android");
   });
   afterEach(() => platformProperty.restore());
+
+  /** Resolves to whether the newest listener consumed the press, which stops the navigator's. */
+  async function pressBack(addEventListener) {
+    const [, listener] = addEventListener.mock.lastCall;
+    let isConsumed;
+    await act(async () => {
+      isConsumed = listener();
+    });
+    return isConsumed;
+  }
+
+  test("back declines a confirmation instead of leaving the screen", async () => {
+    const addEventListener = jest.spyOn(BackHandler, "addEventListener");
+    const onAnswer = jest.fn();
+    renderWithProviders(<DeleteButton onAnswer={onAnswer} />);
+    fireEvent.press(screen.getByText("Remove task"));
+    await screen.findByText("Delete this task?");
+
+    expect(await pressBack(addEventListener)).toBe(true);
+    expect(onAnswer).toHaveBeenCalledWith(false);
+  });
+
+  test("back closes a sheet instead of leaving the screen", async () => {
+    const addEventListener = jest.spyOn(BackHandler, "addEventListener");
+    const onClose = jest.fn();
+    renderWithProviders(
+      <OptionSheet isOpen title="Assignee" options={[]} onClose={onClose} />,
+    );
+    await screen.findByText("Assignee");
+
+    expect(await pressBack(addEventListener)).toBe(true);
+    expect(onClose).toHaveBeenCalledTimes(1);
+  });
 
   test("a dialog hides the screen from the screen reader until it closes", async () => {
     renderWithProviders(<DeleteButton onAnswer={jest.fn()} />);

@@ -40,6 +40,16 @@ test("check 11: Clear cache shows the bytes freed and keeps the queued item", as
   await menu.waitForSyncText("Offline · 1 pending");
 });
 
+test("Sync now says so when the phone is still offline", async () => {
+  const { phone } = await queueStatusOffline();
+  const menu = await createSideMenuPage(phone).openMenu();
+  fireEvent.press(menu.getByTestId("sync-indicator"));
+
+  fireEvent.press(await phone.screen.findByText("Sync now"));
+
+  expect(await phone.screen.findByText(/^Still offline/)).toBeOnTheScreen();
+});
+
 test("a cold start offline shows the seven stored tasks and Offline", async () => {
   const company = await seedCompany();
   await Promise.all(Array.from({ length: 7 }, () => company.addTask()));

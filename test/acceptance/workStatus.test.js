@@ -30,6 +30,20 @@ function waitForEntry(statusName) {
   );
 }
 
+test("a status chosen from the chip on Tasks returns to Tasks", async () => {
+  const phone = await openApp(company.employee);
+  await createFormControls(phone).pressButton("tasks-work-status");
+
+  await createStatusPage(phone).chooseStatus("Lunch");
+
+  await waitFor(() =>
+    expect(phone.screen.queryByTestId("status-screen")).toBeNull(),
+  );
+  expect(phone.screen.getByTestId("tasks-work-status")).toHaveAccessibleName(
+    "Lunch",
+  );
+});
+
 test('check 6: choosing "Lunch" while "Working" stores an entry and shows on the Board', async () => {
   await company.updateDocument(`users/${company.employee.id}`, {
     currentStatus: "Working",

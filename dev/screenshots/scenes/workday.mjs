@@ -21,10 +21,10 @@ async function captureStartOfDay(phone) {
   await captureState("first-tasks");
 
   await pressControl("tasks-work-status");
+  await findByText(/^No time on duty yet/).waitFor();
   await captureState("off-duty");
   await pressControl("status-button-On the way");
   await acceptPrompt(phone, "foreground");
-  await pressControl("go-back");
 
   await pressControl("recording-bar");
   await pressControl("start-recording");

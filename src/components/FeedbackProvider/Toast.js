@@ -7,6 +7,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useIsOverlayOpen } from "~/components/Overlay/OverlayStack";
 import { createStyles, useTheme } from "~/theme";
 
+import { useFooterHeight } from "./FooterHeights";
+
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 8000;
 
@@ -17,14 +19,14 @@ export default function Toast({ text, action, onDismiss }) {
   const keyboardHeight = useKeyboardState(({ isVisible, height }) =>
     isVisible ? height : 0,
   );
+  const footerHeight = useFooterHeight();
   // Stays clear of the keyboard, a Screen's footer or Fab, and the buttons of a sheet or dialog.
   const positionStyle = useIsOverlayOpen()
     ? { top: insets.top, bottom: "auto" }
     : {
         paddingBottom:
           Math.max(insets.bottom, keyboardHeight) +
-          sizes.mainAction +
-          spacing.xl,
+          Math.max(footerHeight, sizes.mainAction + spacing.xl),
       };
 
   useEffect(() => {
@@ -38,6 +40,7 @@ export default function Toast({ text, action, onDismiss }) {
       action={action}
       duration={action ? DURATION_WITH_ACTION_MS : DURATION_MS}
       onDismiss={onDismiss}
+      maxFontSizeMultiplier={1.4}
       wrapperStyle={positionStyle}
       style={styles.toast}
       testID="toast"

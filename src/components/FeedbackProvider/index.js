@@ -13,6 +13,7 @@ import {
   OverlayStackProvider,
 } from "~/components/Overlay/OverlayStack";
 
+import { FooterHeightsProvider } from "./FooterHeights";
 import IsConfirmingContext from "./IsConfirmingContext";
 import Toast from "./Toast";
 
@@ -48,27 +49,29 @@ export default function FeedbackProvider({ children }) {
     <ToastContext value={showToast}>
       <ConfirmContext value={confirm}>
         <OverlayStackProvider>
-          <IsConfirmingContext value={confirmation !== null}>
-            <Portal.Host>
-              <BaseLayer>{children}</BaseLayer>
-            </Portal.Host>
-          </IsConfirmingContext>
-          {toast ? (
-            <Toast
-              key={toast.id}
-              text={toast.text}
-              action={toast.action}
-              onDismiss={() => setToast(null)}
-            />
-          ) : null}
-          {confirmation ? (
-            <ConfirmDialog
-              isOpen
-              {...confirmation}
-              onConfirm={() => settleConfirmation(true)}
-              onClose={() => settleConfirmation(false)}
-            />
-          ) : null}
+          <FooterHeightsProvider>
+            <IsConfirmingContext value={confirmation !== null}>
+              <Portal.Host>
+                <BaseLayer>{children}</BaseLayer>
+              </Portal.Host>
+            </IsConfirmingContext>
+            {toast ? (
+              <Toast
+                key={toast.id}
+                text={toast.text}
+                action={toast.action}
+                onDismiss={() => setToast(null)}
+              />
+            ) : null}
+            {confirmation ? (
+              <ConfirmDialog
+                isOpen
+                {...confirmation}
+                onConfirm={() => settleConfirmation(true)}
+                onClose={() => settleConfirmation(false)}
+              />
+            ) : null}
+          </FooterHeightsProvider>
         </OverlayStackProvider>
       </ConfirmContext>
     </ToastContext>

@@ -8,6 +8,8 @@ import { useFormatters } from "~/lib/format";
 import { BAR_HEIGHT, getLaneY } from "~/lib/gantt";
 import { createStyles, useTheme } from "~/theme";
 
+// Separates the bars of consecutive tasks.
+const INSET = 1;
 const MIN_WIDTH_FOR_ICON_AND_LABEL = 52;
 const MIN_WIDTH_FOR_TITLE = 140;
 
@@ -29,7 +31,7 @@ export default function TaskBar({
   const color = isCancelled ? tones[tone].text : tones[tone].onSolid;
   const hasTitle = width >= MIN_WIDTH_FOR_TITLE;
   const text = [label, hasTitle && task.title].filter(Boolean).join("  ");
-  const slopX = Math.max(0, (sizes.touchTarget - width) / 2);
+  const slopX = Math.max(0, (sizes.touchTarget - width) / 2 + INSET);
   const slopY = (sizes.touchTarget - BAR_HEIGHT) / 2;
 
   return (
@@ -45,10 +47,9 @@ export default function TaskBar({
       onPress={() => onPress?.(task)}
       style={[
         styles.bar,
-        // The 1-point inset separates consecutive tasks.
         {
-          left: x + 1,
-          width: width - 2,
+          left: x + INSET,
+          width: width - 2 * INSET,
           top: offsetY + getLaneY(laneIndex),
           backgroundColor: isCancelled
             ? tones[tone].container

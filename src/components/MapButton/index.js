@@ -11,6 +11,7 @@ export default function MapButton({ style, ...buttonProps }) {
 
 const useStyles = createStyles(({ colors, radii, shadows }) => ({
   button: {
+    boxSizing: "content-box",
     borderWidth: 1,
     borderColor: colors.floatingBorder,
     borderRadius: radii.pill,

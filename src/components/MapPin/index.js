@@ -28,7 +28,7 @@ export default function MapPin({
         label={label}
         icon={icon}
         tone={tone}
-        size={isSelected ? 40 : 34}
+        size={isSelected ? 44 : 34}
         isSolid
         style={styles.pin}
       />
@@ -36,10 +36,10 @@ export default function MapPin({
   );
 }
 
-const useStyles = createStyles(({ map, radii }) => ({
+const useStyles = createStyles(({ map, radii, sizes }) => ({
   frame: {
-    width: 44,
-    height: 44,
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
     alignItems: "center",
     justifyContent: "center",
     borderWidth: 2,

@@ -7,6 +7,7 @@ import {
 } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useReportFooterHeight } from "~/components/FeedbackProvider/FooterHeights";
 import { createStyles, useTheme } from "~/theme";
 
 // Space between the caret and the keyboard or footer, for the field's error line.
@@ -32,6 +33,7 @@ export default function Screen({
   const [footerHeight, setFooterHeight] = useState(0);
   const contentInset = hasBottomInset && !footer ? insets.bottom : 0;
   const footerOverlap = footer ? footerHeight - insets.bottom : 0;
+  useReportFooterHeight(footerOverlap);
 
   const content = isScrollable ? (
     <KeyboardAwareScrollView

@@ -4,11 +4,13 @@ import Icon from "~/components/Icon";
 import Text from "~/components/Text";
 import useLiveTrack from "~/hooks/useLiveTrack";
 import { useFormatters } from "~/lib/format";
+import { useIsLargeText } from "~/theme";
 import { SECOND_MS } from "~/lib/time";
 
 export default function LiveProgress({ recording, style }) {
   const { t } = useTranslation();
   const { formatDistanceKm, formatElapsed } = useFormatters();
+  const isLargeText = useIsLargeText();
   const { durationS, distanceM, stopCount } = useLiveTrack(recording);
 
   return (
@@ -28,7 +30,10 @@ export default function LiveProgress({ recording, style }) {
         <Text variant="label" color="text" maxFontSizeMultiplier={1.4}>
           {formatElapsed(durationS * SECOND_MS)}
         </Text>
-        {` · ${formatDistanceKm(distanceM)} · ${t("tracks.stopCount", { count: stopCount })}`}
+        {` · ${formatDistanceKm(distanceM)}`}
+        {isLargeText
+          ? null
+          : ` · ${t("tracks.stopCount", { count: stopCount })}`}
       </Text>
     </>
   );

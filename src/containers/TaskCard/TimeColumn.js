@@ -53,6 +53,6 @@ const useStyles = createStyles(({ spacing }) => ({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "baseline",
-    columnGap: spacing.sm,
+    columnGap: spacing.xs,
   },
 }));

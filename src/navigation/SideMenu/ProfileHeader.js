@@ -57,6 +57,7 @@ export default function ProfileHeader({ onPressStatus }) {
         ) : (
           <WorkStatusChip
             hasTime
+            chevronColor="onHeader"
             onPress={onPressStatus}
             testID="menu-status-chip"
           />

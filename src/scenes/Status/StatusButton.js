@@ -7,7 +7,7 @@ import IconCircle from "~/components/IconCircle";
 import { getWorkKindAppearance } from "~/components/statusAppearance";
 import Text from "~/components/Text";
 import { useFormatters } from "~/lib/format";
-import { MINUTE_MS } from "~/lib/time";
+import { MINUTE_MS, toDateKey } from "~/lib/time";
 import { createStyles } from "~/theme";
 
 const ICONS_BY_SYNC_STATE = {
@@ -17,16 +17,18 @@ const ICONS_BY_SYNC_STATE = {
 
 function CurrentDetails({ entry, nowMs }) {
   const { t } = useTranslation();
-  const { formatDuration, formatRecentTime } = useFormatters();
+  const { formatDuration, formatFullDate, formatTime } = useFormatters();
   const minuteCount = Math.floor((nowMs - entry.at) / MINUTE_MS);
 
   return (
     <>
       <Text variant="secondary" color="onPrimary">
-        {t("status.since", {
-          time: formatRecentTime(entry.at, nowMs),
-          duration: formatDuration(minuteCount * MINUTE_MS),
-        })}
+        {toDateKey(entry.at) === toDateKey(nowMs)
+          ? t("status.since", {
+              time: formatTime(entry.at),
+              duration: formatDuration(minuteCount * MINUTE_MS),
+            })
+          : t("status.sinceDay", { day: formatFullDate(entry.at) })}
       </Text>
       {entry.lat === null ? (
         <Text variant="caption" weight="semiBold" color="onPrimary">

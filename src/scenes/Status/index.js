@@ -18,13 +18,19 @@ import StatusButton from "./StatusButton";
 import TodayCard from "./TodayCard";
 import useChooseStatus from "./useChooseStatus";
 
-export default function Status() {
+export default function Status({ navigation, route }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { id: userId, companyId, currentStatus, statusAt } = useCurrentUser();
   const { statuses, statusKinds } = useCompany();
   const refreshControl = useRefreshControl();
-  const chooseStatus = useChooseStatus();
+  const chooseStatus = useChooseStatus({
+    // From the chip on Tasks, the screen is a picker.
+    onChosen: () => {
+      if (!route.params?.isTopLevel && navigation.isFocused())
+        navigation.goBack();
+    },
+  });
   // useNow can lag behind a status that was just set, which must count at once.
   const nowMs = Math.max(useNow(), (statusAt ?? 0) + 1);
 

@@ -7,8 +7,8 @@ import useCompany from "~/hooks/useCompany";
 import useRunAction from "~/hooks/useRunAction";
 import useUserStore from "~/hooks/useUserStore";
 
-/** Returns `chooseStatus(status)`. It saves first and asks its questions afterwards. */
-export default function useChooseStatus() {
+/** Returns `chooseStatus(status)`. It saves first and asks its questions afterwards, then calls `onChosen`. */
+export default function useChooseStatus({ onChosen }) {
   const { t } = useTranslation();
   const { haptics } = useAdapters();
   const { statusKinds } = useCompany();
@@ -51,5 +51,6 @@ export default function useChooseStatus() {
       } else if (isRecording) {
         await offerToStopRecording();
       }
+      onChosen();
     });
 }
