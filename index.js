@@ -12,7 +12,7 @@ const adapters = createAdapters();
 const firebase = createFirebaseClient({
   options: env.firebaseOptions,
   region: env.functionsRegion,
-  firestoreUrl: "https://firestore.googleapis.com",
+  pingRequest: { url: "https://firestore.googleapis.com", method: "HEAD" },
   persistence: createAuthPersistence(adapters.keyValueStorage),
 });
 const services = createServices({ adapters, firebase });

@@ -17,7 +17,8 @@ export default function createEmulatorClient({
   const firebase = createFirebaseClient({
     options: { projectId, apiKey: "emulator-api-key" },
     region: "us-central1",
-    firestoreUrl: `http://${host}:${ports.firestore}`,
+    // The emulator answers HEAD with 404, which a browser logs as an error.
+    pingRequest: { url: `http://${host}:${ports.firestore}`, method: "GET" },
     persistence,
     appName,
   });

@@ -6,7 +6,7 @@ import { getFunctions } from "firebase/functions";
 export default function createFirebaseClient({
   options,
   region,
-  firestoreUrl,
+  pingRequest,
   persistence,
   appName,
 }) {
@@ -15,7 +15,7 @@ export default function createFirebaseClient({
     app,
     auth: initializeAuth(app, { persistence }),
     firestore: getFirestore(app),
-    firestoreUrl,
+    pingRequest,
     functions: getFunctions(app, region),
   };
 }

@@ -20,7 +20,7 @@ const FETCH_TIMEOUT_MS = 60_000;
 export default function createNetwork({
   auth,
   firestore,
-  firestoreUrl,
+  pingRequest,
   functions,
 }) {
   return {
@@ -36,7 +36,7 @@ export default function createNetwork({
 
     readDocument: (path) => sendRequest(() => readDocument(firestore, path)),
 
-    pingServer: () => pingServer(firestoreUrl),
+    pingServer: () => pingServer(pingRequest),
 
     /** Reads a query once, bypassing the offline copy. */
     fetchDocuments: (description) =>
