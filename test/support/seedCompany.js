@@ -8,6 +8,13 @@ import { buildCompany, buildUser } from "./builders/companyBuilders";
 import { buildTag, buildTask, buildTemplate } from "./builders/taskBuilders";
 
 const PASSWORD = "test-password";
+// The emulator fails a commit when a listener closes during it, or at a lock timeout.
+const TRANSIENT_CODES = [
+  GrpcStatus.UNKNOWN,
+  GrpcStatus.CANCELLED,
+  GrpcStatus.ABORTED,
+];
+const MAX_WRITE_ATTEMPT_COUNT = 5;
 
 const app = getApps()[0] ?? initializeApp();
 export const adminAuth = getAuth(app);
@@ -102,11 +109,16 @@ async function createUser(firestore, fields) {
   return { ...user, id, password: PASSWORD };
 }
 
-/** The emulator fails a commit with UNKNOWN when a listener closes during it, so that is repeated once. */
-export function runWrite(sendWrite) {
+/** Calls `sendWrite`, which must be idempotent, again after one of TRANSIENT_CODES. */
+export function runWrite(sendWrite, attemptCount = 1) {
   return sendWrite().catch((error) => {
-    if (error.code !== GrpcStatus.UNKNOWN) throw error;
-    return sendWrite();
+    if (
+      !TRANSIENT_CODES.includes(error.code) ||
+      attemptCount === MAX_WRITE_ATTEMPT_COUNT
+    ) {
+      throw error;
+    }
+    return runWrite(sendWrite, attemptCount + 1);
   });
 }
 
