@@ -62,6 +62,7 @@ export default function CandidateRow({ candidate, task, isOffDuty, onPress }) {
         distance: formatters.formatDistanceKm(distanceM),
       }),
     isOffDuty && t("board.assignee.offDuty"),
+    user.invitationState !== "accepted" && t("board.assignee.invited"),
   ]
     .filter(Boolean)
     .join(" · ");

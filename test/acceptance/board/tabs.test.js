@@ -45,6 +45,28 @@ describe("Team", () => {
     await board.waitForTotal("On duty: 1");
   });
 
+  test("names an employee's next task, and then the one in progress", async () => {
+    await company.addTask({
+      title: "Bleed radiators",
+      ...buildWindow("10:00", "11:00"),
+    });
+    const task = await company.addTask({
+      title: "Service chiller",
+      ...buildWindow("12:00", "13:00"),
+    });
+    const { board } = await openBoard(company.dispatcher);
+    const card = await board.findMemberCard(company.employee);
+    expect(
+      await card.findByText("Next at 10:00 · Bleed radiators"),
+    ).toBeVisible();
+
+    await company.updateDocument(`tasks/${task.id}`, { status: "in_progress" });
+
+    expect(
+      await card.findByText("In progress · Service chiller"),
+    ).toBeVisible();
+  });
+
   test("shows an employee as seen when they work on a task", async () => {
     const task = await company.addTask({ scheduledDate: DAY });
     const { board } = await openBoard(company.dispatcher);

@@ -6,12 +6,14 @@ import MemberStatus from "~/containers/MemberStatus";
 import TaskCard from "~/containers/TaskCard";
 import useMember from "~/hooks/useMember";
 import { useFormatters } from "~/lib/format";
+import { createStyles } from "~/theme";
 
 import useBoardNavigation from "../useBoardNavigation";
 
 /** The selected `task`, or else the selected `person`. */
 export default function SelectionCard({ task, person, day, nowMs }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { formatAge } = useFormatters();
   const { openTask, openEmployee } = useBoardNavigation(day);
   const assignee = useMember(task?.assigneeId);
@@ -24,11 +26,16 @@ export default function SelectionCard({ task, person, day, nowMs }) {
         nowMs={nowMs}
         caption={assignee?.name ?? t("board.unassigned")}
         onPress={openTask}
+        style={styles.card}
       />
     );
   }
   return (
-    <Card onPress={() => openEmployee(person.id)} testID="selected-member">
+    <Card
+      onPress={() => openEmployee(person.id)}
+      style={styles.card}
+      testID="selected-member"
+    >
       <ListRow
         avatarName={person.name}
         title={person.name}
@@ -40,3 +47,7 @@ export default function SelectionCard({ task, person, day, nowMs }) {
     </Card>
   );
 }
+
+const useStyles = createStyles(({ colors }) => ({
+  card: { borderColor: colors.floatingBorder },
+}));

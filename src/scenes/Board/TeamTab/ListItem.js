@@ -4,7 +4,7 @@ import Button from "~/components/Button";
 import SectionTitle from "~/components/SectionTitle";
 import AttentionRow from "~/containers/AttentionRow";
 import TaskCard from "~/containers/TaskCard";
-import { countTasks } from "~/lib/tasks/dayRules";
+import { countTasks, findCurrentTask } from "~/lib/tasks/dayRules";
 import { createStyles } from "~/theme";
 
 import EmptyTeam from "../EmptyTeam";
@@ -77,6 +77,7 @@ export default function ListItem({
         <MemberCard
           userId={item.userId}
           isToday={isToday}
+          currentTask={findCurrentTask(item.tasks)}
           doneCount={doneCount}
           taskCount={totalCount}
           nowMs={nowMs}

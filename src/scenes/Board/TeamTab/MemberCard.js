@@ -7,10 +7,13 @@ import TaskProgress from "~/components/TaskProgress";
 import MemberStatus from "~/containers/MemberStatus";
 import useMember from "~/hooks/useMember";
 
+import CurrentTask from "./CurrentTask";
+
 /** A status and a last seen time are about now, so only today shows them. */
 function MemberCard({
   userId,
   isToday,
+  currentTask,
   doneCount,
   taskCount,
   nowMs,
@@ -34,6 +37,7 @@ function MemberCard({
           isToday || !member.active ? <MemberStatus member={member} /> : null
         }
       />
+      {currentTask ? <CurrentTask task={currentTask} /> : null}
       <TaskProgress doneCount={doneCount} taskCount={taskCount} />
     </Card>
   );
