@@ -165,6 +165,10 @@ async function captureOtherDays(phone) {
   const { captureState, findById, pressControl } = phone;
   await findById("empty-day").waitFor();
   await captureState("empty-day");
+  await pressControl("board-tab-map");
+  await phone.findByText("Nothing to show").waitFor();
+  await captureState("empty-map");
+  await pressControl("board-tab-team");
 
   await phone.navigate("Board", { day: getDay(1) });
   await findById("total-done").waitFor();
@@ -193,6 +197,10 @@ async function captureEmployee(phone, { id: userId }) {
   await phone.navigate("Employee", { userId, day: getDay(20) });
   await findByText("No tasks on this day").waitFor();
   await captureState("employee-empty");
+
+  await phone.navigate("TaskEditor", { taskId: "missing" });
+  await findByText("no longer available").waitFor();
+  await captureState("editor-not-found");
 }
 
 export default async function captureBoard({ openPhone, logins }) {

@@ -61,10 +61,28 @@ async function capturePasswordChange(phone) {
   await captureState("change-password");
 }
 
+/** Signs in while Firestore is unreachable, so the user's profile never arrives. */
+async function captureProfileLoading(phone, { email, password }) {
+  const { captureState, findById, pressControl } = phone;
+  await phone.page.route(/google\.firestore/, () => {});
+  await findById("sign-in-email").fill(email);
+  await findById("sign-in-password").fill(password);
+  await pressControl("sign-in-submit");
+  await findById("loading-profile-screen").waitFor();
+  await captureState("profile-loading");
+
+  await phone.setOnline(false);
+  await phone.findByText("Sign out").waitFor();
+  await captureState("profile-offline");
+}
+
 export default async function captureSignIn({ openPhone, logins }) {
   const [{ email }] = logins;
   const phone = await openPhone();
   await captureForm(phone, email);
   await capturePasswordReset(phone, email);
   await capturePasswordChange(phone);
+  await phone.close();
+
+  await captureProfileLoading(await openPhone(), logins[1]);
 }

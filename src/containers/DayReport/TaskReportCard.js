@@ -8,7 +8,7 @@ import Text from "~/components/Text";
 import usePlannedTimeFormatter from "~/hooks/usePlannedTimeFormatter";
 import { useFormatters } from "~/lib/format";
 import { MINUTE_MS, toDateKey } from "~/lib/time";
-import { createStyles } from "~/theme";
+import { createStyles, useIsLargeText } from "~/theme";
 
 import listEvidence from "./listEvidence";
 
@@ -17,6 +17,7 @@ const MAX_ON_TIME_DELAY_MS = 10 * MINUTE_MS;
 export default function TaskReportCard({ taskReport, day, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const formatters = useFormatters();
   const formatPlannedTime = usePlannedTimeFormatter();
   const { task, visit, startDelayMs, stopMs } = taskReport;
@@ -39,8 +40,12 @@ export default function TaskReportCard({ taskReport, day, onPress }) {
 
   return (
     <Card onPress={onPress} testID={`report-task-${task.id}`}>
-      <View style={styles.heading}>
-        <Text variant="title" numberOfLines={2} style={styles.title}>
+      <View style={isLargeText ? styles.stacked : styles.heading}>
+        <Text
+          variant="title"
+          numberOfLines={2}
+          style={!isLargeText && styles.title}
+        >
           {task.title}
         </Text>
         <TaskStatusPill status={task.status} />
@@ -101,9 +106,10 @@ function describePunctuality(delayMs, t, { formatDuration }) {
 
 function TimeRow({ label, value, note }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
 
   return (
-    <View style={styles.timeRow}>
+    <View style={!isLargeText && styles.timeRow}>
       <Text variant="secondary" style={styles.timeLabel}>
         {label}
       </Text>
@@ -123,12 +129,13 @@ function TimeRow({ label, value, note }) {
 
 const useStyles = createStyles(({ colors, spacing }) => ({
   heading: { flexDirection: "row", alignItems: "flex-start", gap: spacing.sm },
+  stacked: { alignItems: "flex-start", gap: spacing.xs },
   title: { flex: 1, minWidth: "50%" },
   times: { gap: 2 },
   timeRow: { flexDirection: "row", gap: spacing.sm },
   timeLabel: { minWidth: 64 },
   timeValue: {
-    flex: 1,
+    flexShrink: 1,
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "baseline",

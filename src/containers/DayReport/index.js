@@ -32,13 +32,7 @@ export default function DayReport({ userId, day }) {
   const { statuses, stops, taskReports, doneCount, totalCount } = report;
 
   if (hasError) {
-    return (
-      <ErrorState
-        isCompact
-        title={t("report.errorTitle")}
-        onRetry={refreshData}
-      />
-    );
+    return <ErrorState title={t("report.errorTitle")} onRetry={refreshData} />;
   }
   const isEmpty = isWorkdayEmpty(report) && taskReports.length === 0;
   if (!isConfirmed && !isOffline && isEmpty) {
@@ -47,14 +41,12 @@ export default function DayReport({ userId, day }) {
   if (isEmpty) {
     return isConfirmed ? (
       <EmptyState
-        isCompact
         icon="chart-box-outline"
         title={t("report.emptyTitle")}
         message={t("report.emptyMessage")}
       />
     ) : (
       <EmptyState
-        isCompact
         icon="cloud-off-outline"
         tone="neutral"
         title={t("report.offlineTitle")}

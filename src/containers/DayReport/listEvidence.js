@@ -1,5 +1,3 @@
-import { hasPin } from "~/lib/tasks/dayRules";
-
 const TONES_BY_TAG_RESULT = {
   matched: "success",
   wrong: "danger",
@@ -15,7 +13,7 @@ const TONES_BY_VERDICT = {
 
 /** Returns a pill for each kind of evidence that applies to a started task: tag, location, stop and form. */
 export default function listEvidence(
-  { task, tag, arrival, stopMs, form },
+  { tag, arrival, stopMs, form },
   t,
   { formatDistanceKm, formatDuration },
 ) {
@@ -32,13 +30,10 @@ export default function listEvidence(
         distance: formatDistanceKm(arrival.distanceM),
       }),
     },
-    hasPin(task) && {
+    stopMs > 0 && {
       icon: "map-clock-outline",
-      tone: stopMs > 0 ? "success" : "neutral",
-      label:
-        stopMs > 0
-          ? t("report.stop.matched", { duration: formatDuration(stopMs) })
-          : t("report.stop.missing"),
+      tone: "success",
+      label: t("report.stop", { duration: formatDuration(stopMs) }),
     },
     form && {
       icon: "clipboard-text-outline",

@@ -2,10 +2,10 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import Card from "~/components/Card";
 import ChoiceButtons from "~/components/ChoiceButtons";
 import DatePickerDialog from "~/components/DatePickerDialog";
 import FieldError from "~/components/FieldError";
+import FieldsCard from "~/components/FieldsCard";
 import SelectField from "~/components/SelectField";
 import useTodayKey from "~/hooks/useTodayKey";
 import { useFormatters } from "~/lib/format";
@@ -26,7 +26,7 @@ export default function PeriodCard({ period, onChange, error }) {
     presets[name].toDay === period.toDay;
 
   return (
-    <Card title={t("export.period")}>
+    <FieldsCard title={t("export.period")}>
       <ChoiceButtons
         variant="chips"
         accessibilityLabel={t("export.period")}
@@ -58,7 +58,7 @@ export default function PeriodCard({ period, onChange, error }) {
           onClose={() => setEditedEnd(null)}
         />
       ) : null}
-    </Card>
+    </FieldsCard>
   );
 }
 

@@ -1,12 +1,8 @@
 import { useTranslation } from "react-i18next";
 
 import Card from "~/components/Card";
-import EmptyState from "~/components/EmptyState";
-import ErrorState from "~/components/ErrorState";
 import SkeletonList from "~/components/SkeletonList";
 import StatRow from "~/components/StatRow";
-import useErrorMessage from "~/hooks/useErrorMessage";
-import useIsOffline from "~/hooks/useIsOffline";
 import { sumWorkdays } from "~/lib/export/buildTimesheet";
 import { useFormatters } from "~/lib/format";
 import { countTasks } from "~/lib/tasks/dayRules";
@@ -37,45 +33,13 @@ function listTimesheetStats(workdays, t, { formatDistanceKm, formatDuration }) {
   ];
 }
 
-export default function Summary({ kind, records, error, onRetry }) {
+export default function Summary({ kind, records }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const formatters = useFormatters();
-  const getErrorMessage = useErrorMessage();
-  const isOffline = useIsOffline();
 
-  if (!records && isOffline) {
-    return (
-      <EmptyState
-        isCompact
-        icon="cloud-off-outline"
-        tone="neutral"
-        title={t("export.offline")}
-      />
-    );
-  }
-  if (error) {
-    return (
-      <ErrorState
-        isCompact
-        title={t("export.errorTitle")}
-        message={getErrorMessage(error)}
-        onRetry={onRetry}
-      />
-    );
-  }
   if (!records) {
     return <SkeletonList rowCount={1} style={styles.skeleton} />;
-  }
-  if (records.length === 0) {
-    return (
-      <EmptyState
-        isCompact
-        icon="calendar-blank-outline"
-        title={t(`export.empty.${kind}`)}
-        message={t("export.emptyMessage")}
-      />
-    );
   }
   const listStats = kind === "tasks" ? listTaskStats : listTimesheetStats;
   return (

@@ -2,12 +2,12 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import Banner from "~/components/Banner";
-import Button from "~/components/Button";
 import Card from "~/components/Card";
 import RadioRow from "~/components/RadioRow";
 import Screen from "~/components/Screen";
 import Text from "~/components/Text";
 import useActions from "~/hooks/useActions";
+import useAdapters from "~/hooks/useAdapters";
 import useIsOffline from "~/hooks/useIsOffline";
 import useRunAction from "~/hooks/useRunAction";
 import useTodayKey from "~/hooks/useTodayKey";
@@ -16,11 +16,13 @@ import { getDayDifference } from "~/lib/time";
 
 import PeriodCard from "./PeriodCard";
 import { MAX_DAY_COUNT } from "./periods";
+import ShareFooter from "./ShareFooter";
 import Summary from "./Summary";
 import useExportRecords from "./useExportRecords";
 
 export default function Export() {
   const { t } = useTranslation();
+  const { haptics } = useAdapters();
   const todayKey = useTodayKey();
   const isOffline = useIsOffline();
   const runAction = useRunAction();
@@ -33,6 +35,7 @@ export default function Export() {
     kind,
     isTooLong ? null : period,
   );
+  const isLoading = !records && !error && !isOffline && !isTooLong;
 
   async function shareRecords() {
     const rows =
@@ -40,6 +43,7 @@ export default function Export() {
         ? await fetchTaskTable(records, t)
         : buildTimesheet(records, t);
     const days = fromDay === toDay ? fromDay : `${fromDay}_${toDay}`;
+    haptics.playFeedback("success");
     await shareCsv(t(`export.fileName.${kind}`, { period: days }), rows);
   }
 
@@ -47,12 +51,12 @@ export default function Export() {
     <Screen
       isScrollable
       footer={
-        <Button
-          label={t("export.share")}
-          icon="share-variant"
-          isDisabled={isOffline || !records?.length}
-          onPress={() => runAction(shareRecords)}
-          testID="export-share"
+        <ShareFooter
+          kind={kind}
+          records={records}
+          error={error}
+          onShare={() => runAction(shareRecords)}
+          onRetry={retryLoading}
         />
       }
     >
@@ -79,14 +83,7 @@ export default function Export() {
       {hasUnsentChanges && records ? (
         <Banner isRounded tone="warning" message={t("export.unsentChanges")} />
       ) : null}
-      {isTooLong ? null : (
-        <Summary
-          kind={kind}
-          records={records}
-          error={error}
-          onRetry={retryLoading}
-        />
-      )}
+      {records || isLoading ? <Summary kind={kind} records={records} /> : null}
       <Text variant="caption">{t("export.formatHint")}</Text>
     </Screen>
   );

@@ -14,12 +14,12 @@ import ImportFooter from "./ImportFooter";
 
 // The parser reads these English headers, so they are not translated.
 const COLUMN_GROUPS = [
-  { headers: ["title"], hint: "title", isRequired: true },
-  { headers: ["date"], hint: "date", isRequired: true },
-  { headers: ["start", "end"], hint: "times" },
-  { headers: ["assignee"], hint: "assignee" },
-  { headers: ["address"], hint: "address" },
-  { headers: ["description", "contact name", "contact phone"], hint: "other" },
+  { headers: ["Title"], hint: "title", isRequired: true },
+  { headers: ["Date"], hint: "date", isRequired: true },
+  { headers: ["Start", "End"], hint: "times" },
+  { headers: ["Assignee"], hint: "assignee" },
+  { headers: ["Address"], hint: "address" },
+  { headers: ["Description", "Contact name", "Contact phone"], hint: "other" },
 ];
 
 export default function Intro() {

@@ -1,10 +1,11 @@
 import { useTranslation } from "react-i18next";
+import { ActivityIndicator } from "react-native";
 
 import EmptyState from "~/components/EmptyState";
 import ProgressBar from "~/components/ProgressBar";
 import Screen from "~/components/Screen";
 import useUserStore from "~/hooks/useUserStore";
-import { createStyles } from "~/theme";
+import { createStyles, useTheme } from "~/theme";
 
 const ICONS_BY_PHASE = {
   checking: "map-search-outline",
@@ -14,6 +15,7 @@ const ICONS_BY_PHASE = {
 export default function Progress() {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { colors } = useTheme();
   const { phase, doneCount, totalCount } = useUserStore(
     "import",
     (state) => state,
@@ -26,16 +28,23 @@ export default function Progress() {
         icon={ICONS_BY_PHASE[phase]}
         title={title}
         message={
-          totalCount > 0
-            ? t("import.progress", { doneCount, totalCount })
-            : null
+          doneCount > 0 ? t("import.progress", { doneCount, totalCount }) : null
         }
       >
-        <ProgressBar
-          progress={totalCount > 0 ? doneCount / totalCount : 0}
-          accessibilityLabel={title}
-          style={styles.bar}
-        />
+        {/* Progress arrives per batch, and a short file is one batch. */}
+        {doneCount > 0 ? (
+          <ProgressBar
+            progress={doneCount / totalCount}
+            accessibilityLabel={title}
+            style={styles.bar}
+          />
+        ) : (
+          <ActivityIndicator
+            aria-label={title}
+            color={colors.primary}
+            style={styles.bar}
+          />
+        )}
       </EmptyState>
     </Screen>
   );

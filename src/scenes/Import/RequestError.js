@@ -21,10 +21,14 @@ export default function RequestError() {
   return (
     <Screen isScrollable footer={<ChooseFileButton variant="text" />}>
       <ErrorState
-        title={t(`import.${phase}`, { doneCount, totalCount })}
+        title={t(`import.${phase}`)}
         message={
           wasSaving
-            ? t("import.saveFailedMessage", { cause: getErrorMessage(error) })
+            ? t("import.saveFailedMessage", {
+                cause: getErrorMessage(error),
+                doneCount,
+                totalCount,
+              })
             : getErrorMessage(error)
         }
         onRetry={() => (wasSaving ? saveRemainingTasks() : checkFile())}

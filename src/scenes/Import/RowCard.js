@@ -8,7 +8,7 @@ import Text from "~/components/Text";
 import Touchable from "~/components/Touchable";
 import usePlannedTimeFormatter from "~/hooks/usePlannedTimeFormatter";
 import { useFormatters } from "~/lib/format";
-import { createStyles } from "~/theme";
+import { createStyles, useIsLargeText } from "~/theme";
 
 const PILLS_BY_STATE = {
   ready: { tone: "success", icon: "check" },
@@ -21,6 +21,7 @@ const PILLS_BY_STATE = {
 export default function RowCard({ item, onPressAssignee, onPressAddress }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { formatDate } = useFormatters();
   const formatPlannedTime = usePlannedTimeFormatter();
   const { rowNumber, state, row, task, assignee, location, errors = [] } = item;
@@ -33,19 +34,19 @@ export default function RowCard({ item, onPressAssignee, onPressAddress }) {
 
   return (
     <Card style={styles.card} testID={`import-row-${rowNumber}`}>
-      <View style={styles.heading}>
+      <View style={isLargeText ? styles.stackedHeading : styles.heading}>
         <Text
           variant="title"
           numberOfLines={2}
           color={task ? undefined : "secondary"}
-          style={styles.fill}
+          style={!isLargeText && styles.fill}
         >
           {item.title ?? t("import.untitled")}
         </Text>
         <Pill
           label={t(`import.state.${state}`)}
           {...PILLS_BY_STATE[state]}
-          style={styles.pill}
+          style={!isLargeText && styles.pill}
         />
       </View>
       <Text variant="caption">{details.filter(Boolean).join(" · ")}</Text>
@@ -140,6 +141,7 @@ function Question({ icon, title, hint, isUnresolved, onPress }) {
 const useStyles = createStyles(({ radii, sizes, spacing, tones }) => ({
   card: { gap: spacing.xs },
   heading: { flexDirection: "row", alignItems: "flex-start", gap: spacing.sm },
+  stackedHeading: { alignItems: "flex-start", gap: spacing.xs },
   fill: { flex: 1 },
   pill: { maxWidth: "55%" },
   question: {

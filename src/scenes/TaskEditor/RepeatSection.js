@@ -18,6 +18,8 @@ import DateField from "./DateField";
 import useFieldErrorMessage from "./useFieldErrorMessage";
 
 const MIN_WIDTH_FOR_ONE_LINE = 390;
+// Extends a 44 by 36 point chip to a 48-point target.
+const WEEKDAY_HIT_SLOP = { top: 6, bottom: 6, left: 2, right: 2 };
 
 function RepeatFields({ firstDay, repeat, onChange }) {
   const { t } = useTranslation();
@@ -48,6 +50,7 @@ function RepeatFields({ firstDay, repeat, onChange }) {
             <Chip
               key={day}
               role="checkbox"
+              hitSlop={WEEKDAY_HIT_SLOP}
               label={formatWeekday(day)}
               isSelected={repeat.weekdays.includes(getIsoWeekday(day))}
               onPress={() => toggleWeekday(getIsoWeekday(day))}
