@@ -18,6 +18,8 @@ import createQueryControls from "./createQueryControls.mjs";
 
 const SCENE_DIRECTORY = new URL("scenes/", import.meta.url);
 const SCENE_HOUR = 10;
+// Covers an upload, and the retries before a queued item fails.
+const STEP_TIMEOUT_MS = 120_000;
 
 function parseOptions() {
   const { values, positionals } = parseArgs({
@@ -91,6 +93,7 @@ async function runScene({ browser, subject, variantNames, statePattern }) {
       reducedMotion: "reduce",
     });
     phones.push(phone);
+    phone.page.setDefaultTimeout(STEP_TIMEOUT_MS);
 
     const pageControls = createPageControls(phone);
     const queryControls = createQueryControls(phone);

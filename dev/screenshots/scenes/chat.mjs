@@ -2,7 +2,6 @@ import captureLoadStates from "../captureLoadStates.mjs";
 
 const LONG_TEXT =
   "The roof hatch sticks. Lift the handle, push with your shoulder, and wedge it open: it locks from the inside. 🙂\nשלום, المفتاح عند الحارس";
-const UPLOAD_TIMEOUT_MS = 120_000;
 
 async function attachFrom({ findById, pressControl }, source) {
   await pressControl(`attach-${source}`);
@@ -11,7 +10,6 @@ async function attachFrom({ findById, pressControl }, source) {
 
 async function captureOfflineThread(phone) {
   const { captureState, findById, findByText, pressControl } = phone;
-  await phone.resetToRoute("Inbox", { isTopLevel: true });
   await findByText("Urgent").waitFor();
   await captureState("employee-inbox");
 
@@ -52,7 +50,7 @@ async function captureAttachments(phone) {
   await captureState("draft");
 
   await pressControl("send-message");
-  await findByText(/^Uploaded/).waitFor({ timeout: UPLOAD_TIMEOUT_MS });
+  await findByText(/^Uploaded/).waitFor();
   await captureState("attachments");
 }
 
@@ -83,6 +81,8 @@ export default async function captureChat({ openPhone }) {
   const phone = await openPhone("employee", { areQueriesStalled: true });
   await captureLoadStates(phone, {
     thread: ["Thread", { employeeId: phone.login.id }],
+    // Last, because an open thread would mark the messages read when they load.
+    "employee-inbox": ["Inbox", { isTopLevel: true }],
   });
   await captureOfflineThread(phone);
   await captureAttachments(phone);
@@ -90,7 +90,7 @@ export default async function captureChat({ openPhone }) {
 
   const dispatcher = await openPhone("dispatcher", { areQueriesStalled: true });
   await captureLoadStates(dispatcher, {
-    inbox: ["Inbox", { isTopLevel: true }],
+    "dispatcher-inbox": ["Inbox", { isTopLevel: true }],
   });
   await captureDispatcher(dispatcher);
 }

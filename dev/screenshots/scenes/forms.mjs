@@ -1,8 +1,6 @@
 import captureLoadStates from "../captureLoadStates.mjs";
 import { findTaskId, updateDocument } from "../editDocuments.mjs";
 
-const UPLOAD_TIMEOUT_MS = 120_000;
-
 async function captureAnswers(phone) {
   const { page, captureState, findByText, pressButton } = phone;
   await findByText("0 of 4 required").waitFor();
@@ -33,7 +31,7 @@ async function captureAttachments(phone) {
   const waitForUpload = (key) =>
     findById(`form-field-${key}`)
       .getByText(/^Uploaded/)
-      .waitFor({ timeout: UPLOAD_TIMEOUT_MS });
+      .waitFor();
 
   await pressButton("Record audio");
   await findByText(/^0:0[2-9]$|^0:[1-5]\d$/).waitFor();
@@ -45,7 +43,7 @@ async function captureAttachments(phone) {
   await waitForUpload("photo");
   await callAdapter("files", "failNextUploads", 5);
   await pressButton("Take photo");
-  await findByText("Upload failed").waitFor({ timeout: UPLOAD_TIMEOUT_MS });
+  await findByText("Upload failed").waitFor();
   await callAdapter("media", "queueFile", { sizeBytes: 51 * 1024 * 1024 });
   await pressButton("Choose file");
   await captureState("attachments", { topTestID: "form-field-voiceNote" });

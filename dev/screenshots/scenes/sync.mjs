@@ -47,7 +47,7 @@ async function captureQueue(phone) {
 
   await queueRefusedItem(page);
   await phone.setOnline(true);
-  await page.getByTestId("failed-item").waitFor({ timeout: 90_000 });
+  await page.getByTestId("failed-item").waitFor();
   await phone.captureState("failed");
 }
 

@@ -67,12 +67,15 @@ async function captureOnSiteStart(phone) {
   await captureState("detail-accepted");
   await pressControl("already-on-site");
   await captureState("scan-required");
-  await pressControl("confirm-dialog-confirm");
+  await pressControl("confirm-dialog-cancel");
+  await pressControl("requirement-scan");
   await findByText("Hold phone to tag").waitFor();
   await phone.callAdapter("nfc", "presentTag", TAGS.boilerRoom.uid);
   await findByText("Tag matches").waitFor();
   await captureState("scan-match");
   await pressControl("nfc-close");
+  await pressControl("already-on-site");
+  await phone.findById("stepper-in_progress").waitFor();
   await pressControl("next-step");
   await captureState("finish-dialog");
   await pressControl("confirm-dialog-cancel");

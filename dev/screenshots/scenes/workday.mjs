@@ -5,7 +5,6 @@ const PERMISSION_NAMES = [
   "foregroundLocation",
   "backgroundLocation",
 ];
-const SYNC_TIMEOUT_MS = 90_000;
 
 async function acceptPrompt({ findById, pressControl }, stepName) {
   await findById(`permission-prompt-${stepName}`).waitFor();
@@ -57,10 +56,11 @@ async function captureTasks(phone) {
   const taskId = await findTaskId(phone.login, "Read gas meters");
   await updateDocument(`tasks/${taskId}`, { status: "cancelled" });
   await phone.setOnline(true);
-  await findById("notice-dialog").waitFor({ timeout: SYNC_TIMEOUT_MS });
+  await findById("notice-dialog").waitFor();
   await captureState("late-work");
   await pressButton("OK");
-  await pressControl("go-back");
+  await captureState("last-task");
+  await pressControl("back-to-tasks");
   await captureState("all-done");
 }
 

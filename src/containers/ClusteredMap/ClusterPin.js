@@ -21,7 +21,11 @@ export default function ClusterPin({ count }) {
 }
 
 const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
-  frame: { height: sizes.touchTarget, justifyContent: "center" },
+  frame: {
+    minWidth: sizes.touchTarget,
+    height: sizes.touchTarget,
+    justifyContent: "center",
+  },
   pin: {
     flexDirection: "row",
     alignItems: "center",

@@ -1,9 +1,12 @@
+import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 
 import NfcSheet from "~/containers/NfcSheet";
 import useActions from "~/hooks/useActions";
 
-/** With `shouldStart`, the right tag starts the work at once, and a wrong one offers to. */
+const RESULT_DURATION_MS = 2000;
+
+/** With `shouldStart`, the right tag starts the work and closes the sheet, and a wrong one offers to. */
 export default function ArrivalScanSheet({
   task,
   shouldStart,
@@ -14,6 +17,14 @@ export default function ArrivalScanSheet({
   const { t } = useTranslation();
   const { recordScan } = useActions("tasks");
   const canStart = shouldStart && task.status !== "in_progress";
+  const hasStarted = shouldStart && !canStart;
+
+  const closeSheet = useEffectEvent(onClose);
+  useEffect(() => {
+    if (!hasStarted) return undefined;
+    const timer = setTimeout(() => closeSheet(), RESULT_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [hasStarted]);
 
   async function handleScan(scan) {
     await recordScan(task.id, scan);
@@ -31,7 +42,7 @@ export default function ArrivalScanSheet({
     <NfcSheet
       task={task}
       isMismatchFlagged
-      matchNote={shouldStart && !canStart && t("taskDetail.scan.started")}
+      matchNote={hasStarted && t("taskDetail.scan.started")}
       nextAction={
         canStart && {
           label: t("taskDetail.next.startAnyway"),

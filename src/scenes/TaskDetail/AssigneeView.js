@@ -81,7 +81,7 @@ export default function AssigneeView({ task }) {
       onOpenForm={openForm}
     />
   ) : (
-    nextTask && <NextTaskBar nextTask={nextTask} />
+    <NextTaskBar nextTask={nextTask} />
   );
 
   return (
@@ -102,7 +102,7 @@ export default function AssigneeView({ task }) {
         onOpenForm={isOpen || form.hasDraft ? openForm : undefined}
       />
       {form.response ? <AnswersCard response={form.response} /> : null}
-      <HistoryCard history={history} onScan={openScan} />
+      <HistoryCard task={task} history={history} onScan={openScan} />
       {isOpen ? (
         <Button
           variant="dangerText"

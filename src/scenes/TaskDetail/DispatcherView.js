@@ -83,7 +83,7 @@ export default function DispatcherView({ task }) {
       <SiteCard task={task} onOpenChat={task.assigneeId && openChat} />
       <Requirements task={task} form={form} scanEntry={history.scanEntry} />
       <DispatcherAnswers task={task} />
-      <HistoryCard history={history} />
+      <HistoryCard task={task} history={history} />
       <ActionSheet
         isOpen={sheetName === "menu"}
         title={task.title}

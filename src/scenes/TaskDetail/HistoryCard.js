@@ -20,7 +20,7 @@ function getNoticeKey(
 }
 
 /** `history` is the result of `useTaskHistory`. */
-export default function HistoryCard({ history, onScan }) {
+export default function HistoryCard({ task, history, onScan }) {
   const { t } = useTranslation();
   const nowMs = useNow();
   const noticeKey = getNoticeKey(history, useIsOffline());
@@ -43,6 +43,7 @@ export default function HistoryCard({ history, onScan }) {
         {entries.map((entry, index) => (
           <HistoryEntry
             key={entry.id}
+            task={task}
             entry={entry}
             nowMs={nowMs}
             isLast={index === entries.length - 1}

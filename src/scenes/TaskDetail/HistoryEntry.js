@@ -7,7 +7,7 @@ import SyncMark from "~/components/SyncMark";
 import Text from "~/components/Text";
 import useUserScope from "~/hooks/useUserScope";
 import { useFormatters } from "~/lib/format";
-import { toDateKey } from "~/lib/time";
+import { hasPin } from "~/lib/tasks/dayRules";
 import { createStyles } from "~/theme";
 
 import ArrivalPill from "./ArrivalPill";
@@ -15,20 +15,21 @@ import describeEntry from "./describeEntry";
 
 const ICON_SIZE = 28;
 
-export default function HistoryEntry({ entry, nowMs, isLast }) {
+export default function HistoryEntry({ task, entry, nowMs, isLast }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { formatDateTime, formatTime } = useFormatters();
+  const { formatDistanceKm, formatRecentTime } = useFormatters();
   const { getUser } = useUserScope();
-  const isOwn = entry.userId === getUser().id;
-  const { icon, tone, title, fix } = describeEntry(entry, t, { isOwn });
-  const time =
-    toDateKey(entry.at) === toDateKey(nowMs)
-      ? formatTime(entry.at)
-      : formatDateTime(entry.at, nowMs);
-  const author = isOwn ? null : entry.userName;
   const hasArrival =
     entry.toStatus === "in_progress" && entry.distanceM !== null;
+  // ArrivalPill shows the distance that the entry stored.
+  const pin = hasPin(task) && !hasArrival ? task : null;
+  const { icon, tone, title, fix } = describeEntry(entry, t, {
+    pin,
+    formatDistanceKm,
+  });
+  const time = formatRecentTime(entry.at, nowMs);
+  const author = entry.userId === getUser().id ? null : entry.userName;
 
   return (
     <View accessible style={styles.row} testID="history-entry">

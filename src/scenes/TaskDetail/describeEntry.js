@@ -1,8 +1,8 @@
+import { MAX_ON_SITE_DISTANCE_M } from "@crewline/functions/domain/tasks/assessArrival";
 import { ASSIGNEE_EVENTS } from "@crewline/functions/domain/tasks/history";
 
 import { TASK_STATUS_APPEARANCE } from "~/components/statusAppearance";
-
-const COORDINATE_DIGIT_COUNT = 5;
+import { getDistanceM } from "~/location/track/geometry";
 
 function listChangedFields(entry, t) {
   const names = (entry.changedFields ?? []).map((name) =>
@@ -66,25 +66,30 @@ const DESCRIBERS_BY_EVENT = {
   }),
 };
 
-function describeFix(entry, t, isOwn) {
+function describeFix(entry, t, { pin, formatDistanceKm }) {
   if (entry.lat === null) {
     return t("taskDetail.history.noFix");
   }
-  return t(`taskDetail.history.${isOwn ? "ownFix" : "fix"}`, {
-    context: entry.accuracyM === null ? undefined : "accuracy",
-    latitude: entry.lat.toFixed(COORDINATE_DIGIT_COUNT),
-    // i18next reads an option named `lng` as the language.
-    longitude: entry.lng.toFixed(COORDINATE_DIGIT_COUNT),
-    accuracyM: Math.round(entry.accuracyM),
-  });
+  if (!pin) {
+    return t("taskDetail.history.fix", {
+      context: entry.accuracyM === null ? undefined : "accuracy",
+      accuracyM: Math.round(entry.accuracyM),
+    });
+  }
+  const distanceM = getDistanceM(entry, pin);
+  return distanceM <= MAX_ON_SITE_DISTANCE_M
+    ? t("taskDetail.history.onSite")
+    : t("taskDetail.arrival.offSite", {
+        distance: formatDistanceKm(distanceM),
+      });
 }
 
-/** A dispatcher's actions carry no position, so they get no `fix` text. The reader's own entries omit the coordinates. */
-export default function describeEntry(entry, t, { isOwn = false } = {}) {
+/** A dispatcher's actions carry no position, so they get no `fix` text. With `options.pin`, that text is the distance from it. */
+export default function describeEntry(entry, t, options = {}) {
   const isFieldWork =
     ASSIGNEE_EVENTS.includes(entry.event) && entry.toStatus !== "cancelled";
   return {
     ...DESCRIBERS_BY_EVENT[entry.event](entry, t),
-    fix: isFieldWork ? describeFix(entry, t, isOwn) : null,
+    fix: isFieldWork ? describeFix(entry, t, options) : null,
   };
 }

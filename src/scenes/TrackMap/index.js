@@ -34,7 +34,7 @@ function useCollapsedHeight(rowCount) {
   );
 }
 
-export default function TrackMap({ route: { params } }) {
+export default function TrackMap({ navigation, route: { params } }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const nowMs = useNow();
@@ -81,6 +81,10 @@ export default function TrackMap({ route: { params } }) {
           isCompact={false}
           title={t("tracks.map.notFound.title")}
           message={t("tracks.map.notFound.message")}
+          action={{
+            label: t("common.back"),
+            onPress: () => navigation.goBack(),
+          }}
         />
       </Screen>
     );

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import Button from "~/components/Button";
 import Card from "~/components/Card";
 import Icon from "~/components/Icon";
+import Pill from "~/components/Pill";
 import Text from "~/components/Text";
 import TrackPhasePill from "~/components/TrackPhasePill";
 import TrackStats from "~/components/TrackStats";
@@ -68,7 +69,15 @@ export default function LiveCard({ recording }) {
   return (
     <Card isHighlighted style={styles.card} testID="live-card">
       <View style={styles.heading}>
-        <TrackPhasePill phase={track.phase} />
+        {name === "notRunning" ? (
+          <Pill
+            tone="danger"
+            icon="alert-circle"
+            label={t("tracks.bar.notRunning")}
+          />
+        ) : (
+          <TrackPhasePill phase={track.phase} />
+        )}
         <Text variant="caption">
           {t("tracks.started", { time: formatTime(track.startedAt) })}
         </Text>

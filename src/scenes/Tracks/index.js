@@ -77,6 +77,6 @@ export default function Tracks({ route }) {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  list: { padding: spacing.lg },
+  list: { flexGrow: 1, padding: spacing.lg },
   row: { marginBottom: spacing.sm },
 }));
