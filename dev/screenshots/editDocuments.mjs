@@ -6,7 +6,7 @@ export const LONG_TITLE =
 export const LONG_ADDRESS =
   "Massachusetts General Research Annex, 1400 Commonwealth Avenue, Building 12, Loading Dock C, Cambridge";
 
-function getDatabase() {
+export function getDatabase() {
   return getFirestore(
     getApps()[0] ?? initializeApp({ projectId: process.env.GCLOUD_PROJECT }),
   );

@@ -1,20 +1,22 @@
-import { createEmail, readCode } from "../../test/support/mailInbox.mjs";
+import { getAuth } from "firebase-admin/auth";
+
+import { createEmail } from "../../test/support/mailInbox.mjs";
 import runOperatorScript, {
   buildCompanyOptions,
 } from "../../test/support/runOperatorScript.mjs";
+import { getDatabase } from "./editDocuments.mjs";
 
 /** Resolves to the phone of the admin of a company that has nothing else yet. */
 export default async function openNewCompany(openPhone, companyOptions) {
-  const email = createEmail();
+  const login = { email: createEmail(), password: "crewline-demo" };
   await runOperatorScript(
     "createCompany",
-    buildCompanyOptions({ ...companyOptions, "admin-email": email }),
+    buildCompanyOptions({ ...companyOptions, "admin-email": login.email }),
   );
-  const phone = await openPhone();
-  await phone.findById("sign-in-email").fill(email);
-  await phone.pressControl("request-code");
-  await phone.findById("code-input").waitFor();
-  await phone.findById("code-input").fill(await readCode(email));
-  await phone.findById("open-menu").waitFor();
-  return phone;
+  const { docs } = await getDatabase()
+    .collection("users")
+    .where("email", "==", login.email)
+    .get();
+  await getAuth().createUser({ uid: docs[0].id, ...login });
+  return openPhone(login);
 }

@@ -166,7 +166,7 @@ async function captureOtherDays(phone) {
   await findById("empty-day").waitFor();
   await captureState("empty-day");
   await pressControl("board-tab-map");
-  await phone.findByText("Nothing to show").waitFor();
+  await phone.findByText("has an address").waitFor();
   await captureState("empty-map");
   await pressControl("board-tab-team");
 

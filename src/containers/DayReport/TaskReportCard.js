@@ -1,3 +1,6 @@
+import { useNavigation } from "@react-navigation/native";
+import isEqual from "fast-deep-equal";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -14,8 +17,9 @@ import listEvidence from "./listEvidence";
 
 const MAX_ON_TIME_DELAY_MS = 10 * MINUTE_MS;
 
-export default function TaskReportCard({ taskReport, day, onPress }) {
+function TaskReportCard({ taskReport, day }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const formatters = useFormatters();
@@ -38,8 +42,11 @@ export default function TaskReportCard({ taskReport, day, onPress }) {
         });
   }
 
+  const openTask = () =>
+    navigation.navigate("TaskDetail", { taskId: task.id }, { pop: true });
+
   return (
-    <Card onPress={onPress} testID={`report-task-${task.id}`}>
+    <Card onPress={openTask} testID={`report-task-${task.id}`}>
       <View style={isLargeText ? styles.stacked : styles.heading}>
         <Text
           variant="title"
@@ -80,6 +87,9 @@ export default function TaskReportCard({ taskReport, day, onPress }) {
     </Card>
   );
 }
+
+// Each task's history arrives in a snapshot of its own, which rebuilds every `taskReport`.
+export default memo(TaskReportCard, isEqual);
 
 function describeVisit(
   { visit, lacksHistory },

@@ -95,13 +95,6 @@ export default function DayReport({ userId, day }) {
           key={taskReport.task.id}
           taskReport={taskReport}
           day={day}
-          onPress={() =>
-            navigation.navigate(
-              "TaskDetail",
-              { taskId: taskReport.task.id },
-              { pop: true },
-            )
-          }
         />
       ))}
       {stops.length > 0 ? (

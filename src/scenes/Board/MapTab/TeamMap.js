@@ -108,7 +108,11 @@ export default function TeamMap() {
         testID="team-map"
       />
       {isEmpty ? (
-        <Banner isRounded message={t("board.map.empty")} style={styles.empty} />
+        <Banner
+          isRounded
+          message={t(isToday ? "board.map.empty" : "board.map.emptyDay")}
+          style={styles.empty}
+        />
       ) : null}
       {isToday && !isEmpty ? (
         <View style={styles.filters}>

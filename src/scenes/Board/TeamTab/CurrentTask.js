@@ -8,6 +8,7 @@ import { useFormatters } from "~/lib/format";
 import { createStyles } from "~/theme";
 
 const STARTED_STATUSES = ["en_route", "in_progress"];
+const NEXT_APPEARANCE = { icon: "arrow-right", tone: "secondary" };
 
 /** The open task that a person is on, or has next. */
 export default function CurrentTask({ task }) {
@@ -15,10 +16,13 @@ export default function CurrentTask({ task }) {
   const styles = useStyles();
   const { formatTime } = useFormatters();
   const { status, plannedStart, title } = task;
-  const { icon, tone } = TASK_STATUS_APPEARANCE[status];
+  const isStarted = STARTED_STATUSES.includes(status);
+  const { icon, tone } = isStarted
+    ? TASK_STATUS_APPEARANCE[status]
+    : NEXT_APPEARANCE;
 
   function getPrefix() {
-    if (STARTED_STATUSES.includes(status)) {
+    if (isStarted) {
       return t(`common.taskStatus.${status}`);
     }
     return plannedStart === null

@@ -9,7 +9,7 @@ import useMember from "~/hooks/useMember";
 
 import CurrentTask from "./CurrentTask";
 
-/** A status and a last seen time are about now, so only today shows them. */
+/** The status, last seen time and current task are about now, so only today shows them. */
 function MemberCard({
   userId,
   isToday,
@@ -37,7 +37,7 @@ function MemberCard({
           isToday || !member.active ? <MemberStatus member={member} /> : null
         }
       />
-      {currentTask ? <CurrentTask task={currentTask} /> : null}
+      {isToday && currentTask ? <CurrentTask task={currentTask} /> : null}
       <TaskProgress doneCount={doneCount} taskCount={taskCount} />
     </Card>
   );
