@@ -7,3 +7,4 @@ export { BRAND_COLORS } from "./palettes";
 export { default as resolveColor } from "./resolveColor";
 export { default as ThemeProvider } from "./ThemeProvider";
 export { default as useIsLargeText } from "./useIsLargeText";
+export { default as useIsNarrow } from "./useIsNarrow";

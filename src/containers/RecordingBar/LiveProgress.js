@@ -4,13 +4,13 @@ import Icon from "~/components/Icon";
 import Text from "~/components/Text";
 import useLiveTrack from "~/hooks/useLiveTrack";
 import { useFormatters } from "~/lib/format";
-import { useIsLargeText } from "~/theme";
+import { useIsNarrow } from "~/theme";
 import { SECOND_MS } from "~/lib/time";
 
 export default function LiveProgress({ recording, style }) {
   const { t } = useTranslation();
   const { formatDistanceKm, formatElapsed } = useFormatters();
-  const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrow();
   const { durationS, distanceM, stopCount } = useLiveTrack(recording);
 
   return (
@@ -31,9 +31,7 @@ export default function LiveProgress({ recording, style }) {
           {formatElapsed(durationS * SECOND_MS)}
         </Text>
         {` · ${formatDistanceKm(distanceM)}`}
-        {isLargeText
-          ? null
-          : ` · ${t("tracks.stopCount", { count: stopCount })}`}
+        {isNarrow ? null : ` · ${t("tracks.stopCount", { count: stopCount })}`}
       </Text>
     </>
   );

@@ -1,6 +1,6 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import Card from "~/components/Card";
 import Icon from "~/components/Icon";
@@ -10,12 +10,9 @@ import SyncMark from "~/components/SyncMark";
 import TaskStatusPill from "~/components/TaskStatusPill";
 import Text from "~/components/Text";
 import { useFormatters } from "~/lib/format";
-import { createStyles, useIsLargeText, useTheme } from "~/theme";
+import { createStyles, useIsLargeText, useIsNarrow, useTheme } from "~/theme";
 
 import TimeColumn from "./TimeColumn";
-
-// In a narrower window, the time column would leave too little width for the title.
-const MIN_WIDTH_FOR_TIME_COLUMN = 360;
 
 function TaskCard({
   task,
@@ -33,8 +30,7 @@ function TaskCard({
   const { tones } = useTheme();
   const { formatDistanceKm } = useFormatters();
   const isLargeText = useIsLargeText();
-  const { width } = useWindowDimensions();
-  const isStacked = isLargeText || width < MIN_WIDTH_FOR_TIME_COLUMN;
+  const isStacked = useIsNarrow();
   const isCancelled = task.status === "cancelled";
   const { tone } = TASK_STATUS_APPEARANCE[task.status];
 

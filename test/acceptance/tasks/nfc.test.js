@@ -1,4 +1,7 @@
-import { fireEvent } from "@testing-library/react-native";
+import {
+  fireEvent,
+  waitForElementToBeRemoved,
+} from "@testing-library/react-native";
 
 import openApp from "../../support/openApp";
 import openTaskDetail from "../../support/openTaskDetail";
@@ -83,6 +86,19 @@ test("the right tag starts the work offline, on a task that was never opened onl
       includeHiddenElements: true,
     }),
   ).toBeOnTheScreen();
+});
+
+test("the scan sheet closes by itself once the right tag has started the work", async () => {
+  const { phone, detail, nfc } = await openTaggedTask();
+  await detail.pressButton("Scan tag to start");
+
+  nfc.presentTag(TAG_UID);
+  await phone.screen.findByText(/The task is now in progress/);
+
+  await waitForElementToBeRemoved(() =>
+    phone.screen.queryByTestId("nfc-sheet"),
+  );
+  expect(phone.screen.getByText("Mark as done")).toBeOnTheScreen();
 });
 
 test("a missing tag is reported, waived by the dispatcher, and no longer needed", async () => {
