@@ -11,6 +11,8 @@ import { useFooterHeight } from "./FooterHeights";
 
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 8000;
+// Extends the 38-point action to a 48-point target.
+const ACTION_HIT_SLOP = 5;
 
 export default function Toast({ text, action, onDismiss }) {
   const styles = useStyles();
@@ -37,7 +39,7 @@ export default function Toast({ text, action, onDismiss }) {
   return (
     <Snackbar
       visible
-      action={action}
+      action={action && { ...action, hitSlop: ACTION_HIT_SLOP }}
       duration={action ? DURATION_WITH_ACTION_MS : DURATION_MS}
       onDismiss={onDismiss}
       maxFontSizeMultiplier={1.4}
