@@ -4,14 +4,14 @@ import { useEffect } from "react";
 import ErrorBoundary from "react-native-error-boundary";
 import { useStore } from "zustand";
 
-import createLogger from "~/lib/createLogger";
+import createScopedLogger from "~/lib/createScopedLogger";
 import { FONT_ASSETS } from "~/theme";
 
 import CrashScreen from "./CrashScreen";
 import Providers from "./Providers";
 import SessionGate from "./SessionGate";
 
-const logger = createLogger("app");
+const logger = createScopedLogger("app");
 
 export default function App({ services }) {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);

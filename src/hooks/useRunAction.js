@@ -1,12 +1,12 @@
 import { useCallback } from "react";
 
 import { useToast } from "~/components/FeedbackProvider";
-import createLogger from "~/lib/createLogger";
+import createScopedLogger from "~/lib/createScopedLogger";
 
 import useAdapters from "./useAdapters";
 import useErrorMessage from "./useErrorMessage";
 
-const logger = createLogger("action");
+const logger = createScopedLogger("action");
 
 /** Returns `runAction(action)`, which resolves to whether `action` succeeded and shows its error if not. */
 export default function useRunAction() {

@@ -7,7 +7,7 @@ import IconButton from "~/components/IconButton";
 import Text from "~/components/Text";
 import ChatShortcut from "~/containers/ChatShortcut";
 import SyncBanner from "~/containers/SyncBanner";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 const MAX_TITLE_FONT_SCALE = 1.3;
 
@@ -88,7 +88,7 @@ export default function Header({ navigation, route, options, back }) {
   );
 }
 
-const useStyles = createStyles(({ colors, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
   frame: { backgroundColor: colors.header },
   bar: {
     flexDirection: "row",

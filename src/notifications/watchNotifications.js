@@ -1,7 +1,7 @@
-import createLogger from "~/lib/createLogger";
+import createScopedLogger from "~/lib/createScopedLogger";
 import { getRecentNotificationsQuery } from "~/network/queries/chat";
 
-const logger = createLogger("notifications");
+const logger = createScopedLogger("notifications");
 
 /**
  * Raises a local notification for each one that the server stores from now on,

@@ -1,13 +1,13 @@
 import { createStore } from "zustand/vanilla";
 
-import createLogger from "~/lib/createLogger";
+import createScopedLogger from "~/lib/createScopedLogger";
 import { SECOND_MS } from "~/lib/time";
 import selectBestFix from "~/location/selectBestFix";
 import { isMalformed } from "~/location/track/discardRules";
 
 import { canUseLocation } from "./permissions/issues";
 
-const logger = createLogger("position");
+const logger = createScopedLogger("position");
 
 // iOS delivers one fix per second, and selectBestFix reads the last 30 s.
 const MAX_FIX_COUNT = 40;

@@ -1,12 +1,12 @@
 import { createStore } from "zustand/vanilla";
 
 import withTimeout from "~/lib/async/withTimeout";
-import createLogger from "~/lib/createLogger";
+import createScopedLogger from "~/lib/createScopedLogger";
 import { SECOND_MS } from "~/lib/time";
 import createRecorder from "~/location/recorder";
 import createFixSource from "~/location/recorder/createFixSource";
 
-const logger = createLogger("tracks");
+const logger = createScopedLogger("tracks");
 
 // Shorter than the 10 s between two background batches.
 const FLUSH_TIMEOUT_MS = 8 * SECOND_MS;

@@ -1,7 +1,7 @@
 export { useTheme } from "react-native-paper";
 
 export { default as createNavigationTheme } from "./createNavigationTheme";
-export { default as createStyles } from "./createStyles";
+export { default as createThemedStyles } from "./createThemedStyles";
 export { default as FONT_ASSETS } from "./fontAssets";
 export { BRAND_COLORS } from "./palettes";
 export { default as resolveColor } from "./resolveColor";

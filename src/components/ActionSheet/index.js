@@ -2,7 +2,7 @@ import { View } from "react-native";
 
 import ListRow from "~/components/ListRow";
 import Sheet from "~/components/Sheet";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 /** Falsy entries of `actions` are skipped, so an action can be conditional. */
 export default function ActionSheet({ actions, onClose, ...sheetProps }) {
@@ -35,6 +35,6 @@ export default function ActionSheet({ actions, onClose, ...sheetProps }) {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   list: { gap: spacing.xs },
 }));

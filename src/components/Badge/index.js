@@ -1,7 +1,7 @@
 import { View } from "react-native";
 
 import Text from "~/components/Text";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 const MAX_COUNT = 99;
 
@@ -23,7 +23,7 @@ export default function Badge({ count, style, testID }) {
   );
 }
 
-const useStyles = createStyles(({ colors, radii }) => ({
+const useStyles = createThemedStyles(({ colors, radii }) => ({
   badge: {
     minWidth: 20,
     minHeight: 20,

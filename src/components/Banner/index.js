@@ -3,7 +3,7 @@ import { View } from "react-native";
 import Icon from "~/components/Icon";
 import Text from "~/components/Text";
 import Touchable from "~/components/Touchable";
-import { createStyles, useTheme } from "~/theme";
+import { createThemedStyles, useTheme } from "~/theme";
 
 // A banner that is fixed above the content must leave room for it.
 const MAX_FONT_SCALE = 1.5;
@@ -72,7 +72,7 @@ export default function Banner({
   );
 }
 
-const useStyles = createStyles(({ radii, sizes, spacing }) => ({
+const useStyles = createThemedStyles(({ radii, sizes, spacing }) => ({
   banner: {
     flexDirection: "row",
     flexWrap: "wrap",

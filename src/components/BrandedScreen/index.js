@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Logo from "~/components/Logo";
 import Screen from "~/components/Screen";
 import Text from "~/components/Text";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 /** A screen outside the navigator, under a header with the app's name. */
 export default function BrandedScreen({ children, ...screenProps }) {
@@ -36,7 +36,7 @@ export default function BrandedScreen({ children, ...screenProps }) {
   );
 }
 
-const useStyles = createStyles(({ colors, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
   frame: { backgroundColor: colors.header },
   bar: {
     flexDirection: "row",

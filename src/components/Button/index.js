@@ -4,7 +4,7 @@ import Icon from "~/components/Icon";
 import Text from "~/components/Text";
 import Touchable from "~/components/Touchable";
 import usePendingPress from "~/components/usePendingPress";
-import { createStyles, useTheme } from "~/theme";
+import { createThemedStyles, useTheme } from "~/theme";
 
 // `fill` and `content` are keys of the tone.
 const VARIANTS = {
@@ -65,7 +65,7 @@ export default function Button({
   );
 }
 
-const useStyles = createStyles(({ radii, sizes, spacing }) => ({
+const useStyles = createThemedStyles(({ radii, sizes, spacing }) => ({
   button: {
     flexDirection: "row",
     alignItems: "center",

@@ -1,7 +1,7 @@
 import { Children } from "react";
 import { View } from "react-native";
 
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 /** Its children share one row, and wrap when their labels do not fit. */
 export default function ButtonRow({ children, style, ...viewProps }) {
@@ -22,7 +22,7 @@ export default function ButtonRow({ children, style, ...viewProps }) {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   row: {
     flexDirection: "row",
     flexWrap: "wrap",

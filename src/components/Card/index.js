@@ -2,7 +2,7 @@ import { View } from "react-native";
 
 import SectionTitle from "~/components/SectionTitle";
 import Touchable from "~/components/Touchable";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 const PADDING = 14;
 
@@ -38,7 +38,7 @@ export default function Card({
   );
 }
 
-const useStyles = createStyles(({ colors, radii, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   card: {
     gap: spacing.sm,
     padding: PADDING,

@@ -1,7 +1,7 @@
 import Icon from "~/components/Icon";
 import Text from "~/components/Text";
 import Touchable from "~/components/Touchable";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 // Extends the 36-point chip to a 48-point target.
 const HIT_SLOP = { top: 6, bottom: 6 };
@@ -44,7 +44,7 @@ export default function Chip({
   );
 }
 
-const useStyles = createStyles(({ colors, sizes, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
   chip: {
     flexDirection: "row",
     alignItems: "center",

@@ -2,7 +2,7 @@ import { View } from "react-native";
 
 import Button from "~/components/Button";
 import Chip from "~/components/Chip";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 export default function ChoiceButtons({
   options,
@@ -55,7 +55,7 @@ export default function ChoiceButtons({
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   group: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -6,7 +6,7 @@ import IconButton from "~/components/IconButton";
 import Text from "~/components/Text";
 import { useFormatters } from "~/lib/format";
 import { addDays, getDayRange } from "~/lib/time";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 /** Names a day other than today, with steps to its neighbours and back to today. */
 export default function DayStepper({ day, todayKey, onChange }) {
@@ -51,7 +51,7 @@ export default function DayStepper({ day, todayKey, onChange }) {
   );
 }
 
-const useStyles = createStyles(({ spacing, tones }) => ({
+const useStyles = createThemedStyles(({ spacing, tones }) => ({
   bar: {
     flexDirection: "row",
     alignItems: "center",

@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import Overlay from "~/components/Overlay";
 import Text from "~/components/Text";
-import { createStyles, useIsLargeText } from "~/theme";
+import { createThemedStyles, useIsLargeText } from "~/theme";
 
 export default function Dialog({
   isOpen,
@@ -71,7 +71,7 @@ export default function Dialog({
   );
 }
 
-const useStyles = createStyles(({ colors, radii, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   backdrop: { backgroundColor: colors.backdrop },
   frame: {
     flex: 1,

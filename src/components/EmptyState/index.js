@@ -3,7 +3,7 @@ import { View } from "react-native";
 import Button from "~/components/Button";
 import IconCircle from "~/components/IconCircle";
 import Text from "~/components/Text";
-import { createStyles, useTheme } from "~/theme";
+import { createThemedStyles, useTheme } from "~/theme";
 
 export default function EmptyState({
   icon,
@@ -52,7 +52,7 @@ export default function EmptyState({
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   container: {
     alignItems: "center",
     justifyContent: "center",

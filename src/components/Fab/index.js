@@ -1,7 +1,7 @@
 import { View } from "react-native";
 
 import Button from "~/components/Button";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 /** Floats at the bottom right of its parent. Screen keeps that corner above the safe area. */
 export default function Fab({ icon = "plus", style, ...buttonProps }) {
@@ -14,7 +14,7 @@ export default function Fab({ icon = "plus", style, ...buttonProps }) {
   );
 }
 
-const useStyles = createStyles(({ radii, shadows, spacing }) => ({
+const useStyles = createThemedStyles(({ radii, shadows, spacing }) => ({
   frame: {
     position: "absolute",
     right: spacing.lg,

@@ -5,7 +5,7 @@ import { Snackbar } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useIsOverlayOpen } from "~/components/Overlay/OverlayStack";
-import { createStyles, useTheme } from "~/theme";
+import { createThemedStyles, useTheme } from "~/theme";
 
 import { useFooterHeight } from "./FooterHeights";
 
@@ -52,6 +52,6 @@ export default function Toast({ text, action, onDismiss }) {
   );
 }
 
-const useStyles = createStyles(({ radii, spacing }) => ({
+const useStyles = createThemedStyles(({ radii, spacing }) => ({
   toast: { marginHorizontal: spacing.lg, borderRadius: radii.field },
 }));

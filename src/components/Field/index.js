@@ -2,7 +2,7 @@ import { View } from "react-native";
 
 import FieldError from "~/components/FieldError";
 import Text from "~/components/Text";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 /** Frames a control with its label above, and its error or helper text below. */
 export default function Field({
@@ -27,4 +27,4 @@ export default function Field({
   );
 }
 
-const useStyles = createStyles(() => ({ field: { gap: 6 } }));
+const useStyles = createThemedStyles(() => ({ field: { gap: 6 } }));

@@ -1,7 +1,7 @@
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 /** The outlined box that TextField, SearchField and SelectField share. */
-const useFieldStyles = createStyles(
+const useFieldStyles = createThemedStyles(
   ({ colors, fontFamilies, radii, sizes, spacing }) => ({
     box: {
       flexDirection: "row",

@@ -2,7 +2,7 @@ import { View } from "react-native";
 
 import Icon from "~/components/Icon";
 import Text from "~/components/Text";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 export default function FieldError({ message, style, testID }) {
   const styles = useStyles();
@@ -31,7 +31,7 @@ export default function FieldError({ message, style, testID }) {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   row: { flexDirection: "row", alignItems: "flex-start", gap: spacing.xs },
   icon: { marginTop: 2 },
   message: { flex: 1 },

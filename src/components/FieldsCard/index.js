@@ -1,5 +1,5 @@
 import Card from "~/components/Card";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 /** A Card of inputs, spaced so that one's hint is not read as the next one's label. */
 export default function FieldsCard({ style, ...cardProps }) {
@@ -7,6 +7,6 @@ export default function FieldsCard({ style, ...cardProps }) {
   return <Card style={[styles.card, style]} {...cardProps} />;
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   card: { gap: spacing.md },
 }));

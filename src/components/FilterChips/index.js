@@ -1,7 +1,7 @@
 import { ScrollView } from "react-native";
 
 import Chip from "~/components/Chip";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 export default function FilterChips({
   options,
@@ -39,7 +39,7 @@ export default function FilterChips({
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   scroll: { flexGrow: 0, flexShrink: 0 },
   content: {
     gap: spacing.sm,

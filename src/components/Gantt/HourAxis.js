@@ -4,7 +4,7 @@ import { View } from "react-native";
 import Text from "~/components/Text";
 import { useFormatters } from "~/lib/format";
 import { getHourTicks } from "~/lib/gantt";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 function HourAxis({ scale, style }) {
   const styles = useStyles();
@@ -33,7 +33,7 @@ function HourAxis({ scale, style }) {
 
 export default memo(HourAxis);
 
-const useStyles = createStyles(() => ({
+const useStyles = createThemedStyles(() => ({
   axis: { height: 24, justifyContent: "center" },
   label: { position: "absolute", fontSize: 11 },
 }));

@@ -2,7 +2,7 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { getHourTicks } from "~/lib/gantt";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 function HourGrid({ scale }) {
   const styles = useStyles();
@@ -18,7 +18,7 @@ function HourGrid({ scale }) {
 
 export default memo(HourGrid);
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors }) => ({
   grid: { pointerEvents: "none" },
   line: {
     position: "absolute",

@@ -1,7 +1,7 @@
 import { View } from "react-native";
 
 import { convertTimeToX } from "~/lib/gantt";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 export default function NowLine({ scale, nowMs, hasDot = true }) {
   const styles = useStyles();
@@ -18,7 +18,7 @@ export default function NowLine({ scale, nowMs, hasDot = true }) {
   );
 }
 
-const useStyles = createStyles(({ colors, radii }) => ({
+const useStyles = createThemedStyles(({ colors, radii }) => ({
   line: {
     position: "absolute",
     top: 0,

@@ -6,7 +6,7 @@ import Text from "~/components/Text";
 import Touchable from "~/components/Touchable";
 import { useFormatters } from "~/lib/format";
 import { BAR_HEIGHT, getLaneY } from "~/lib/gantt";
-import { createStyles, useTheme } from "~/theme";
+import { createThemedStyles, useTheme } from "~/theme";
 
 // Separates the bars of consecutive tasks.
 const INSET = 1;
@@ -81,7 +81,7 @@ export default function TaskBar({
   );
 }
 
-const useStyles = createStyles(({ colors, radii, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   bar: {
     position: "absolute",
     height: BAR_HEIGHT,

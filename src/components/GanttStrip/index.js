@@ -12,7 +12,7 @@ import {
   layoutBars,
 } from "~/lib/gantt";
 import { getDayRange } from "~/lib/time";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 // Half of a fourth lane stays visible, which shows that the lanes scroll.
 const MAX_VISIBLE_LANE_COUNT = 3.3;
@@ -83,7 +83,7 @@ export default function GanttStrip({
   );
 }
 
-const useStyles = createStyles(({ colors, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
   strip: {
     paddingBottom: spacing.sm,
     borderBottomWidth: 1,

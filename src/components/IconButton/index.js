@@ -5,7 +5,7 @@ import Badge from "~/components/Badge";
 import Icon from "~/components/Icon";
 import Touchable from "~/components/Touchable";
 import usePendingPress from "~/components/usePendingPress";
-import { createStyles, resolveColor, useTheme } from "~/theme";
+import { createThemedStyles, resolveColor, useTheme } from "~/theme";
 
 // The values are keys of theme.colors.
 const VARIANTS = {
@@ -63,7 +63,7 @@ export default function IconButton({
   );
 }
 
-const useStyles = createStyles(({ radii, sizes }) => ({
+const useStyles = createThemedStyles(({ radii, sizes }) => ({
   frame: { width: sizes.touchTarget, height: sizes.touchTarget },
   button: {
     flex: 1,

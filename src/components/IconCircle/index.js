@@ -2,7 +2,7 @@ import { View } from "react-native";
 
 import Icon from "~/components/Icon";
 import Text from "~/components/Text";
-import { createStyles, useTheme } from "~/theme";
+import { createThemedStyles, useTheme } from "~/theme";
 
 export default function IconCircle({
   icon,
@@ -49,7 +49,7 @@ export default function IconCircle({
   );
 }
 
-const useStyles = createStyles(({ radii }) => ({
+const useStyles = createThemedStyles(({ radii }) => ({
   circle: {
     alignItems: "center",
     justifyContent: "center",

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import Icon from "~/components/Icon";
 import Text from "~/components/Text";
 import { useFormatters } from "~/lib/format";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 export default function LastSeen({ member, nowMs }) {
   const { t } = useTranslation();
@@ -31,7 +31,7 @@ export default function LastSeen({ member, nowMs }) {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
   text: { flexShrink: 1 },
 }));

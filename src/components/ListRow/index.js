@@ -6,7 +6,7 @@ import Icon from "~/components/Icon";
 import IconCircle from "~/components/IconCircle";
 import Text from "~/components/Text";
 import Touchable from "~/components/Touchable";
-import { createStyles, useIsLargeText } from "~/theme";
+import { createThemedStyles, useIsLargeText } from "~/theme";
 
 /** `subtitle` and `trailing` are text or an element. `action` is a control of its own beside the row. */
 export default function ListRow({
@@ -85,7 +85,7 @@ function renderSlot(content, textProps) {
   ) : null;
 }
 
-const useStyles = createStyles(({ radii, sizes, spacing }) => ({
+const useStyles = createThemedStyles(({ radii, sizes, spacing }) => ({
   frame: { flexDirection: "row", alignItems: "center", columnGap: spacing.sm },
   row: {
     flex: 1,

@@ -1,5 +1,5 @@
 import IconButton from "~/components/IconButton";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 export default function MapButton({ style, ...buttonProps }) {
   const styles = useStyles();
@@ -9,7 +9,7 @@ export default function MapButton({ style, ...buttonProps }) {
   );
 }
 
-const useStyles = createStyles(({ colors, radii, shadows }) => ({
+const useStyles = createThemedStyles(({ colors, radii, shadows }) => ({
   button: {
     boxSizing: "content-box",
     borderWidth: 1,

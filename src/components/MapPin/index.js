@@ -1,7 +1,7 @@
 import { View } from "react-native";
 
 import IconCircle from "~/components/IconCircle";
-import { createStyles, useTheme } from "~/theme";
+import { createThemedStyles, useTheme } from "~/theme";
 
 /** The view inside a map Marker. It is round, so the Marker's anchor is its centre. */
 export default function MapPin({
@@ -36,7 +36,7 @@ export default function MapPin({
   );
 }
 
-const useStyles = createStyles(({ map, radii, sizes }) => ({
+const useStyles = createThemedStyles(({ map, radii, sizes }) => ({
   frame: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

@@ -6,7 +6,7 @@ import EmptyState from "~/components/EmptyState";
 import RadioRow from "~/components/RadioRow";
 import SearchField from "~/components/SearchField";
 import { matchesSearch } from "~/lib/format";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 export default function OptionList({
   options,
@@ -77,6 +77,6 @@ export default function OptionList({
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   list: { gap: spacing.xs },
 }));

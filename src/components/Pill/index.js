@@ -2,7 +2,7 @@ import { View } from "react-native";
 
 import Icon from "~/components/Icon";
 import Text from "~/components/Text";
-import { createStyles, useTheme } from "~/theme";
+import { createThemedStyles, useTheme } from "~/theme";
 
 export default function Pill({ label, tone = "neutral", icon, style, testID }) {
   const styles = useStyles();
@@ -28,7 +28,7 @@ export default function Pill({ label, tone = "neutral", icon, style, testID }) {
   );
 }
 
-const useStyles = createStyles(({ radii, spacing }) => ({
+const useStyles = createThemedStyles(({ radii, spacing }) => ({
   row: { flexDirection: "row", flexShrink: 1, maxWidth: "100%" },
   pill: {
     flexDirection: "row",

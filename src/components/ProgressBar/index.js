@@ -1,6 +1,6 @@
 import { View } from "react-native";
 
-import { createStyles, useTheme } from "~/theme";
+import { createThemedStyles, useTheme } from "~/theme";
 
 export default function ProgressBar({
   progress,
@@ -35,7 +35,7 @@ export default function ProgressBar({
   );
 }
 
-const useStyles = createStyles(({ colors, radii }) => ({
+const useStyles = createThemedStyles(({ colors, radii }) => ({
   track: {
     height: 6,
     borderRadius: radii.pill,

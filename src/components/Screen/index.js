@@ -8,7 +8,7 @@ import {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useReportFooterHeight } from "~/components/FeedbackProvider/FooterHeights";
-import { createStyles, useTheme } from "~/theme";
+import { createThemedStyles, useTheme } from "~/theme";
 
 // Space between the caret and the keyboard or footer, for the field's error line.
 const FOCUSED_FIELD_MARGIN = 56;
@@ -93,7 +93,7 @@ export default function Screen({
   );
 }
 
-const useStyles = createStyles(({ colors, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
   fill: { flex: 1 },
   scrollContent: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
   footer: {

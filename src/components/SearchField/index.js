@@ -4,7 +4,7 @@ import { ActivityIndicator, View } from "react-native";
 import Icon from "~/components/Icon";
 import IconButton from "~/components/IconButton";
 import TextField from "~/components/TextField";
-import { createStyles, useTheme } from "~/theme";
+import { createThemedStyles, useTheme } from "~/theme";
 
 export default function SearchField({
   value,
@@ -57,7 +57,7 @@ export default function SearchField({
   );
 }
 
-const useStyles = createStyles(({ radii, spacing }) => ({
+const useStyles = createThemedStyles(({ radii, spacing }) => ({
   box: { borderRadius: radii.sheet },
   leading: { width: 22, marginLeft: 14 },
   input: { paddingHorizontal: spacing.sm },

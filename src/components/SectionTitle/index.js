@@ -2,7 +2,7 @@ import { View } from "react-native";
 
 import Button from "~/components/Button";
 import Text from "~/components/Text";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 export default function SectionTitle({ title, tone, action, style, testID }) {
   const styles = useStyles();
@@ -19,7 +19,7 @@ export default function SectionTitle({ title, tone, action, style, testID }) {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   row: {
     flexDirection: "row",
     flexWrap: "wrap",

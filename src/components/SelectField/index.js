@@ -7,7 +7,7 @@ import Icon from "~/components/Icon";
 import IconButton from "~/components/IconButton";
 import Text from "~/components/Text";
 import Touchable from "~/components/Touchable";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 /** Looks like a TextField and opens a picker. `value` is the text to display. */
 export default function SelectField({
@@ -69,7 +69,7 @@ export default function SelectField({
   );
 }
 
-const useStyles = createStyles(({ radii, sizes, spacing }) => ({
+const useStyles = createThemedStyles(({ radii, sizes, spacing }) => ({
   button: {
     flex: 1,
     flexDirection: "row",

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import Overlay from "~/components/Overlay";
 import Text from "~/components/Text";
-import { createStyles, useTheme } from "~/theme";
+import { createThemedStyles, useTheme } from "~/theme";
 
 import Backdrop from "./Backdrop";
 
@@ -65,7 +65,7 @@ export default function Sheet({
   );
 }
 
-const useStyles = createStyles(({ colors, radii, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   background: {
     borderRadius: 0,
     borderTopLeftRadius: radii.sheet,

@@ -9,7 +9,7 @@ import Animated, {
 } from "react-native-reanimated";
 
 import Card from "~/components/Card";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 /** `shape` is that of each card: a "row" with an icon, a "task" with its time, or a form's "field". */
 export default function SkeletonList({
@@ -67,7 +67,7 @@ export default function SkeletonList({
   );
 }
 
-const useStyles = createStyles(({ colors, radii, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   list: { gap: spacing.md, padding: spacing.lg },
   row: {
     flexDirection: "row",

@@ -1,7 +1,7 @@
 import { View } from "react-native";
 
 import Text from "~/components/Text";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 export default function StatRow({ stats, style, testID }) {
   const styles = useStyles();
@@ -26,7 +26,7 @@ export default function StatRow({ stats, style, testID }) {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   row: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -8,7 +8,7 @@ import Text from "~/components/Text";
 import { useFormatters } from "~/lib/format";
 import { HOUR_MS, MINUTE_MS } from "~/lib/time";
 import { MAX_STATUS_DURATION_MS } from "~/lib/workStatus/summarizeStatuses";
-import { createStyles, useTheme } from "~/theme";
+import { createThemedStyles, useTheme } from "~/theme";
 
 function formatHoursAndMinutes(durationMs) {
   const minutes = Math.floor((durationMs % HOUR_MS) / MINUTE_MS);
@@ -80,7 +80,7 @@ export default function StatusTimeBar({ summary, testID }) {
   );
 }
 
-const useStyles = createStyles(({ colors, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
   frame: { gap: spacing.sm },
   bar: { flexDirection: "row", gap: 2, height: 14, overflow: "hidden" },
   segment: {

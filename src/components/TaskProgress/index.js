@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import ProgressBar from "~/components/ProgressBar";
 import Text from "~/components/Text";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 export default function TaskProgress({ doneCount, taskCount }) {
   const { t } = useTranslation();
@@ -26,7 +26,7 @@ export default function TaskProgress({ doneCount, taskCount }) {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   bar: { flex: 1 },
 }));

@@ -1,7 +1,7 @@
 import { createMaterialTopTabNavigator } from "@react-navigation/material-top-tabs";
 
 import Text from "~/components/Text";
-import { createStyles, useTheme } from "~/theme";
+import { createThemedStyles, useTheme } from "~/theme";
 
 const Tab = createMaterialTopTabNavigator();
 
@@ -48,7 +48,7 @@ export default function TopTabs({ tabs }) {
   );
 }
 
-const useStyles = createStyles(({ colors, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
   bar: {
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,

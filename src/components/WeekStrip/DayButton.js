@@ -4,7 +4,7 @@ import { View } from "react-native";
 import Text from "~/components/Text";
 import Touchable from "~/components/Touchable";
 import { useFormatters } from "~/lib/format";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 // Seven days in a 320-point window are 44 points wide. This extends each to a 48-point target.
 const HIT_SLOP = { left: 2, right: 2 };
@@ -58,7 +58,7 @@ export default function DayButton({
   );
 }
 
-const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
   day: {
     flex: 1,
     maxWidth: 60,

@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
 import { useFormatters } from "~/lib/format";
 import { addDays, getWeekDateKeys } from "~/lib/time";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 import DayButton from "./DayButton";
 
@@ -60,7 +60,7 @@ export default function WeekStrip({
   );
 }
 
-const useStyles = createStyles(({ colors, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
   strip: {
     flexDirection: "row",
     justifyContent: "space-between",

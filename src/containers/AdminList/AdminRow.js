@@ -1,7 +1,7 @@
 import Card from "~/components/Card";
 import ListRow from "~/components/ListRow";
 import SyncMark from "~/components/SyncMark";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 /** A ListRow in a card, marked while its document has an unsent change. */
 export default function AdminRow({ syncState, ...rowProps }) {
@@ -18,6 +18,6 @@ export default function AdminRow({ syncState, ...rowProps }) {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   card: { marginBottom: spacing.sm, paddingVertical: spacing.sm },
 }));

@@ -11,7 +11,7 @@ import SearchField from "~/components/SearchField";
 import useRefreshControl from "~/hooks/useRefreshControl";
 import { matchesSearch, useFormatters } from "~/lib/format";
 import skipMissingItems from "~/lib/skipMissingItems";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 import AdminRow from "./AdminRow";
 import ListPlaceholder from "./ListPlaceholder";
@@ -133,7 +133,7 @@ export default function AdminList({
   );
 }
 
-const useStyles = createStyles(({ sizes, spacing }) => ({
+const useStyles = createThemedStyles(({ sizes, spacing }) => ({
   search: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
   list: { paddingHorizontal: spacing.lg, paddingBottom: sizes.fabClearance },
 }));

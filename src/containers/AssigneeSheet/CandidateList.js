@@ -13,7 +13,7 @@ import useIsOffline from "~/hooks/useIsOffline";
 import useMember from "~/hooks/useMember";
 import useTodayKey from "~/hooks/useTodayKey";
 import { matchesSearch } from "~/lib/format";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 import CandidateRow from "./CandidateRow";
 import TaskSummary from "./TaskSummary";
@@ -111,7 +111,7 @@ export default function CandidateList({ task, isSearchable, onSelect }) {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   list: { gap: spacing.sm },
   skeleton: { padding: 0 },
 }));

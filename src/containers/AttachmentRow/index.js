@@ -7,7 +7,7 @@ import AttachmentStatus from "~/containers/AttachmentStatus";
 import AttachmentThumbnail from "~/containers/AttachmentThumbnail";
 import AudioPlayer from "~/containers/AudioPlayer";
 import { useFormatters } from "~/lib/format";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 /** An attachment of any kind with its upload state, and a remove button when `onRemove` is given. */
 export default function AttachmentRow({
@@ -60,7 +60,7 @@ export default function AttachmentRow({
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   body: { flex: 1, gap: 2 },
   remove: { marginHorizontal: -spacing.sm },

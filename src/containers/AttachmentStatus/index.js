@@ -10,7 +10,7 @@ import useNow from "~/hooks/useNow";
 import useUploadState from "~/hooks/useUploadState";
 import { useFormatters } from "~/lib/format";
 import { DAY_MS } from "~/lib/time";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 // The server is not told when a sender loses the phone.
 const MAX_UPLOAD_DELAY_MS = DAY_MS;
@@ -86,7 +86,7 @@ export default function AttachmentStatus({
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   status: { gap: spacing.xs },
   line: {
     flexDirection: "row",

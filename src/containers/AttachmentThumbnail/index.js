@@ -7,7 +7,7 @@ import Icon from "~/components/Icon";
 import Touchable from "~/components/Touchable";
 import useAttachmentUri from "~/hooks/useAttachmentUri";
 import useShareAttachment from "~/hooks/useShareAttachment";
-import { createStyles, useTheme } from "~/theme";
+import { createThemedStyles, useTheme } from "~/theme";
 
 const ICONS_BY_KIND = {
   photo: "image-outline",
@@ -82,7 +82,7 @@ export default function AttachmentThumbnail({
   );
 }
 
-const useStyles = createStyles(({ colors, radii }) => ({
+const useStyles = createThemedStyles(({ colors, radii }) => ({
   tile: {
     width: 72,
     height: 56,

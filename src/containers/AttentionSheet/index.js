@@ -18,7 +18,7 @@ import useReviewItems from "~/hooks/useReviewItems";
 import useRunAction from "~/hooks/useRunAction";
 import useTask from "~/hooks/useTask";
 import listRemedies from "~/lib/dispatch/listRemedies";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 import RemedyRow from "./RemedyRow";
 
@@ -138,6 +138,6 @@ export default function AttentionSheet({ item, isTaskShown, onClose }) {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   group: { gap: spacing.xs },
 }));

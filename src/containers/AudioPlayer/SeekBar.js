@@ -4,7 +4,7 @@ import { View } from "react-native";
 
 import ProgressBar from "~/components/ProgressBar";
 import { useFormatters } from "~/lib/format";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 const STEP_MS_BY_ACTION = { increment: 5000, decrement: -5000 };
 const ACCESSIBILITY_ACTIONS = Object.keys(STEP_MS_BY_ACTION).map((name) => ({
@@ -47,7 +47,7 @@ export default function SeekBar({
   );
 }
 
-const useStyles = createStyles(({ sizes }) => ({
+const useStyles = createThemedStyles(({ sizes }) => ({
   target: { flex: 1, height: sizes.touchTarget, justifyContent: "center" },
   // `locationX` is relative to the touched view, so the bar must not take the touch.
   bar: { pointerEvents: "none" },

@@ -9,7 +9,7 @@ import useAdapters from "~/hooks/useAdapters";
 import useAttachmentUri from "~/hooks/useAttachmentUri";
 import useErrorMessage from "~/hooks/useErrorMessage";
 import { useFormatters } from "~/lib/format";
-import { createStyles, useTheme } from "~/theme";
+import { createThemedStyles, useTheme } from "~/theme";
 
 import SeekBar from "./SeekBar";
 
@@ -102,7 +102,7 @@ export default function AudioPlayer({ attachment, style }) {
   );
 }
 
-const useStyles = createStyles(({ sizes, spacing }) => ({
+const useStyles = createThemedStyles(({ sizes, spacing }) => ({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   spinner: { width: sizes.touchTarget, height: sizes.touchTarget },
 }));

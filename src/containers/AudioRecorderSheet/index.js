@@ -11,7 +11,7 @@ import useAdapters from "~/hooks/useAdapters";
 import useMediaDenialPrompt from "~/hooks/useMediaDenialPrompt";
 import { useFormatters } from "~/lib/format";
 import { MINUTE_MS } from "~/lib/time";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 import useRecording from "./useRecording";
 
@@ -80,7 +80,7 @@ function ActiveRecorder({ onClose, onRecorded }) {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   display: {
     alignItems: "center",
     gap: spacing.xs,

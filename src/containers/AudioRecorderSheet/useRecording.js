@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, useRef } from "react";
 
 import useAdapters from "~/hooks/useAdapters";
-import createLogger from "~/lib/createLogger";
+import createScopedLogger from "~/lib/createScopedLogger";
 
-const logger = createLogger("recorder");
+const logger = createScopedLogger("recorder");
 
 /** One recording, started on mount. `onEnd` is called once, however it ends. */
 export default function useRecording({ onEnd, onRecorded, onDenied, onError }) {

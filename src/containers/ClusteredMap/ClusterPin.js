@@ -2,7 +2,7 @@ import { View } from "react-native";
 
 import Icon from "~/components/Icon";
 import Text from "~/components/Text";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 /** Outlined and oblong, so that its count is not read as the number of a round pin. */
 export default function ClusterPin({ count }) {
@@ -20,7 +20,7 @@ export default function ClusterPin({ count }) {
   );
 }
 
-const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
   frame: {
     minWidth: sizes.touchTarget,
     height: sizes.touchTarget,

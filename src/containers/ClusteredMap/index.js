@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import ActionSheet from "~/components/ActionSheet";
 import MapButton from "~/components/MapButton";
 import useAdapters from "~/hooks/useAdapters";
-import { createStyles, useTheme } from "~/theme";
+import { createThemedStyles, useTheme } from "~/theme";
 
 import ClusterPin from "./ClusterPin";
 import useClusters from "./useClusters";
@@ -96,7 +96,7 @@ export default function ClusteredMap({
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   controls: {
     position: "absolute",
     right: 0,

@@ -9,7 +9,7 @@ import { StyleSheet, TextInput, View } from "react-native";
 import Field from "~/components/Field";
 import useFieldStyles from "~/components/Field/useFieldStyles";
 import Text from "~/components/Text";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 const DIGIT_INDEXES = [...Array(CODE_LENGTH).keys()];
 
@@ -67,7 +67,7 @@ export default function CodeInput({ value, onChange, error }) {
   );
 }
 
-const useStyles = createStyles(({ colors, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
   digits: { flexDirection: "row", gap: spacing.sm },
   digit: { flex: 1, justifyContent: "center", minHeight: 56 },
   // iOS sends no touches to a view whose opacity is 0.01 or less.

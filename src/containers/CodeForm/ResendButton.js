@@ -8,7 +8,7 @@ import useNow from "~/hooks/useNow";
 import useServices from "~/hooks/useServices";
 import { useFormatters } from "~/lib/format";
 import { MINUTE_MS, SECOND_MS } from "~/lib/time";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 /** Counts down to the next allowed request, then offers it. */
 export default function ResendButton({ onPress }) {
@@ -41,4 +41,6 @@ export default function ResendButton({ onPress }) {
   );
 }
 
-const useStyles = createStyles(() => ({ countdown: { paddingVertical: 14 } }));
+const useStyles = createThemedStyles(() => ({
+  countdown: { paddingVertical: 14 },
+}));

@@ -11,7 +11,7 @@ import Text from "~/components/Text";
 import usePlannedTimeFormatter from "~/hooks/usePlannedTimeFormatter";
 import { useFormatters } from "~/lib/format";
 import { MINUTE_MS, toDateKey } from "~/lib/time";
-import { createStyles, useIsLargeText } from "~/theme";
+import { createThemedStyles, useIsLargeText } from "~/theme";
 
 import listEvidence from "./listEvidence";
 
@@ -137,7 +137,7 @@ function TimeRow({ label, value, note }) {
   );
 }
 
-const useStyles = createStyles(({ colors, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
   heading: { flexDirection: "row", alignItems: "flex-start", gap: spacing.sm },
   stacked: { alignItems: "flex-start", gap: spacing.xs },
   title: { flex: 1, minWidth: "50%" },

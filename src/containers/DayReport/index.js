@@ -14,7 +14,7 @@ import useIsOffline from "~/hooks/useIsOffline";
 import useUserScope from "~/hooks/useUserScope";
 import { useFormatters } from "~/lib/format";
 import { isWorkdayEmpty } from "~/lib/report/summarizeWorkday";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 import StopsCard from "./StopsCard";
 import TaskReportCard from "./TaskReportCard";
@@ -109,7 +109,7 @@ export default function DayReport({ userId, day }) {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   report: { gap: spacing.md },
   skeleton: { padding: 0 },
 }));

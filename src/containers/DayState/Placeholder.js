@@ -1,6 +1,6 @@
 import { ScrollView } from "react-native";
 
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 /** Lets an empty or error state scroll clear of the floating button. */
 export default function Placeholder({ children }) {
@@ -15,6 +15,6 @@ export default function Placeholder({ children }) {
   );
 }
 
-const useStyles = createStyles(({ sizes }) => ({
+const useStyles = createThemedStyles(({ sizes }) => ({
   content: { flexGrow: 1, paddingBottom: sizes.fabClearance },
 }));

@@ -10,7 +10,7 @@ import Text from "~/components/Text";
 import AttachmentRow from "~/containers/AttachmentRow";
 import ScannedTag from "~/containers/FormField/ScannedTag";
 import { useFormatters } from "~/lib/format";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 /** The answers of a submitted response, read-only. It has no frame of its own. */
 export default function FormAnswers({ response }) {
@@ -70,7 +70,7 @@ function Answer({ field, value, gallery, submittedAt }) {
   );
 }
 
-const useStyles = createStyles(({ colors, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
   list: { gap: spacing.md },
   answer: { gap: 2 },
   media: { gap: spacing.sm },

@@ -6,7 +6,7 @@ import Card from "~/components/Card";
 import FieldError from "~/components/FieldError";
 import IconButton from "~/components/IconButton";
 import Text from "~/components/Text";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 import ChoiceInput from "./ChoiceInput";
 import MediaInput from "./MediaInput";
@@ -79,7 +79,7 @@ export default function FormField({ field, error, cardRef, ...inputProps }) {
   );
 }
 
-const useStyles = createStyles(() => ({
+const useStyles = createThemedStyles(() => ({
   card: { gap: 10 },
   heading: { flexDirection: "row" },
   label: { flex: 1 },

@@ -8,7 +8,7 @@ import Animated, {
 } from "react-native-reanimated";
 
 import IconCircle from "~/components/IconCircle";
-import { createStyles, useTheme } from "~/theme";
+import { createThemedStyles, useTheme } from "~/theme";
 
 const SIZE = 148;
 const INNER_RING_SIZE = 122;
@@ -47,7 +47,7 @@ const buildCircleStyle = (size) => ({
   borderRadius: size / 2,
 });
 
-const useStyles = createStyles(() => ({
+const useStyles = createThemedStyles(() => ({
   frame: {
     alignSelf: "center",
     alignItems: "center",

@@ -6,7 +6,7 @@ import Dialog from "~/components/Dialog";
 import IconCircle from "~/components/IconCircle";
 import Text from "~/components/Text";
 import useUserStore from "~/hooks/useUserStore";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 const ICONS_BY_FACT = {
   notifications: { messages: "message-alert-outline" },
@@ -61,7 +61,7 @@ export default function PermissionPrompt() {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   fact: { flexDirection: "row", gap: spacing.md },
   text: { flex: 1, alignSelf: "center" },
 }));

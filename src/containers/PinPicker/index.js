@@ -14,7 +14,7 @@ import useTodayKey from "~/hooks/useTodayKey";
 import useUserStore from "~/hooks/useUserStore";
 import { getLastPosition } from "~/lib/dispatch/presence";
 import { hasPin } from "~/lib/tasks/dayRules";
-import { createStyles, useTheme } from "~/theme";
+import { createThemedStyles, useTheme } from "~/theme";
 
 import { buildPinMarker, getPinRegion } from "./pinMap";
 
@@ -125,7 +125,7 @@ export default function PinPicker({
   );
 }
 
-const useStyles = createStyles(({ colors, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
   header: {
     flexDirection: "row",
     alignItems: "center",

@@ -6,7 +6,7 @@ import Text from "~/components/Text";
 import Touchable from "~/components/Touchable";
 import useTrackRecording from "~/hooks/useTrackRecording";
 import useUserStore from "~/hooks/useUserStore";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 import LiveProgress from "./LiveProgress";
 
@@ -70,7 +70,7 @@ export default function RecordingBar() {
   );
 }
 
-const useStyles = createStyles(({ radii, sizes, spacing }) => ({
+const useStyles = createThemedStyles(({ radii, sizes, spacing }) => ({
   bar: {
     flexDirection: "row",
     flexShrink: 1,

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import Text from "~/components/Text";
 import { useFormatters } from "~/lib/format";
 import { toDateKey } from "~/lib/time";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 const WIDTH_24_HOUR = 42;
 const WIDTH_12_HOUR = 64;
@@ -47,7 +47,7 @@ export default function TimeColumn({ task, day, isRow = false }) {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   column: { paddingTop: 1 },
   row: {
     flexDirection: "row",

@@ -10,7 +10,12 @@ import SyncMark from "~/components/SyncMark";
 import TaskStatusPill from "~/components/TaskStatusPill";
 import Text from "~/components/Text";
 import { useFormatters } from "~/lib/format";
-import { createStyles, useIsLargeText, useIsNarrow, useTheme } from "~/theme";
+import {
+  createThemedStyles,
+  useIsLargeText,
+  useIsNarrow,
+  useTheme,
+} from "~/theme";
 
 import TimeColumn from "./TimeColumn";
 
@@ -109,7 +114,7 @@ function TaskCard({
 
 export default memo(TaskCard);
 
-const useStyles = createStyles(({ radii, spacing }) => ({
+const useStyles = createThemedStyles(({ radii, spacing }) => ({
   card: { flexDirection: "row", gap: spacing.md },
   rule: { width: 4, borderRadius: radii.pill },
   body: { flex: 1, gap: 2 },

@@ -7,7 +7,7 @@ import TrackPlaceholder from "~/containers/TrackPlaceholder";
 import TrackRow from "~/containers/TrackRow";
 import useLatestTracks from "~/hooks/useLatestTracks";
 import useNow from "~/hooks/useNow";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 const ROW_COUNT = 3;
 
@@ -44,6 +44,6 @@ export default function TrackList({ userId }) {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   list: { gap: spacing.sm },
 }));

@@ -11,7 +11,7 @@ import TrackPhasePill from "~/components/TrackPhasePill";
 import { useFormatters } from "~/lib/format";
 import { SECOND_MS } from "~/lib/time";
 import { addTrackPhase, getTrackEndMs } from "~/lib/tracks/trackPhase";
-import { createStyles, useIsLargeText } from "~/theme";
+import { createThemedStyles, useIsLargeText } from "~/theme";
 
 export default function TrackRow({ track, nowMs, style }) {
   const { t } = useTranslation();
@@ -63,7 +63,7 @@ export default function TrackRow({ track, nowMs, style }) {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   card: {
     flexDirection: "row",
     alignItems: "center",

@@ -1,8 +1,8 @@
 import i18n from "~/i18n";
-import createLogger from "~/lib/createLogger";
+import createScopedLogger from "~/lib/createScopedLogger";
 import { BRAND_COLORS } from "~/theme";
 
-const logger = createLogger("fixSource");
+const logger = createScopedLogger("fixSource");
 
 const WATCHER_NOTIFICATION_ID = "foregroundRecording";
 

@@ -1,7 +1,7 @@
-import createLogger from "~/lib/createLogger";
+import createScopedLogger from "~/lib/createScopedLogger";
 import { SECTIONS } from "~/storage/storageKeys";
 
-const logger = createLogger("recorder");
+const logger = createScopedLogger("recorder");
 
 const STORAGE_ID = "current";
 const EMPTY_STATE = { recording: null, outbox: [] };

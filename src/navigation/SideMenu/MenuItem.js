@@ -3,7 +3,7 @@ import { View } from "react-native";
 import Icon from "~/components/Icon";
 import Text from "~/components/Text";
 import Touchable from "~/components/Touchable";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 export default function MenuItem({
   icon,
@@ -34,7 +34,7 @@ export default function MenuItem({
   );
 }
 
-const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
   item: {
     flexDirection: "row",
     alignItems: "center",

@@ -9,7 +9,7 @@ import Text from "~/components/Text";
 import WorkStatusChip from "~/containers/WorkStatusChip";
 import useCompany from "~/hooks/useCompany";
 import useCurrentUser from "~/hooks/useCurrentUser";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 export default function ProfileHeader({ onPressStatus }) {
   const { t } = useTranslation();
@@ -67,7 +67,7 @@ export default function ProfileHeader({ onPressStatus }) {
   );
 }
 
-const useStyles = createStyles(({ colors, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
   header: {
     gap: spacing.md,
     padding: spacing.lg,

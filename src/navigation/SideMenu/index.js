@@ -12,7 +12,7 @@ import SyncIndicator from "~/containers/SyncIndicator";
 import useServices from "~/hooks/useServices";
 import useSignOut from "~/hooks/useSignOut";
 import useUserScope from "~/hooks/useUserScope";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 import { getMenuSections } from "../routes";
 import MenuItem from "./MenuItem";
@@ -85,7 +85,7 @@ export default function SideMenu({ navigation, state }) {
   );
 }
 
-const useStyles = createStyles(({ colors, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
   menu: { flex: 1, backgroundColor: colors.surface },
   items: { padding: spacing.md },
   divider: { marginHorizontal: spacing.md, marginVertical: spacing.sm },

@@ -9,7 +9,7 @@ import Card from "~/components/Card";
 import MapPin from "~/components/MapPin";
 import Text from "~/components/Text";
 import useAdapters from "~/hooks/useAdapters";
-import { createStyles, useTheme } from "~/theme";
+import { createThemedStyles, useTheme } from "~/theme";
 
 const MAP_DELTA = 0.003;
 
@@ -104,7 +104,7 @@ export default function TagPosition({ position, onChange }) {
   );
 }
 
-const useStyles = createStyles(({ radii }) => ({
+const useStyles = createThemedStyles(({ radii }) => ({
   mapFrame: { borderRadius: radii.field, overflow: "hidden" },
   map: { height: 180 },
 }));

@@ -8,7 +8,7 @@ import AdminList from "~/containers/AdminList";
 import useCompany from "~/hooks/useCompany";
 import useDocuments from "~/hooks/useDocuments";
 import { getNfcTagsQuery } from "~/network/queries/catalog";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 export default function AdminTags({ navigation }) {
   const { t } = useTranslation();
@@ -57,7 +57,7 @@ export default function AdminTags({ navigation }) {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   subtitle: {
     flexDirection: "row",
     alignItems: "center",

@@ -12,7 +12,7 @@ import Icon from "~/components/Icon";
 import ListRow from "~/components/ListRow";
 import MoveButtons from "~/components/MoveButtons";
 import SwitchRow from "~/components/SwitchRow";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 import FIELD_ICONS from "./fieldIcons";
 import OptionsEditor from "./OptionsEditor";
@@ -107,7 +107,7 @@ export default function FieldCard({
   );
 }
 
-const useStyles = createStyles(() => ({
+const useStyles = createThemedStyles(() => ({
   actions: {
     flexDirection: "row",
     flexWrap: "wrap",

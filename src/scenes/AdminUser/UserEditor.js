@@ -16,7 +16,7 @@ import AdminEditor from "~/containers/AdminEditor";
 import useEditorForm from "~/containers/AdminEditor/useEditorForm";
 import useActions from "~/hooks/useActions";
 import useIsOffline from "~/hooks/useIsOffline";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 import useAccessActions from "./useAccessActions";
 
@@ -115,6 +115,6 @@ export default function UserEditor({ user }) {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   subtitle: { gap: spacing.xs },
 }));

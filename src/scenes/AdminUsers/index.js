@@ -7,7 +7,7 @@ import AdminList from "~/containers/AdminList";
 import useCurrentUser from "~/hooks/useCurrentUser";
 import useDocuments from "~/hooks/useDocuments";
 import { getCompanyUsersQuery } from "~/network/queries/users";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 export default function AdminUsers({ navigation }) {
   const { t } = useTranslation();
@@ -57,7 +57,7 @@ export default function AdminUsers({ navigation }) {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   role: {
     flexDirection: "row",
     flexWrap: "wrap",

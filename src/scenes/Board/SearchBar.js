@@ -4,7 +4,7 @@ import { View } from "react-native";
 
 import SearchField from "~/components/SearchField";
 import useHardwareBack from "~/components/useHardwareBack";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 export default function SearchBar({ value, onChangeText, onClose }) {
   const { t } = useTranslation();
@@ -24,7 +24,7 @@ export default function SearchBar({ value, onChangeText, onClose }) {
   );
 }
 
-const useStyles = createStyles(({ colors, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
   bar: {
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.sm,

@@ -8,7 +8,7 @@ import MemberStatus from "~/containers/MemberStatus";
 import useMember from "~/hooks/useMember";
 import useMemberContact from "~/hooks/useMemberContact";
 import useNow from "~/hooks/useNow";
-import { createStyles, useIsLargeText } from "~/theme";
+import { createThemedStyles, useIsLargeText } from "~/theme";
 
 export default function Profile({ userId }) {
   const { t } = useTranslation();
@@ -45,7 +45,7 @@ export default function Profile({ userId }) {
   );
 }
 
-const useStyles = createStyles(({ colors, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
   profile: {
     flexDirection: "row",
     alignItems: "center",

@@ -17,7 +17,7 @@ import useUserStore from "~/hooks/useUserStore";
 import { useFormatters } from "~/lib/format";
 import skipMissingItems from "~/lib/skipMissingItems";
 import { countTasks } from "~/lib/tasks/dayRules";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 import { useEmployeePage } from "./EmployeeContext";
 
@@ -107,7 +107,7 @@ export default function TasksTab({ navigation }) {
   );
 }
 
-const useStyles = createStyles(({ sizes, spacing }) => ({
+const useStyles = createThemedStyles(({ sizes, spacing }) => ({
   tab: { flex: 1 },
   content: {
     paddingHorizontal: spacing.lg,

@@ -9,7 +9,7 @@ import FieldsCard from "~/components/FieldsCard";
 import SelectField from "~/components/SelectField";
 import useTodayKey from "~/hooks/useTodayKey";
 import { useFormatters } from "~/lib/format";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 import { getPresets, setPeriodEnd } from "./periods";
 
@@ -62,7 +62,7 @@ export default function PeriodCard({ period, onChange, error }) {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   fields: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
   field: { flexGrow: 1, flexBasis: 144 },
 }));

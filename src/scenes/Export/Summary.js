@@ -7,7 +7,7 @@ import { sumWorkdays } from "~/lib/export/buildTimesheet";
 import { useFormatters } from "~/lib/format";
 import { countTasks } from "~/lib/tasks/dayRules";
 import { MINUTE_MS } from "~/lib/time";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 function listTaskStats(tasks, t, { formatNumber }) {
   const { totalCount, doneCount } = countTasks(tasks);
@@ -49,4 +49,4 @@ export default function Summary({ kind, records }) {
   );
 }
 
-const useStyles = createStyles(() => ({ skeleton: { padding: 0 } }));
+const useStyles = createThemedStyles(() => ({ skeleton: { padding: 0 } }));

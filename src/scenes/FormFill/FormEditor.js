@@ -10,7 +10,7 @@ import Screen from "~/components/Screen";
 import useActions from "~/hooks/useActions";
 import useAdapters from "~/hooks/useAdapters";
 import useRunAction from "~/hooks/useRunAction";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 import DraftField from "./DraftField";
 import ProgressHeader from "./ProgressHeader";
@@ -96,6 +96,6 @@ export default function FormEditor({ form, task, hasTaskChanged, hasDraft }) {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   list: { gap: spacing.md },
 }));

@@ -7,7 +7,7 @@ import Text from "~/components/Text";
 import useActions from "~/hooks/useActions";
 import { useFormProgress } from "~/hooks/useTaskForm";
 import useUserStore from "~/hooks/useUserStore";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 export default function ProgressHeader({ form, hasDraft }) {
   const { t } = useTranslation();
@@ -53,7 +53,7 @@ export default function ProgressHeader({ form, hasDraft }) {
   );
 }
 
-const useStyles = createStyles(({ colors, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
   header: {
     flexDirection: "row",
     alignItems: "center",

@@ -5,7 +5,7 @@ import EmptyState from "~/components/EmptyState";
 import ProgressBar from "~/components/ProgressBar";
 import Screen from "~/components/Screen";
 import useUserStore from "~/hooks/useUserStore";
-import { createStyles, useTheme } from "~/theme";
+import { createThemedStyles, useTheme } from "~/theme";
 
 const ICONS_BY_PHASE = {
   checking: "map-search-outline",
@@ -50,6 +50,6 @@ export default function Progress() {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   bar: { alignSelf: "stretch", marginTop: spacing.sm },
 }));

@@ -8,7 +8,7 @@ import Text from "~/components/Text";
 import Touchable from "~/components/Touchable";
 import usePlannedTimeFormatter from "~/hooks/usePlannedTimeFormatter";
 import { useFormatters } from "~/lib/format";
-import { createStyles, useIsLargeText } from "~/theme";
+import { createThemedStyles, useIsLargeText } from "~/theme";
 
 const PILLS_BY_STATE = {
   ready: { tone: "success", icon: "check" },
@@ -138,7 +138,7 @@ function Question({ icon, title, hint, isUnresolved, onPress }) {
   );
 }
 
-const useStyles = createStyles(({ radii, sizes, spacing, tones }) => ({
+const useStyles = createThemedStyles(({ radii, sizes, spacing, tones }) => ({
   card: { gap: spacing.xs },
   heading: { flexDirection: "row", alignItems: "flex-start", gap: spacing.sm },
   stackedHeading: { alignItems: "flex-start", gap: spacing.xs },

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import Banner from "~/components/Banner";
 import EmptyState from "~/components/EmptyState";
 import skipMissingItems from "~/lib/skipMissingItems";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 import RowCard from "./RowCard";
 
@@ -55,7 +55,7 @@ function Separator() {
   return <View style={useStyles().separator} />;
 }
 
-const useStyles = createStyles(({ sizes, spacing }) => ({
+const useStyles = createThemedStyles(({ sizes, spacing }) => ({
   list: { paddingHorizontal: spacing.lg, paddingBottom: sizes.fabClearance },
   banner: { marginBottom: spacing.md },
   separator: { height: spacing.md },

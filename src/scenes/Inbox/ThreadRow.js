@@ -13,7 +13,7 @@ import useCurrentUser from "~/hooks/useCurrentUser";
 import useUserStore from "~/hooks/useUserStore";
 import { useFormatters } from "~/lib/format";
 import { toDateKey } from "~/lib/time";
-import { createStyles, useIsLargeText } from "~/theme";
+import { createThemedStyles, useIsLargeText } from "~/theme";
 
 const AVATAR_SIZE = 44;
 
@@ -135,7 +135,7 @@ export default function ThreadRow({ row, nowMs, onPress }) {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   card: {
     flexDirection: "row",
     alignItems: "flex-start",

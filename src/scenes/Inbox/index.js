@@ -17,7 +17,7 @@ import useNow from "~/hooks/useNow";
 import useRefreshControl from "~/hooks/useRefreshControl";
 import useUserScope from "~/hooks/useUserScope";
 import skipMissingItems from "~/lib/skipMissingItems";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 import EmptyInbox from "./EmptyInbox";
 import ThreadRow from "./ThreadRow";
@@ -135,7 +135,7 @@ export default function Inbox({ navigation }) {
   );
 }
 
-const useStyles = createStyles(({ sizes, spacing }) => ({
+const useStyles = createThemedStyles(({ sizes, spacing }) => ({
   search: { marginHorizontal: spacing.lg, marginTop: spacing.md },
   list: {
     flexGrow: 1,

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import Banner from "~/components/Banner";
 import useUserScope from "~/hooks/useUserScope";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 /** The one thing worth saying while no pin is selected, or nothing. */
 export default function MapNotice({
@@ -40,7 +40,7 @@ export default function MapNotice({
   ) : null;
 }
 
-const useStyles = createStyles(({ shadows, spacing }) => ({
+const useStyles = createThemedStyles(({ shadows, spacing }) => ({
   notice: {
     marginHorizontal: spacing.lg,
     marginBottom: spacing.lg,

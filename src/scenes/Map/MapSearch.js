@@ -7,7 +7,7 @@ import Banner from "~/components/Banner";
 import SearchField from "~/components/SearchField";
 import useAddressSearch from "~/hooks/useAddressSearch";
 import { matchesSearch } from "~/lib/format";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 import PinRow from "./PinRow";
 import { toAddressPin } from "./pins";
@@ -92,7 +92,7 @@ export default function MapSearch({ pins, onSelect }) {
   );
 }
 
-const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => ({
   layer: { paddingHorizontal: spacing.lg },
   field: {
     marginTop: spacing.md,

@@ -6,7 +6,7 @@ import Button from "~/components/Button";
 import ButtonRow from "~/components/ButtonRow";
 import IconButton from "~/components/IconButton";
 import useDirections from "~/hooks/useDirections";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 export default function PinActions({ pin, editing }) {
   const { t } = useTranslation();
@@ -68,7 +68,7 @@ export default function PinActions({ pin, editing }) {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   buttons: { flex: 1 },
 }));

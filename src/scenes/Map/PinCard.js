@@ -12,7 +12,7 @@ import useNow from "~/hooks/useNow";
 import { useFormatters } from "~/lib/format";
 import { hasTimeWindow } from "~/lib/tasks/dayRules";
 import { getDistanceM } from "~/location/track/geometry";
-import { createStyles, useIsLargeText } from "~/theme";
+import { createThemedStyles, useIsLargeText } from "~/theme";
 
 import PinActions from "./PinActions";
 
@@ -91,7 +91,7 @@ export default function PinCard({ pin, fix, editing, onClose }) {
   );
 }
 
-const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => ({
   card: {
     flexShrink: 1,
     gap: spacing.md,

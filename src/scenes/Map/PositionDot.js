@@ -1,6 +1,6 @@
 import { View } from "react-native";
 
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 export default function PositionDot({ isStale }) {
   const styles = useStyles();
@@ -11,7 +11,7 @@ export default function PositionDot({ isStale }) {
   );
 }
 
-const useStyles = createStyles(({ colors, map, radii }) => ({
+const useStyles = createThemedStyles(({ colors, map, radii }) => ({
   halo: {
     padding: 6,
     borderRadius: radii.pill,

@@ -11,7 +11,7 @@ import LocationBanner from "~/containers/LocationBanner";
 import useActions from "~/hooks/useActions";
 import useCurrentUser from "~/hooks/useCurrentUser";
 import useHeaderOptions from "~/hooks/useHeaderOptions";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 import MapNotice from "./MapNotice";
 import MapSearch, { SEARCH_BAR_HEIGHT } from "./MapSearch";
@@ -170,7 +170,7 @@ export default function MapScene({ route }) {
   );
 }
 
-const useStyles = createStyles(() => ({
+const useStyles = createThemedStyles(() => ({
   map: { flex: 1 },
   panel: {
     position: "absolute",

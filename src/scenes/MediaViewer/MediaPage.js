@@ -6,7 +6,7 @@ import ErrorState from "~/components/ErrorState";
 import useAdapters from "~/hooks/useAdapters";
 import useAttachmentUri from "~/hooks/useAttachmentUri";
 import useErrorMessage from "~/hooks/useErrorMessage";
-import { createStyles, useTheme } from "~/theme";
+import { createThemedStyles, useTheme } from "~/theme";
 
 import ZoomablePhoto from "./ZoomablePhoto";
 
@@ -81,7 +81,7 @@ export default function MediaPage({ attachment, onSwipe }) {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors }) => ({
   stage: {
     flex: 1,
     justifyContent: "center",

@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from "react-native";
 
 import Logo from "~/components/Logo";
 import Text from "~/components/Text";
-import { createStyles, useIsLargeText } from "~/theme";
+import { createThemedStyles, useIsLargeText } from "~/theme";
 
 const MIN_FULL_HERO_HEIGHT = 740;
 
@@ -33,7 +33,7 @@ export default function Hero() {
   );
 }
 
-const useStyles = createStyles((theme) => ({
+const useStyles = createThemedStyles((theme) => ({
   hero: {
     flexGrow: 1,
     justifyContent: "flex-end",

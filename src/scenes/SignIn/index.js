@@ -13,7 +13,7 @@ import Screen from "~/components/Screen";
 import Text from "~/components/Text";
 import useSchemaForm from "~/hooks/useSchemaForm";
 import useServices from "~/hooks/useServices";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 import Hero, { getHeroColor } from "./Hero";
 
@@ -116,7 +116,7 @@ export default function SignIn({ navigation }) {
   );
 }
 
-const useStyles = createStyles(({ colors, dark, radii, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, dark, radii, spacing }) => ({
   statusBar: { backgroundColor: getHeroColor({ colors, dark }) },
   content: { gap: 0, padding: 0 },
   form: {

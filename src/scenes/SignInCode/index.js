@@ -10,7 +10,7 @@ import Text from "~/components/Text";
 import CodeForm from "~/containers/CodeForm";
 import PasswordForm from "~/containers/PasswordForm";
 import useServices from "~/hooks/useServices";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 /** Signs in with the mailed code. A password reset asks for the new password in between. */
 export default function SignInCode({ navigation, route }) {
@@ -80,6 +80,6 @@ export default function SignInCode({ navigation, route }) {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   content: { gap: spacing.lg, padding: spacing.xl },
 }));

@@ -8,7 +8,7 @@ import { getWorkKindAppearance } from "~/components/statusAppearance";
 import Text from "~/components/Text";
 import { useFormatters } from "~/lib/format";
 import { MINUTE_MS, toDateKey } from "~/lib/time";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 const ICONS_BY_SYNC_STATE = {
   pending: "clock-outline",
@@ -82,7 +82,7 @@ export default function StatusButton({
   );
 }
 
-const useStyles = createStyles(({ colors, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
   button: {
     flexDirection: "row",
     alignItems: "center",

@@ -6,7 +6,7 @@ import Card from "~/components/Card";
 import StatusTimeBar from "~/components/StatusTimeBar";
 import Text from "~/components/Text";
 import useUserScope from "~/hooks/useUserScope";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 function Skeleton() {
   const { t } = useTranslation();
@@ -55,7 +55,7 @@ export default function TodayCard({
   );
 }
 
-const useStyles = createStyles(({ colors, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
   skeleton: { gap: spacing.sm },
   block: { height: 14, borderRadius: 4, backgroundColor: colors.divider },
   totals: { height: 44, width: "66%" },

@@ -12,7 +12,7 @@ import useRefreshControl from "~/hooks/useRefreshControl";
 import { getDayRange, toDateKey } from "~/lib/time";
 import summarizeStatuses from "~/lib/workStatus/summarizeStatuses";
 import { getStatusEntriesQuery } from "~/network/queries/workStatus";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 import StatusButton from "./StatusButton";
 import TodayCard from "./TodayCard";
@@ -74,6 +74,6 @@ export default function Status({ navigation, route }) {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   buttons: { gap: spacing.md },
 }));

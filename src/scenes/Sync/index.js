@@ -16,7 +16,7 @@ import useRefreshControl from "~/hooks/useRefreshControl";
 import useUserScope from "~/hooks/useUserScope";
 import skipMissingItems from "~/lib/skipMissingItems";
 import { hasItemFailed } from "~/sync/queue/createSyncQueue";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 import buildRows from "./buildRows";
 import QueueItemCard from "./QueueItemCard";
@@ -95,7 +95,7 @@ export default function Sync() {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   list: { flexGrow: 1, padding: spacing.lg },
   row: { marginTop: spacing.md },
 }));

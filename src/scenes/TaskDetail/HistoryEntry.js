@@ -8,7 +8,7 @@ import Text from "~/components/Text";
 import useUserScope from "~/hooks/useUserScope";
 import { useFormatters } from "~/lib/format";
 import { hasPin } from "~/lib/tasks/dayRules";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 import ArrivalPill from "./ArrivalPill";
 import describeEntry from "./describeEntry";
@@ -53,7 +53,7 @@ export default function HistoryEntry({ task, entry, nowMs, isLast }) {
   );
 }
 
-const useStyles = createStyles(({ colors, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
   row: { flexDirection: "row", gap: spacing.md },
   rail: { alignItems: "center" },
   line: { flex: 1, width: 2, backgroundColor: colors.divider },

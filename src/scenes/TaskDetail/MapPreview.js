@@ -8,7 +8,7 @@ import Pill from "~/components/Pill";
 import { TASK_STATUS_APPEARANCE } from "~/components/statusAppearance";
 import Touchable from "~/components/Touchable";
 import useAdapters from "~/hooks/useAdapters";
-import { createStyles, useTheme } from "~/theme";
+import { createThemedStyles, useTheme } from "~/theme";
 
 const HEIGHT = 120;
 const REGION_DELTA = 0.003;
@@ -68,7 +68,7 @@ function MapPreview({ task, number }) {
 // Task detail renders on each fix, and the native map redraws a marker whose `view` is new.
 export default memo(MapPreview);
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   map: { height: HEIGHT },
   hint: { position: "absolute", top: spacing.sm, right: spacing.sm },
 }));

@@ -9,7 +9,7 @@ import useDialNumber from "~/hooks/useDialNumber";
 import useDirections from "~/hooks/useDirections";
 import { useFormatters } from "~/lib/format";
 import { hasPin } from "~/lib/tasks/dayRules";
-import { createStyles, useIsLargeText } from "~/theme";
+import { createThemedStyles, useIsLargeText } from "~/theme";
 
 import MapPreview from "./MapPreview";
 
@@ -91,7 +91,7 @@ export default function SiteCard({ task, number, distanceM, onOpenChat }) {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   body: { gap: spacing.md, padding: 14 },
   addressLine: {
     flexDirection: "row",

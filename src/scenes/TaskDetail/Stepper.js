@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import Text from "~/components/Text";
-import { createStyles, useTheme } from "~/theme";
+import { createThemedStyles, useTheme } from "~/theme";
 
 const MAX_LABEL_FONT_SCALE = 1.2;
 
@@ -53,7 +53,7 @@ export default function Stepper({ status }) {
   );
 }
 
-const useStyles = createStyles(({ radii, spacing }) => ({
+const useStyles = createThemedStyles(({ radii, spacing }) => ({
   row: { flexDirection: "row", gap: spacing.xs, marginTop: spacing.sm },
   // Growing from the label's width keeps the longest label whole on a narrow phone.
   step: { flexGrow: 1, flexShrink: 1, minWidth: 40, gap: spacing.xs },

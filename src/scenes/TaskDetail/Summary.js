@@ -8,7 +8,7 @@ import Text from "~/components/Text";
 import useNow from "~/hooks/useNow";
 import { useFormatters } from "~/lib/format";
 import { hasTimeWindow } from "~/lib/tasks/dayRules";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 import Stepper from "./Stepper";
 
@@ -79,7 +79,7 @@ export default function Summary({ task }) {
   );
 }
 
-const useStyles = createStyles(({ colors, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
   // The negative margins undo the scroll view's padding.
   summary: {
     marginHorizontal: -spacing.lg,

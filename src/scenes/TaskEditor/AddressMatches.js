@@ -5,7 +5,7 @@ import Banner from "~/components/Banner";
 import Icon from "~/components/Icon";
 import ListRow from "~/components/ListRow";
 import useAddressSearch from "~/hooks/useAddressSearch";
-import { createStyles, useTheme } from "~/theme";
+import { createThemedStyles, useTheme } from "~/theme";
 
 const MAX_MATCH_COUNT = 5;
 const ICONS_BY_PHASE = { offline: "cloud-off-outline", empty: "magnify" };
@@ -56,7 +56,7 @@ export default function AddressMatches({ text, onSelect, onListLayout }) {
   );
 }
 
-const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
   spinner: { height: sizes.touchTarget },
   list: {
     paddingHorizontal: spacing.md,

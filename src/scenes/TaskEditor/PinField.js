@@ -10,7 +10,7 @@ import Touchable from "~/components/Touchable";
 import PinPicker from "~/containers/PinPicker";
 import { buildPinMarker, getPinRegion } from "~/containers/PinPicker/pinMap";
 import useAdapters from "~/hooks/useAdapters";
-import { createStyles, useTheme } from "~/theme";
+import { createThemedStyles, useTheme } from "~/theme";
 
 export default function PinField({
   address,
@@ -100,7 +100,7 @@ export default function PinField({
   );
 }
 
-const useStyles = createStyles(({ radii, spacing }) => ({
+const useStyles = createThemedStyles(({ radii, spacing }) => ({
   frame: { borderRadius: radii.field, overflow: "hidden" },
   map: { height: 132 },
   caption: {

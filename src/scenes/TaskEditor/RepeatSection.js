@@ -12,7 +12,7 @@ import {
 } from "~/lib/dispatch/repeat";
 import { useFormatters } from "~/lib/format";
 import { getIsoWeekday, getWeekDateKeys } from "~/lib/time";
-import { createStyles, useIsLargeText } from "~/theme";
+import { createThemedStyles, useIsLargeText } from "~/theme";
 
 import DateField from "./DateField";
 import useFieldErrorMessage from "./useFieldErrorMessage";
@@ -106,7 +106,7 @@ export default function RepeatSection({ control }) {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   weekdays: {
     flexDirection: "row",
     flexWrap: "wrap",

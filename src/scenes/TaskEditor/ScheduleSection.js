@@ -20,7 +20,7 @@ import {
 import { useFormatters } from "~/lib/format";
 import { hasTimeWindow } from "~/lib/tasks/dayRules";
 import { addDays, toTimeKey } from "~/lib/time";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 import DateField from "./DateField";
 import TimeField from "./TimeField";
@@ -134,7 +134,7 @@ export default function ScheduleSection({ control }) {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   times: { flexDirection: "row", flexWrap: "wrap", gap: spacing.md },
   summary: {
     flexDirection: "row",

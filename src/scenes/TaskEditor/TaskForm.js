@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import FieldsCard from "~/components/FieldsCard";
 import FormTextField from "~/components/FormTextField";
 import Screen from "~/components/Screen";
-import { createStyles, useTheme } from "~/theme";
+import { createThemedStyles, useTheme } from "~/theme";
 
 import AssigneeSection from "./AssigneeSection";
 import DetailsSection from "./DetailsSection";
@@ -122,6 +122,6 @@ export default function TaskForm({ mode, sourceTask, params }) {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   switchCard: { paddingVertical: spacing.sm },
 }));

@@ -6,7 +6,7 @@ import Chip from "~/components/Chip";
 import Sheet from "~/components/Sheet";
 import { useFormatters } from "~/lib/format";
 import { combineDateAndTime, MINUTE_MS, toTimeKey } from "~/lib/time";
-import { createStyles, useIsLargeText } from "~/theme";
+import { createThemedStyles, useIsLargeText } from "~/theme";
 
 // Any day without a clock change serves for formatting times of day.
 const REFERENCE_DAY = "2027-01-11";
@@ -71,7 +71,7 @@ export default function TimeSlotSheet({
   );
 }
 
-const useStyles = createStyles(() => ({
+const useStyles = createThemedStyles(() => ({
   grid: { flexDirection: "row", flexWrap: "wrap", marginHorizontal: -2 },
   cell: { minWidth: "25%", paddingHorizontal: 2, paddingVertical: 6 },
   wideCell: { minWidth: "50%" },

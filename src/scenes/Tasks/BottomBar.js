@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import RecordingBar from "~/containers/RecordingBar";
 import WorkStatusChip from "~/containers/WorkStatusChip";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 export default function BottomBar() {
   const styles = useStyles();
@@ -22,7 +22,7 @@ export default function BottomBar() {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   // The recording's figures truncate before the status does.
   status: { maxWidth: "50%", paddingVertical: spacing.md },
   bar: {

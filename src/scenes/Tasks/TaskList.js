@@ -15,7 +15,7 @@ import useRefreshControl from "~/hooks/useRefreshControl";
 import { useFormatters } from "~/lib/format";
 import skipMissingItems from "~/lib/skipMissingItems";
 import getDistanceToTaskM from "~/lib/tasks/getDistanceToTaskM";
-import { createStyles, useTheme } from "~/theme";
+import { createThemedStyles, useTheme } from "~/theme";
 
 import buildRows from "./buildRows";
 import StatusFilter from "./StatusFilter";
@@ -134,7 +134,7 @@ export default function TaskList({
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   content: { flexGrow: 1 },
   firstTitle: { paddingTop: spacing.lg },
   card: { marginHorizontal: spacing.lg, marginBottom: spacing.md },

@@ -6,7 +6,7 @@ import IconButton from "~/components/IconButton";
 import useActions from "~/hooks/useActions";
 import useAttachmentPicker from "~/hooks/useAttachmentPicker";
 import useRunAction from "~/hooks/useRunAction";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 const SOURCES = [
   { source: "takePhoto", icon: "camera-outline" },
@@ -62,6 +62,6 @@ export default function AttachButton({ address }) {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   button: { marginLeft: -spacing.md, marginRight: -spacing.sm },
 }));

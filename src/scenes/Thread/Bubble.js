@@ -4,7 +4,7 @@ import { Pressable, View } from "react-native";
 import Icon from "~/components/Icon";
 import Text from "~/components/Text";
 import { getMessageTime } from "~/lib/chat/buildMessageRows";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 import MessageAttachments from "./MessageAttachments";
 import MessageStatus from "./MessageStatus";
@@ -82,7 +82,7 @@ export default function Bubble({
 
 const TAIL_RADIUS = 4;
 
-const useStyles = createStyles(({ colors, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
   bubble: {
     maxWidth: "84%",
     gap: 2,

@@ -15,7 +15,7 @@ import useAdapters from "~/hooks/useAdapters";
 import useRunAction from "~/hooks/useRunAction";
 import useUserStore from "~/hooks/useUserStore";
 import { EMPTY_DRAFT } from "~/stores/chat/createDraftActions";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 import AttachButton from "./AttachButton";
 import DraftFiles from "./DraftFiles";
@@ -104,6 +104,6 @@ export default function Composer({ address }) {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   row: { flexDirection: "row", alignItems: "flex-end", gap: spacing.sm },
 }));

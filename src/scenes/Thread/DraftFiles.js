@@ -5,7 +5,7 @@ import IconButton from "~/components/IconButton";
 import Text from "~/components/Text";
 import AttachmentThumbnail from "~/containers/AttachmentThumbnail";
 import AudioPlayer from "~/containers/AudioPlayer";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 /** The files that the next message will carry. */
 export default function DraftFiles({ files, onRemove }) {
@@ -46,7 +46,7 @@ export default function DraftFiles({ files, onRemove }) {
   );
 }
 
-const useStyles = createStyles(({ colors, radii, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   // The files scroll to the edges of the screen, past the footer's padding.
   scroll: { marginHorizontal: -spacing.lg },
   strip: { gap: spacing.sm, paddingHorizontal: spacing.lg },

@@ -4,7 +4,7 @@ import { ScrollView, View } from "react-native";
 import EmptyState from "~/components/EmptyState";
 import ErrorState from "~/components/ErrorState";
 import useUserScope from "~/hooks/useUserScope";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 const SKELETON_BUBBLES = [
   { width: "70%", height: 76, alignSelf: "flex-start" },
@@ -61,7 +61,7 @@ export default function EmptyThread({ state, side, name }) {
   );
 }
 
-const useStyles = createStyles(({ colors, radii, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   state: { flexGrow: 1 },
   skeleton: {
     flex: 1,

@@ -4,7 +4,7 @@ import AttachmentRow from "~/containers/AttachmentRow";
 import AttachmentStatus from "~/containers/AttachmentStatus";
 import AttachmentThumbnail from "~/containers/AttachmentThumbnail";
 import AudioPlayer from "~/containers/AudioPlayer";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 /** Photos and videos are tiles of a fixed shape, so a finished download moves no message. */
 export default function MessageAttachments({ attachments, sentAt }) {
@@ -42,7 +42,7 @@ export default function MessageAttachments({ attachments, sentAt }) {
   return <View style={styles.grid}>{attachments.map(renderAttachment)}</View>;
 }
 
-const useStyles = createStyles(({ colors, radii, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   grid: {
     flexDirection: "row",
     flexWrap: "wrap",

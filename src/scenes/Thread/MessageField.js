@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import IconButton from "~/components/IconButton";
 import TextField from "~/components/TextField";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 const MAX_LINE_COUNT = 5;
 
@@ -41,7 +41,7 @@ export default function MessageField({ draft: { text, isUrgent }, onChange }) {
 
 const LINE_HEIGHT = 22;
 
-const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
   field: { flex: 1 },
   box: { alignItems: "flex-end", borderRadius: radii.sheet },
   urgent: { borderColor: colors.error, backgroundColor: colors.errorContainer },

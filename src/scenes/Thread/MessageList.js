@@ -6,7 +6,7 @@ import { ActivityIndicator, View } from "react-native";
 import Banner from "~/components/Banner";
 import IconButton from "~/components/IconButton";
 import skipMissingItems from "~/lib/skipMissingItems";
-import { createStyles, useTheme } from "~/theme";
+import { createThemedStyles, useTheme } from "~/theme";
 
 import MessageRow from "./MessageRow";
 
@@ -112,7 +112,7 @@ export default function MessageList({ rows, paging, onSelect }) {
   );
 }
 
-const useStyles = createStyles(({ radii, shadows, sizes, spacing }) => ({
+const useStyles = createThemedStyles(({ radii, shadows, sizes, spacing }) => ({
   list: { paddingHorizontal: spacing.lg },
   older: { justifyContent: "center", minHeight: sizes.touchTarget },
   jump: {

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import Text from "~/components/Text";
 import useNow from "~/hooks/useNow";
 import { useFormatters } from "~/lib/format";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 import Bubble from "./Bubble";
 
@@ -58,7 +58,7 @@ function MessageRow({ dayKey, startsUnread, isNewest, ...bubbleProps }) {
 
 export default memo(MessageRow);
 
-const useStyles = createStyles(({ colors, radii, spacing, tones }) => ({
+const useStyles = createThemedStyles(({ colors, radii, spacing, tones }) => ({
   runStart: { gap: spacing.sm, paddingTop: 10 },
   runPart: { paddingTop: spacing.xs },
   newest: { paddingBottom: spacing.md },

@@ -10,7 +10,7 @@ import useIsOffline from "~/hooks/useIsOffline";
 import useRunAction from "~/hooks/useRunAction";
 import { getMessageTime } from "~/lib/chat/buildMessageRows";
 import { useFormatters } from "~/lib/format";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 const APPEARANCE_BY_STATE = {
   pending: { name: "clock-outline", color: "secondary" },
@@ -86,7 +86,7 @@ export default function MessageStatus({ message, deliveryState, onSelect }) {
   );
 }
 
-const useStyles = createStyles(({ radii, spacing }) => ({
+const useStyles = createThemedStyles(({ radii, spacing }) => ({
   line: {
     flexDirection: "row",
     flexWrap: "wrap",

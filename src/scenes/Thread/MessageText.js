@@ -3,7 +3,7 @@ import { Fragment, useMemo } from "react";
 
 import Text from "~/components/Text";
 import useCompany from "~/hooks/useCompany";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 import useDialNumber from "~/hooks/useDialNumber";
 
@@ -38,6 +38,6 @@ export default function MessageText({ text }) {
   );
 }
 
-const useStyles = createStyles(() => ({
+const useStyles = createThemedStyles(() => ({
   link: { textDecorationLine: "underline" },
 }));

@@ -6,7 +6,7 @@ import ListRow from "~/components/ListRow";
 import TaskStatusPill from "~/components/TaskStatusPill";
 import Text from "~/components/Text";
 import useTask from "~/hooks/useTask";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 /** `storedTitle` is the summary's copy, for a task that the user can no longer read. */
 export default function TaskHeader({ taskId, storedTitle }) {
@@ -47,7 +47,7 @@ export default function TaskHeader({ taskId, storedTitle }) {
   );
 }
 
-const useStyles = createStyles(({ colors, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
   header: {
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,

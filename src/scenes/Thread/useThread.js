@@ -8,10 +8,10 @@ import useCurrentUser from "~/hooks/useCurrentUser";
 import useDocument from "~/hooks/useDocument";
 import usePagedDocuments from "~/hooks/usePagedDocuments";
 import buildMessageRows from "~/lib/chat/buildMessageRows";
-import createLogger from "~/lib/createLogger";
+import createScopedLogger from "~/lib/createScopedLogger";
 import { getRecentMessagesQuery, getThreadQuery } from "~/network/queries/chat";
 
-const logger = createLogger("chat");
+const logger = createScopedLogger("chat");
 
 /** The thread's summary and message rows. It marks them read while the user can see them. */
 export default function useThread(address) {

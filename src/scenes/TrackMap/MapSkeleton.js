@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import Icon from "~/components/Icon";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 export default function MapSkeleton() {
   const { t } = useTranslation();
@@ -20,7 +20,7 @@ export default function MapSkeleton() {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors }) => ({
   map: {
     flex: 1,
     alignItems: "center",

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import ClusteredMap from "~/containers/ClusteredMap";
 import buildRoutePolylines from "~/lib/tracks/buildRoutePolylines";
-import { createStyles, useTheme } from "~/theme";
+import { createThemedStyles, useTheme } from "~/theme";
 
 import StopCard from "./StopCard";
 import useFollowRoute from "./useFollowRoute";
@@ -79,7 +79,7 @@ export default function RouteMap({
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   map: { flex: 1 },
   card: {
     position: "absolute",

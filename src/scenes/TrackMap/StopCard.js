@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 
 import Card from "~/components/Card";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 import StopRow from "./StopRow";
 
@@ -26,7 +26,7 @@ export default function StopCard({ stop, style }) {
   );
 }
 
-const useStyles = createStyles(({ colors, shadows, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, shadows, spacing }) => ({
   card: {
     paddingVertical: spacing.xs,
     borderColor: colors.floatingBorder,

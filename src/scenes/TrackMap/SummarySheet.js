@@ -13,7 +13,7 @@ import TrackStats from "~/components/TrackStats";
 import useHardwareBack from "~/components/useHardwareBack";
 import { useFormatters } from "~/lib/format";
 import { getTrackEndMs } from "~/lib/tracks/trackPhase";
-import { createStyles, useTheme } from "~/theme";
+import { createThemedStyles, useTheme } from "~/theme";
 
 import GapRow from "./GapRow";
 import StopRow from "./StopRow";
@@ -110,7 +110,7 @@ export default function SummarySheet({
   );
 }
 
-const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => ({
   background: {
     borderRadius: 0,
     borderTopLeftRadius: radii.sheet,

@@ -12,7 +12,7 @@ import useTrackRoute from "~/hooks/useTrackRoute";
 import useUserScope from "~/hooks/useUserScope";
 import { useFormatters } from "~/lib/format";
 import listGaps from "~/lib/tracks/listGaps";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 import MapSkeleton from "./MapSkeleton";
 import RouteMap from "./RouteMap";
@@ -129,6 +129,6 @@ export default function TrackMap({ navigation, route: { params } }) {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   placeholder: { flex: 1, justifyContent: "center", padding: spacing.lg },
 }));

@@ -13,7 +13,7 @@ import useLiveTrack from "~/hooks/useLiveTrack";
 import useUserStore from "~/hooks/useUserStore";
 import { useFormatters } from "~/lib/format";
 import { MINUTE_MS } from "~/lib/time";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 const MAX_FIX_AGE_MS = 2 * MINUTE_MS;
 
@@ -106,7 +106,7 @@ export default function LiveCard({ recording }) {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   card: { gap: spacing.md },
   heading: {
     flexDirection: "row",

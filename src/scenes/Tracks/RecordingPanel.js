@@ -9,7 +9,7 @@ import LocationBanner from "~/containers/LocationBanner";
 import useLocationIssue from "~/hooks/useLocationIssue";
 import useTrackRecording from "~/hooks/useTrackRecording";
 import useUserStore from "~/hooks/useUserStore";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 import LiveCard from "./LiveCard";
 
@@ -56,7 +56,7 @@ export default function RecordingPanel() {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   panel: { gap: spacing.md, marginBottom: spacing.sm },
   title: { marginTop: spacing.xs },
 }));

@@ -13,7 +13,7 @@ import useRefreshControl from "~/hooks/useRefreshControl";
 import useUserScope from "~/hooks/useUserScope";
 import useUserStore from "~/hooks/useUserStore";
 import skipMissingItems from "~/lib/skipMissingItems";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 import RecordingButtons from "./RecordingButtons";
 import RecordingPanel from "./RecordingPanel";
@@ -76,7 +76,7 @@ export default function Tracks({ route }) {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   list: { flexGrow: 1, padding: spacing.lg },
   row: { marginBottom: spacing.sm },
 }));

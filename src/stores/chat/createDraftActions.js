@@ -3,10 +3,10 @@ import { getThreadId } from "@crewline/functions/domain/chat/threads";
 
 import createSerialRunner from "~/lib/async/createSerialRunner";
 import createId from "~/lib/createId";
-import createLogger from "~/lib/createLogger";
+import createScopedLogger from "~/lib/createScopedLogger";
 import { SECTIONS } from "~/storage/storageKeys";
 
-const logger = createLogger("chat");
+const logger = createScopedLogger("chat");
 
 /**
  * `files` are staged by the attachments store, and uploaded only once the message is sent.

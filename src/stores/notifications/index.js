@@ -3,11 +3,11 @@ import { createStore } from "zustand/vanilla";
 import i18n from "~/i18n";
 import createSerialRunner from "~/lib/async/createSerialRunner";
 import withTimeout from "~/lib/async/withTimeout";
-import createLogger from "~/lib/createLogger";
+import createScopedLogger from "~/lib/createScopedLogger";
 import watchNotifications from "~/notifications/watchNotifications";
 import { SECTIONS } from "~/storage/storageKeys";
 
-const logger = createLogger("notifications");
+const logger = createScopedLogger("notifications");
 
 const REGISTRATION_KEY = "pushRegistration";
 const TOKEN_TIMEOUT_MS = 10_000;

@@ -1,12 +1,12 @@
 import { createStore } from "zustand/vanilla";
 
 import createSerialRunner from "~/lib/async/createSerialRunner";
-import createLogger from "~/lib/createLogger";
+import createScopedLogger from "~/lib/createScopedLogger";
 import { SECTIONS } from "~/storage/storageKeys";
 
 import { isStepOpen, isStepSatisfied, PURPOSES, STEPS } from "./steps";
 
-const logger = createLogger("permissions");
+const logger = createScopedLogger("permissions");
 
 const UNDETERMINED = { status: "undetermined", canAskAgain: true };
 const INITIAL_ACCESS = {

@@ -1,9 +1,9 @@
-import createLogger from "~/lib/createLogger";
+import createScopedLogger from "~/lib/createScopedLogger";
 import subscribeToDocuments from "~/sync/documents/subscribeToDocuments";
 
 import storeFactories from "./storeFactories";
 
-const logger = createLogger("userScope");
+const logger = createScopedLogger("userScope");
 
 /**
  * Builds the stores of an enabled user and runs their optional life-cycle

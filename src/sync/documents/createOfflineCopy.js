@@ -2,12 +2,12 @@ import isEqual from "fast-deep-equal";
 
 import createSerialRunner from "~/lib/async/createSerialRunner";
 import createEmitter from "~/lib/createEmitter";
-import createLogger from "~/lib/createLogger";
+import createScopedLogger from "~/lib/createScopedLogger";
 import { SECTIONS } from "~/storage/storageKeys";
 
 import createDocumentIndex from "./createDocumentIndex";
 
-const logger = createLogger("offlineCopy");
+const logger = createScopedLogger("offlineCopy");
 
 function isStoredDocument(entry) {
   return (

@@ -2,10 +2,10 @@ import { createStore } from "zustand/vanilla";
 
 import createSerialRunner from "~/lib/async/createSerialRunner";
 import createId from "~/lib/createId";
-import createLogger from "~/lib/createLogger";
+import createScopedLogger from "~/lib/createScopedLogger";
 import { SECTIONS } from "~/storage/storageKeys";
 
-const logger = createLogger("queue");
+const logger = createScopedLogger("queue");
 
 export const MAX_TRY_COUNT = 5;
 

@@ -1,13 +1,13 @@
 import DomainError from "@crewline/functions/domain/DomainError";
 import { listFormAttachments } from "@crewline/functions/domain/forms/answers";
 
-import createLogger from "~/lib/createLogger";
+import createScopedLogger from "~/lib/createScopedLogger";
 import { SECTIONS } from "~/storage/storageKeys";
 
 import { findStagedUri, getCachePath } from "./attachmentFiles";
 import buildUploadInput from "./buildUploadInput";
 
-const logger = createLogger("uploads");
+const logger = createScopedLogger("uploads");
 
 /** One attempt: signs a new URL, streams the staged file, confirms it, and moves it to the cache. */
 export default async function sendUpload(item, context) {

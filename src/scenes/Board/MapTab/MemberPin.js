@@ -2,7 +2,7 @@ import { View } from "react-native";
 
 import Avatar from "~/components/Avatar";
 import Text from "~/components/Text";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 export const MEMBER_PIN_HEIGHT = 76;
 // Pins closer than this merge.
@@ -51,7 +51,7 @@ export default function MemberPin({
   );
 }
 
-const useStyles = createStyles(({ colors, radii, tones }) => ({
+const useStyles = createThemedStyles(({ colors, radii, tones }) => ({
   frame: { minWidth: 48, alignItems: "center" },
   label: {
     height: 20,

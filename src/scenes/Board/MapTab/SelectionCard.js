@@ -6,7 +6,7 @@ import MemberStatus from "~/containers/MemberStatus";
 import TaskCard from "~/containers/TaskCard";
 import useMember from "~/hooks/useMember";
 import { useFormatters } from "~/lib/format";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 import useBoardNavigation from "../useBoardNavigation";
 
@@ -48,6 +48,6 @@ export default function SelectionCard({ task, person, day, nowMs }) {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors }) => ({
   card: { borderColor: colors.floatingBorder },
 }));

@@ -8,7 +8,7 @@ import ClusteredMap from "~/containers/ClusteredMap";
 import useNow from "~/hooks/useNow";
 import { getLastPosition } from "~/lib/dispatch/presence";
 import { hasPin } from "~/lib/tasks/dayRules";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 import { useBoard } from "../BoardContext";
 import { MEMBER_PIN_HEIGHT, MEMBER_PIN_SPACING } from "./MemberPin";
@@ -146,7 +146,7 @@ export default function TeamMap() {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   empty: { margin: spacing.lg },
   filters: { alignSelf: "flex-start", maxWidth: "100%", marginTop: spacing.xs },
   selection: {

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 /** One row's slice of a card whose rows are separate list items. */
 export default function CardSegment({ isFirst, isLast, children }) {
@@ -12,7 +12,7 @@ export default function CardSegment({ isFirst, isLast, children }) {
   );
 }
 
-const useStyles = createStyles(({ colors, radii, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   segment: {
     paddingHorizontal: 14,
     paddingVertical: 2,

@@ -5,7 +5,7 @@ import Icon from "~/components/Icon";
 import { TASK_STATUS_APPEARANCE } from "~/components/statusAppearance";
 import Text from "~/components/Text";
 import { useFormatters } from "~/lib/format";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 const STARTED_STATUSES = ["en_route", "in_progress"];
 const NEXT_APPEARANCE = { icon: "arrow-right", tone: "secondary" };
@@ -45,7 +45,7 @@ export default function CurrentTask({ task }) {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   text: { flex: 1 },
 }));

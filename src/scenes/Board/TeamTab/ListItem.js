@@ -5,7 +5,7 @@ import SectionTitle from "~/components/SectionTitle";
 import AttentionRow from "~/containers/AttentionRow";
 import TaskCard from "~/containers/TaskCard";
 import { countTasks, findCurrentTask } from "~/lib/tasks/dayRules";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 import EmptyTeam from "../EmptyTeam";
 import MemberCard from "./MemberCard";
@@ -102,7 +102,7 @@ export default function ListItem({
   }
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   card: { marginBottom: spacing.sm },
   memberCard: { gap: spacing.xs, marginBottom: spacing.sm, paddingTop: 10 },
   title: { marginVertical: spacing.sm },

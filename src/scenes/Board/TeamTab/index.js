@@ -8,7 +8,7 @@ import useNow from "~/hooks/useNow";
 import useRefreshControl from "~/hooks/useRefreshControl";
 import useReviewItems from "~/hooks/useReviewItems";
 import skipMissingItems from "~/lib/skipMissingItems";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 import { useBoard } from "../BoardContext";
 import TabFrame from "../TabFrame";
@@ -98,7 +98,7 @@ export default function TeamTab() {
   );
 }
 
-const useStyles = createStyles(({ sizes, spacing }) => ({
+const useStyles = createThemedStyles(({ sizes, spacing }) => ({
   content: {
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,

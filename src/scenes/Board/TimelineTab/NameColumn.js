@@ -1,6 +1,6 @@
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 export const NAME_COLUMN_WIDTH = 104;
 
@@ -17,7 +17,7 @@ export default function NameColumn({ scrollX, children }) {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors }) => ({
   column: {
     zIndex: 1,
     width: NAME_COLUMN_WIDTH,

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import Text from "~/components/Text";
 import Touchable from "~/components/Touchable";
 import { countTasks, hasTimeWindow } from "~/lib/tasks/dayRules";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 const TEXT_PROPS = { maxFontSizeMultiplier: 1.2, numberOfLines: 2 };
 
@@ -53,7 +53,7 @@ export default function RowLabel({ member, tasks, hiddenCount, onPress }) {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   label: {
     flexGrow: 1,
     justifyContent: "center",

@@ -12,7 +12,7 @@ import useNow from "~/hooks/useNow";
 import { createScale, getInitialScrollX, layoutBars } from "~/lib/gantt";
 import skipMissingItems from "~/lib/skipMissingItems";
 import { getDayRange } from "~/lib/time";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 import { useBoard } from "../BoardContext";
 import useBoardNavigation from "../useBoardNavigation";
@@ -102,7 +102,7 @@ export default function Timeline() {
   );
 }
 
-const useStyles = createStyles(({ colors, sizes }) => ({
+const useStyles = createThemedStyles(({ colors, sizes }) => ({
   timeline: { backgroundColor: colors.surface },
   axis: {
     flexDirection: "row",

@@ -7,7 +7,7 @@ import { shallow } from "zustand/shallow";
 import TaskBar from "~/components/Gantt/TaskBar";
 import getSlotStart from "~/lib/dispatch/getSlotStart";
 import { getLanesHeight, layoutBars } from "~/lib/gantt";
-import { createStyles } from "~/theme";
+import { createThemedStyles } from "~/theme";
 
 import NameColumn from "./NameColumn";
 import RowLabel from "./RowLabel";
@@ -97,7 +97,7 @@ function arePropsEqual({ tasks, ...props }, { tasks: newTasks, ...newProps }) {
 
 export default memo(TimelineRow, arePropsEqual);
 
-const useStyles = createStyles(({ colors, tones }) => ({
+const useStyles = createThemedStyles(({ colors, tones }) => ({
   row: {
     flexDirection: "row",
     borderBottomWidth: 1,

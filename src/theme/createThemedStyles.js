@@ -2,7 +2,7 @@ import { StyleSheet } from "react-native";
 import { useTheme } from "react-native-paper";
 
 /** Returns a hook that gives the style sheet of `buildStyles(theme)`, built once per theme. */
-export default function createStyles(buildStyles) {
+export default function createThemedStyles(buildStyles) {
   const stylesByTheme = new WeakMap();
 
   return function useStyles() {

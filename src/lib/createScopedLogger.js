@@ -1,5 +1,5 @@
 /** Returns a logger whose lines start with `[scope]`. */
-export default function createLogger(scope) {
+export default function createScopedLogger(scope) {
   const prefix = `[${scope}]`;
   return {
     logWarning: (message, ...details) =>
