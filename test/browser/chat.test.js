@@ -20,7 +20,7 @@ async function openThread(user, employeeId) {
   return { ...phone, thread, sendText };
 }
 
-test("two windows hold a conversation with an attachment and an offline spell", async () => {
+test("two windows hold a conversation with an attachment and an offline period", async () => {
   const company = await seedCompany();
   const maya = await openThread(company.employee, company.employee.id);
   const dana = await openThread(company.dispatcher, company.employee.id);

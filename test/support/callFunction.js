@@ -30,8 +30,6 @@ export async function callFunction(user, name, input = {}) {
   return result;
 }
 
-export default callFunction;
-
 /** Like callFunction, with a new `operationId` unless `input` has one. */
 export function callQueuedFunction(user, name, input) {
   return callFunction(user, name, { operationId: randomUUID(), ...input });

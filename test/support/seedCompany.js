@@ -94,8 +94,6 @@ export async function seedCompany(overrides = {}, firestore = adminFirestore) {
   };
 }
 
-export default seedCompany;
-
 async function createUser(firestore, fields) {
   const id = randomUUID();
   const user = buildUser({

@@ -10,7 +10,7 @@ export function replaceNewest(pages, newest, { orderBy: [[field]], limit }) {
   if (newest.length < limit) {
     return { ...EMPTY_PAGES, newest };
   }
-  // After a long offline spell, documents may lie between the two results.
+  // After a long offline period, documents may lie between the two results.
   const mayHaveGap = !(newest.at(-1)[field] <= pages.newest[0]?.[field]);
   if (mayHaveGap) {
     return { ...EMPTY_PAGES, newest };

@@ -4,7 +4,7 @@ import Banner from "~/components/Banner";
 import useUserScope from "~/hooks/useUserScope";
 import { createThemedStyles } from "~/theme";
 
-/** The one thing worth saying while no pin is selected, or nothing. */
+/** The highest-priority notice while no pin is selected, or null. */
 export default function MapNotice({
   hasError,
   isLoading,

@@ -9,7 +9,7 @@ const STEPS_BY_NEXT_STATUS = {
   done: "finish",
 };
 
-/** The one thing that the assignee does next on an open task. */
+/** Returns the name of the assignee's next step on an open task. */
 export default function getNextStep(task, formResponse) {
   const nextStatus = getNextStatus(task.status);
   const blocker = getStatusBlocker(task, nextStatus, formResponse);

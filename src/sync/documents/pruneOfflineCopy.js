@@ -6,7 +6,7 @@ const MAX_UNWATCHED_COUNT = 2000;
 /**
  * Removes the documents that no listener holds and that were stored over 7 days
  * ago, then the oldest beyond MAX_UNWATCHED_COUNT. Call it only while every
- * listener is confirmed, or a long offline spell would empty the copy.
+ * listener is confirmed, or a long offline period would empty the copy.
  */
 export default function pruneOfflineCopy({ offlineCopy, liveQueries, nowMs }) {
   const newestFirstPaths = offlineCopy
