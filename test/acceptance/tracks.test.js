@@ -136,7 +136,7 @@ test("a dispatcher sees the route and distance of the first 2 minutes", async ()
 
   expect(await summary.findByLabelText("Distance: 0.2 km")).toBeOnTheScreen();
   expect(
-    dispatcher.screen.getByTestId("map-polyline-route-0"),
+    await dispatcher.screen.findByTestId("map-polyline-route-0"),
   ).toBeOnTheScreen();
 });
 

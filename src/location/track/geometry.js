@@ -28,3 +28,25 @@ export function getImpliedSpeedMps(start, end) {
 export function getLegs(points) {
   return points.slice(1).map((end, index) => [points[index], end]);
 }
+
+// Maps degrees to the range from -180 to 180.
+function wrapLongitude(degrees) {
+  return degrees - 360 * Math.round(degrees / 360);
+}
+
+/** Returns the mean { lat, lng } of nearby points, which can span the antimeridian. */
+export function getWeightedCenter(points, weights) {
+  const [origin] = points;
+  const totalWeight = weights.reduce((sum, weight) => sum + weight, 0);
+  const getMeanOffset = (getOffset) =>
+    points.reduce(
+      (sum, point, index) => sum + weights[index] * getOffset(point),
+      0,
+    ) / totalWeight;
+  return {
+    lat: origin.lat + getMeanOffset(({ lat }) => lat - origin.lat),
+    lng: wrapLongitude(
+      origin.lng + getMeanOffset(({ lng }) => wrapLongitude(lng - origin.lng)),
+    ),
+  };
+}

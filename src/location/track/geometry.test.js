@@ -3,6 +3,7 @@ import {
   getDistanceFromSegmentM,
   getDistanceM,
   getImpliedSpeedMps,
+  getWeightedCenter,
 } from "./geometry";
 
 test("getDistanceM does not round", () => {
@@ -23,4 +24,20 @@ test("getImpliedSpeedMps divides distance by duration", () => {
     2.5,
     1,
   );
+});
+
+test("getWeightedCenter lies nearer to the point with more weight", () => {
+  const points = [
+    { lat: 0, lng: 0 },
+    { lat: 4, lng: 8 },
+  ];
+  expect(getWeightedCenter(points, [1, 3])).toEqual({ lat: 3, lng: 6 });
+});
+
+test("getWeightedCenter averages across the antimeridian", () => {
+  const points = [
+    { lat: 0, lng: 179 },
+    { lat: 0, lng: -177 },
+  ];
+  expect(getWeightedCenter(points, [1, 1]).lng).toBe(-179);
 });

@@ -1,15 +1,19 @@
-import { getDistanceFromSegmentM, getDurationS } from "./geometry.js";
-import { getToleranceM, isSpike, NOISE_WINDOW_SIZE } from "./pathNoise.js";
+import {
+  getDistanceFromSegmentM,
+  getDurationS,
+  getImpliedSpeedMps,
+} from "./geometry.js";
 
+const MIN_TOLERANCE_M = 3;
+const TOLERANCE_S = 1;
+const MAX_SLOW_SPEED_MPS = 0.8;
+const SLOW_TOLERANCE_M = 8;
 const MAX_SEGMENT_DURATION_S = 90;
 const MAX_SEGMENT_POINT_COUNT = 30;
 
-/**
- * segmentPoints starts at the last kept point and has no spikes.
- * recentPoints is the unfiltered input from which noise is estimated.
- */
+/** segmentPoints starts at the last kept point. */
 export function createSimplifierState() {
-  return { segmentPoints: [], recentPoints: [] };
+  return { segmentPoints: [] };
 }
 
 // Keeps segmentPoints[index], which starts the next segment.
@@ -19,14 +23,22 @@ function splitSegment(state, index) {
   return [state.segmentPoints[0]];
 }
 
+// A slow segment collects more jitter per meter, and a fast one has wider curves.
+function getToleranceM(start, end) {
+  const speedMps = getImpliedSpeedMps(start, end);
+  return speedMps < MAX_SLOW_SPEED_MPS
+    ? SLOW_TOLERANCE_M
+    : Math.max(MIN_TOLERANCE_M, speedMps * TOLERANCE_S);
+}
+
 // Returns the index of the point to keep before the segment extends to end, or 0.
-function findVertexIndex({ segmentPoints, recentPoints }, end) {
+function findVertexIndex({ segmentPoints }, end) {
   const [start] = segmentPoints;
   const deviationsM = segmentPoints.map((point) =>
     getDistanceFromSegmentM(point, start, end),
   );
   const maxDeviationM = Math.max(...deviationsM);
-  if (maxDeviationM > getToleranceM(recentPoints)) {
+  if (maxDeviationM > getToleranceM(start, end)) {
     return deviationsM.indexOf(maxDeviationM);
   }
   const isFull =
@@ -37,11 +49,7 @@ function findVertexIndex({ segmentPoints, recentPoints }, end) {
 
 /** Keeps and returns the latest point, unless it is already kept. Mutates state. */
 export function flushSimplifier(state) {
-  const [start] = state.segmentPoints;
-  const end = state.recentPoints.at(-1);
-  if (!start || start.at === end.at) return [];
-  state.segmentPoints = [end];
-  return [end];
+  return splitSegment(state, state.segmentPoints.length - 1);
 }
 
 /**
@@ -52,11 +60,8 @@ export function simplifyPath(state, point) {
   if (state.segmentPoints.length === 0 || point.isAfterGap || point.isStop) {
     const keptPoints = [...flushSimplifier(state), point];
     state.segmentPoints = [point];
-    state.recentPoints = [point];
     return keptPoints;
   }
-  state.recentPoints = [...state.recentPoints, point].slice(-NOISE_WINDOW_SIZE);
-  if (isSpike(state.segmentPoints.at(-1), point, state.recentPoints)) return [];
   const keptPoints = splitSegment(state, findVertexIndex(state, point));
   state.segmentPoints.push(point);
   return keptPoints;

@@ -57,18 +57,20 @@ test.each([
     ],
     [0, 20, 40],
   ],
-  [
-    "no spike",
-    [
-      [0, 0],
-      [14, 0],
-      [28, 70],
-      [42, 0],
-      [56, 0],
-    ],
-    [0, 40],
-  ],
 ])("keeps %s", (_, offsetsM, expectedSeconds) => {
+  expect(getKeptSeconds(buildWalk(offsetsM))).toEqual(expectedSeconds);
+});
+
+test.each([
+  ["drops", 0.5, [0, 20]],
+  ["keeps", 1.4, [0, 10, 20]],
+  ["drops", 12, [0, 20]],
+])("%s an offset of 6 m at %p m/s", (_, speedMps, expectedSeconds) => {
+  const offsetsM = [
+    [0, 0],
+    [10 * speedMps, 6],
+    [20 * speedMps, 0],
+  ];
   expect(getKeptSeconds(buildWalk(offsetsM))).toEqual(expectedSeconds);
 });
 

@@ -16,6 +16,11 @@ import {
   flushSimplifier,
   simplifyPath,
 } from "./simplifyPath.js";
+import {
+  createSmootherState,
+  flushSmoother,
+  smoothPath,
+} from "./smoothPath.js";
 
 /** Returns the state of an empty track. Every state is JSON and bounded in size. */
 export function createTrackState() {
@@ -23,6 +28,7 @@ export function createTrackState() {
     sampler: createSamplerState(),
     jumpFilter: createJumpFilterState(),
     stopDetector: createStopDetectorState(),
+    smoother: createSmootherState(),
     simplifier: createSimplifierState(),
     lastKeptPoint: null,
     distanceM: 0,
@@ -30,9 +36,10 @@ export function createTrackState() {
 }
 
 // The stages mutate their state, so each update works on a copy.
+// A stage that a stored state lacks starts empty.
 function createUpdate(state) {
   return {
-    state: JSON.parse(JSON.stringify(state)),
+    state: { ...createTrackState(), ...JSON.parse(JSON.stringify(state)) },
     keptPoints: [],
     closedStops: [],
   };
@@ -46,10 +53,16 @@ function keepPoints({ state, keptPoints }, points) {
   }
 }
 
+function applySmoothedPoints(update, points) {
+  for (const point of points) {
+    keepPoints(update, simplifyPath(update.state.simplifier, point));
+  }
+}
+
 function applyStopOutput(update, { points, closedStops }) {
   update.closedStops.push(...closedStops);
   for (const point of points) {
-    keepPoints(update, simplifyPath(update.state.simplifier, point));
+    applySmoothedPoints(update, smoothPath(update.state.smoother, point));
   }
 }
 
@@ -74,8 +87,9 @@ export function addFixes(state, fixes) {
 }
 
 function flushAcceptedFixes(update) {
-  const { stopDetector, simplifier } = update.state;
+  const { stopDetector, smoother, simplifier } = update.state;
   applyStopOutput(update, flushStopDetector(stopDetector));
+  applySmoothedPoints(update, flushSmoother(smoother));
   keepPoints(update, flushSimplifier(simplifier));
 }
 

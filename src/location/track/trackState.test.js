@@ -114,6 +114,19 @@ test("does not modify the state that it receives", () => {
   expect(state).toEqual(createTrackState());
 });
 
+test("continues a stored state that has no smoother", () => {
+  const fixes = buildRoute([WALK, WALK]);
+  const { smoother, ...stored } = addFixes(
+    createTrackState(),
+    fixes.slice(0, 20),
+  ).state;
+  const { state } = addFixes(stored, fixes.slice(20));
+  expect(previewTrack(state).distanceM).toBeCloseTo(
+    summarizeTrack(fixes).distanceM,
+    0,
+  );
+});
+
 test("ignores a batch that is delivered again", () => {
   const fixes = buildRoute([WALK]);
   const { state } = addFixes(createTrackState(), fixes);
