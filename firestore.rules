@@ -19,14 +19,21 @@ service cloud.firestore {
       return request.auth != null && request.auth.uid == userId;
     }
 
+    function isEnabled(user) {
+      return user.active == true
+        && get(/databases/$(database)/documents/companies/$(user.companyId)).data.active == true;
+    }
+
+    function isEnabledIn(user, companyId) {
+      return user.companyId == companyId && isEnabled(user);
+    }
+
     function isMember() {
-      return request.auth != null
-        && getCaller().active == true
-        && get(/databases/$(database)/documents/companies/$(getCaller().companyId)).data.active == true;
+      return request.auth != null && isEnabled(getCaller());
     }
 
     function isMemberOf(companyId) {
-      return isMember() && getCaller().companyId == companyId;
+      return request.auth != null && isEnabledIn(getCaller(), companyId);
     }
 
     function isDispatcherOf(companyId) {
