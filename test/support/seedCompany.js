@@ -107,7 +107,7 @@ async function createUser(firestore, fields) {
   return { ...user, id, password: PASSWORD };
 }
 
-/** Calls `sendWrite`, which must be idempotent, again after one of TRANSIENT_CODES. */
+/** Calls `sendWrite`, which must be safe to repeat, again after one of TRANSIENT_CODES. */
 export function runWrite(sendWrite, attemptCount = 1) {
   return sendWrite().catch((error) => {
     if (

@@ -21,11 +21,15 @@ export default function createProject() {
     firestore,
 
     /**
-     * When one listener's stream closes during a commit, the emulator withholds that
-     * snapshot from the others until the next commit. No phone reads this collection.
+     * After concurrent commits, or a stream that closes during one, the emulator can
+     * leave a listener on an old result until the next write to its collection. This
+     * writes an empty document, which no query matches, to each of `collectionPaths`.
      */
-    flushSnapshots: () =>
-      runWrite(() => firestore.collection("flushes").add({})),
+    async flushSnapshots(collectionPaths) {
+      for (const path of collectionPaths) {
+        await runWrite(() => firestore.collection(path).add({}));
+      }
+    },
 
     async deleteProject() {
       await deleteApp(adminApp);

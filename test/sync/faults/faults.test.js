@@ -43,7 +43,7 @@ let callableServer;
 beforeAll(async () => {
   callableServer = await startCallableServer();
 });
-afterAll(() => callableServer.stop());
+afterAll(() => callableServer?.stop());
 
 test(
   "no accepted action is lost, duplicated or reordered under faults",

@@ -116,8 +116,12 @@ export default async function runRound(steps, { actionCount, ports }) {
     }
 
     await Promise.all(actors.map((actor) => settleActor(actor, round.ledger)));
-    await flushSnapshots();
     const server = await readServerState(firestore);
+    await flushSnapshots([
+      "tasks",
+      `threads/${company.employee.id}/messages`,
+      `threads/${company.colleague.id}/messages`,
+    ]);
     await Promise.all(
       actors.map((actor) => expectViewToEqualServer(actor, company, server)),
     );

@@ -1,5 +1,4 @@
 import { fork } from "node:child_process";
-import { once } from "node:events";
 
 /** Starts serveCallables.mjs in a process of its own. Resolves to `{ port, stop }`. */
 export default async function startCallableServer() {
@@ -8,6 +7,11 @@ export default async function startCallableServer() {
     // The Functions SDK logs each call to stdout, and unexpected errors to stderr.
     stdio: ["ignore", "ignore", "inherit", "ipc"],
   });
-  const [port] = await once(child, "message");
+  const port = await new Promise((resolve, reject) => {
+    child.once("message", resolve);
+    child.once("exit", (code) =>
+      reject(new Error(`serveCallables.mjs exited with code ${code}`)),
+    );
+  });
   return { port, stop: () => child.disconnect() };
 }
