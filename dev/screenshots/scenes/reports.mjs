@@ -25,9 +25,6 @@ async function captureWhenShown(phone, text, stateName) {
 async function captureFileChecks(phone) {
   await phone.navigate("Import");
   await captureWhenShown(phone, "Add many tasks", "import-intro");
-  await phone.setOnline(false);
-  await captureWhenShown(phone, "needs a connection", "import-offline");
-  await phone.setOnline(true);
 
   await chooseFile(phone, "name,start\nA,9:00");
   await captureWhenShown(phone, "can't be imported", "import-file-error");
@@ -97,9 +94,15 @@ async function captureExport(phone) {
   await captureWhenShown(phone, "On duty", "export-timesheet");
   await findByText("Last month").click();
   await captureWhenShown(phone, "No time recorded", "export-empty");
+}
+
+async function captureOffline(phone) {
   await phone.setOnline(false);
-  await findByText("This month").click();
+  await phone.findByText("This month").click();
   await captureWhenShown(phone, "needs a connection", "export-offline");
+  await phone.resetToRoute("Board");
+  await phone.navigate("Import");
+  await captureWhenShown(phone, "Importing needs", "import-offline");
 }
 
 async function captureDayReport(phone) {
@@ -138,4 +141,5 @@ export default async function captureReports({ openPhone }) {
   await capturePreview(phone);
   await captureSaving(phone);
   await captureExport(phone);
+  await captureOffline(phone);
 }
