@@ -1,4 +1,5 @@
 import { fireEvent, within } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 
 import { DAY_MS, HOUR_MS, MINUTE_MS, toDateKey } from "~/lib/time";
 
@@ -72,6 +73,11 @@ test("check 7: a 2 km walk with one 4-minute pause gives 2.0 km and one stop mar
 });
 
 test("shows the live figures on Tracks, in the menu and on Tasks", async () => {
+  // The preset's fontScale is 2, at which the bar omits the stop count.
+  const windowSize = { ...Dimensions.get("window"), fontScale: 1 };
+  const getDimensions = jest
+    .spyOn(Dimensions, "get")
+    .mockReturnValue(windowSize);
   await startRecording();
   await playWalk();
 
@@ -85,6 +91,7 @@ test("shows the live figures on Tracks, in the menu and on Tasks", async () => {
   expect(await phone.screen.findByTestId("recording-bar")).toHaveTextContent(
     /2\.0 km · 1 stop/,
   );
+  getDimensions.mockRestore();
 });
 
 test("keeps recording when the Stop dialog is cancelled", async () => {
