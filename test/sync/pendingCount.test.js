@@ -30,7 +30,7 @@ test("counts Already on site, with its two status changes, as one action", async
 test("does not count a read receipt", async () => {
   const company = await seedCompany();
   const address = { employeeId: company.employee.id };
-  await addMessage(company, { sender: company.dispatcher });
+  await addMessage(company, { sender: company.dispatcher, ...address });
   const phone = await createSyncedPhone(company.employee);
   const { view } = phone.services.getUserScope();
   const message = await waitUntil(
