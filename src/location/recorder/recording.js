@@ -1,4 +1,5 @@
-import { HOUR_MS, SECOND_MS } from "~/lib/time";
+import { SECOND_MS } from "~/lib/time";
+import { MAX_TRACK_DURATION_MS } from "~/lib/tracks/limits";
 import {
   addFixes,
   createTrackState,
@@ -7,7 +8,6 @@ import {
   previewTrack,
 } from "~/location/track/trackState";
 
-export const MAX_DURATION_MS = 12 * HOUR_MS;
 // A fix's time can come from the satellites, and differ from the phone's clock.
 const MAX_CLOCK_SKEW_MS = 30 * SECOND_MS;
 
@@ -37,7 +37,7 @@ export function createRecording(trackId, nowMs) {
 }
 
 function getDeadline({ startedAt }) {
-  return startedAt + MAX_DURATION_MS;
+  return startedAt + MAX_TRACK_DURATION_MS;
 }
 
 export function hasExpired(recording, nowMs) {
@@ -53,7 +53,7 @@ function applyTrackOutput(recording, { state, keptPoints, closedStops }) {
   };
 }
 
-/** Moves `activeUntil` to `nowMs`, but never back and never past MAX_DURATION_MS. */
+/** Moves `activeUntil` to `nowMs`, but never back and never past MAX_TRACK_DURATION_MS. */
 function markActive(recording, nowMs) {
   const activeUntil = Math.min(
     Math.max(recording.activeUntil, nowMs),
@@ -62,7 +62,7 @@ function markActive(recording, nowMs) {
   return { ...recording, activeUntil };
 }
 
-/** Drops the fixes dated before the start, in the future or after MAX_DURATION_MS. */
+/** Drops the fixes dated before the start, in the future or after MAX_TRACK_DURATION_MS. */
 export function appendFixes(recording, fixes, nowMs) {
   const latestAt = Math.min(nowMs + MAX_CLOCK_SKEW_MS, getDeadline(recording));
   const validFixes = fixes.filter(

@@ -1,10 +1,8 @@
-import { DAY_MS, HOUR_MS } from "~/lib/time";
+import { DAY_MS } from "~/lib/time";
+import { MAX_TRACK_DURATION_MS } from "~/lib/tracks/limits";
 
 import { getLaterTasksQuery } from "./schedule";
 import { getDayQueries } from "./tasks";
-
-// A recording stops by itself after 12 hours.
-const MAX_TRACK_DURATION_MS = 12 * HOUR_MS;
 
 /** Every track that can overlap `startMs` to `endMs`: one user's, or the company's without `userId`. */
 export function getTracksOfRangeQuery({ companyId, userId, startMs, endMs }) {
