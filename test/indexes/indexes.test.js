@@ -8,6 +8,8 @@ const EQUALITY_ONLY_QUERIES = [
   "flags: companyId, reviewedAt",
   "flags: companyId, taskId",
   "formResponses: companyId, taskId",
+  "history: companyId, lat",
+  "history: companyId, userId",
   "history: event, userId",
   "markedPoints: companyId, deletedAt, userId",
   "nfcTags: companyId, uid",

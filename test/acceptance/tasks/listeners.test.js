@@ -1,3 +1,5 @@
+import buildHistoryEntry from "@crewline/functions/domain/tasks/buildHistoryEntry";
+
 import { addDays, combineDateAndTime, toDateKey } from "~/lib/time";
 import { getDayQueries } from "~/network/queries/tasks";
 
@@ -25,9 +27,10 @@ test("keeps the template of next week's task in the offline copy", async () => {
 test("keeps the history of today's task in the offline copy before it is opened", async () => {
   const company = await seedCompany();
   const task = await company.addTask();
-  const entry = await company.addDocument(`tasks/${task.id}/history`, {
-    event: "created",
-  });
+  const entry = await company.addDocument(
+    `tasks/${task.id}/history`,
+    buildHistoryEntry({ event: "created" }),
+  );
 
   const { offlineCopy } = await createPhone().signIn(company.employee);
 
