@@ -10,18 +10,26 @@ import { getDayRange, toDateKey } from "~/lib/time";
 import { useTheme } from "~/theme";
 
 const SUNDAY = 1;
-// Calendar's day buttons have a fixed size of 46 points. This makes them 48-point targets.
-const CALENDAR_SCALE = 48 / 46;
+const DAY_BUTTON_SIZE = 46;
+// Calendar's day buttons have a fixed size. This makes them 48-point targets.
+const CALENDAR_SCALE = 48 / DAY_BUTTON_SIZE;
 const MAX_CALENDAR_WIDTH = 344;
 // Calendar fills its parent. This height fits its header and a six-week month.
 const CALENDAR_HEIGHT = 440;
 
-/** Calendar sets its days in `bodySmall`, and dims its month's name below the minimum contrast. */
+/**
+ * Calendar sets its days in `bodySmall`, and dims its month's name below the minimum
+ * contrast. The line height of `titleSmall` sets the height of the month's button.
+ */
 function createCalendarTheme(theme) {
   return {
     ...theme,
     colors: { ...theme.colors, onSurfaceVariant: theme.colors.text },
-    fonts: { ...theme.fonts, bodySmall: theme.fonts.bodyMedium },
+    fonts: {
+      ...theme.fonts,
+      bodySmall: theme.fonts.bodyMedium,
+      titleSmall: { ...theme.fonts.titleSmall, lineHeight: DAY_BUTTON_SIZE },
+    },
   };
 }
 

@@ -36,7 +36,8 @@ export default function Sheet({
         onClose={onClose}
         backdropComponent={Backdrop}
         backgroundStyle={styles.background}
-        handleIndicatorStyle={styles.handle}
+        handleStyle={styles.handle}
+        handleIndicatorStyle={styles.indicator}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View
@@ -65,17 +66,17 @@ export default function Sheet({
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
   background: {
     borderRadius: 0,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  handle: { width: 40, backgroundColor: colors.outline, opacity: 0.6 },
+  handle: { height: sizes.touchTarget, justifyContent: "center" },
+  indicator: { width: 40, backgroundColor: colors.outline, opacity: 0.6 },
   content: {
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xs,
   },
 }));

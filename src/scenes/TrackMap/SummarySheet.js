@@ -65,7 +65,8 @@ export default function SummarySheet({
       snapPoints={snapPoints}
       onChange={(index) => setIsExpanded(index > 0)}
       backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
+      handleStyle={styles.handle}
+      handleIndicatorStyle={styles.indicator}
     >
       <BottomSheetScrollView>
         <View
@@ -110,25 +111,28 @@ export default function SummarySheet({
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => ({
-  background: {
-    borderRadius: 0,
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    backgroundColor: colors.surface,
-    borderWidth: 1,
-    borderColor: colors.divider,
-    boxShadow: shadows.floating,
-  },
-  handle: { width: 40, backgroundColor: colors.outline, opacity: 0.6 },
-  content: { gap: spacing.xs, paddingHorizontal: spacing.lg },
-  times: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    columnGap: spacing.sm,
-    rowGap: spacing.xs,
-    marginTop: spacing.xs,
-  },
-  divider: { marginVertical: spacing.xs },
-}));
+const useStyles = createThemedStyles(
+  ({ colors, radii, shadows, sizes, spacing }) => ({
+    background: {
+      borderRadius: 0,
+      borderTopLeftRadius: radii.sheet,
+      borderTopRightRadius: radii.sheet,
+      backgroundColor: colors.surface,
+      borderWidth: 1,
+      borderColor: colors.divider,
+      boxShadow: shadows.floating,
+    },
+    handle: { height: sizes.touchTarget, justifyContent: "center" },
+    indicator: { width: 40, backgroundColor: colors.outline, opacity: 0.6 },
+    content: { gap: spacing.xs, paddingHorizontal: spacing.lg },
+    times: {
+      flexDirection: "row",
+      flexWrap: "wrap",
+      alignItems: "center",
+      columnGap: spacing.sm,
+      rowGap: spacing.xs,
+      marginTop: spacing.xs,
+    },
+    divider: { marginVertical: spacing.xs },
+  }),
+);

@@ -20,9 +20,9 @@ import SummarySheet from "./SummarySheet";
 import useMatchedStops from "./useMatchedStops";
 import useShareTrack from "./useShareTrack";
 
-const SUMMARY_HEIGHT = 132;
+const SUMMARY_HEIGHT = 156;
 const ROW_HEIGHT = 52;
-const MAX_COLLAPSED_SHARE = 0.36;
+const MAX_COLLAPSED_SHARE = 0.39;
 
 function useCollapsedHeight(rowCount) {
   const { height, fontScale } = useWindowDimensions();
