@@ -9,12 +9,14 @@ import openPhonePage from "../../test/browser/support/openPhonePage.mjs";
 import emulatorEnvironment from "../runner/emulatorEnvironment.mjs";
 import { ROOT_DIRECTORY } from "../runner/paths.mjs";
 import { ensurePreview } from "../runner/preview.mjs";
+import reportProgress from "../runner/reportProgress.mjs";
 import runCommand, { CommandError } from "../runner/runCommand.mjs";
-import { ensureBackend } from "../runner/startBackend.mjs";
+import { ensureBackend, isBackendRunning } from "../runner/startBackend.mjs";
 import seedDemoCompany from "../seed/seedDemoCompany.mjs";
 import captureState, { VARIANTS } from "./captureState.mjs";
 import createPageControls from "./createPageControls.mjs";
 import createQueryControls from "./createQueryControls.mjs";
+import resetBackend from "./resetBackend.mjs";
 
 const SCENE_DIRECTORY = new URL("scenes/", import.meta.url);
 const SCENE_HOUR = 10;
@@ -143,13 +145,18 @@ await runCommand(async ({ addCleanup }) => {
   const { subjects, ...options } = parseOptions();
   Object.assign(process.env, emulatorEnvironment);
 
+  const ownsBackend = !(await isBackendRunning());
   await ensureBackend({ addCleanup });
   await ensurePreview({ addCleanup });
   const browser = await launchBrowser();
   addCleanup(() => browser.close());
 
   let problemCount = 0;
-  for (const subject of subjects) {
+  for (const [index, subject] of subjects.entries()) {
+    // The emulators of a running `npm run dev` hold the developer's data.
+    if (index > 0 && ownsBackend) {
+      await reportProgress("Resetting the emulators", resetBackend());
+    }
     const problems = await runScene({ browser, subject, ...options });
     problems.forEach((problem) => console.error(`${subject}: ${problem}`));
     problemCount += problems.length;

@@ -81,6 +81,10 @@ async function captureUsers(phone, logins) {
   await findByText(newEmail).click();
   await findById("resend-invitation").waitFor();
   await captureState("user");
+  await pressControl("role-dispatcher");
+  await findById("confirm-dialog").waitFor();
+  await captureState("change-role");
+  await pressControl("confirm-dialog-cancel");
   await pressControl("deactivate-user");
   await captureState("deactivate");
   await pressControl("confirm-dialog-cancel");

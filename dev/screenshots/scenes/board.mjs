@@ -1,8 +1,15 @@
 import moment from "moment";
 
-import { LONG_TITLE } from "../editDocuments.mjs";
+import { findTaskId, LONG_TITLE, updateDocument } from "../editDocuments.mjs";
 import { failNextCall } from "../interceptCallable.mjs";
 import openNewCompany from "../openNewCompany.mjs";
+
+const OVERDUE_TITLES = [
+  "Inspect flue",
+  "Read gas meters",
+  "Seal duct joints",
+  "Replace damper motor",
+];
 
 const getDay = (dayOffset) =>
   moment().add(dayOffset, "days").format("YYYY-MM-DD");
@@ -203,6 +210,26 @@ async function captureEmployee(phone, { id: userId }) {
   await captureState("editor-not-found");
 }
 
+/** Overdue tasks lengthen "Needs attention" until it collapses and offers "Mark all reviewed". */
+async function captureReviewAll(phone) {
+  const { captureState, findById, pressControl } = phone;
+  for (const title of OVERDUE_TITLES) {
+    const taskId = await findTaskId(phone.login, title);
+    await updateDocument(`tasks/${taskId}`, {
+      scheduledDate: getDay(-1),
+      plannedStart: null,
+      plannedEnd: null,
+    });
+  }
+  await phone.resetToRoute("Board");
+  await phone.navigate("Board", { day: getDay(0) });
+  await findById("review-all").waitFor();
+  await captureState("attention-collapsed");
+  await pressControl("review-all");
+  await findById("confirm-dialog").waitFor();
+  await captureState("review-all");
+}
+
 export default async function captureBoard({ openPhone, logins }) {
   const phone = await openPhone("dispatcher", { areQueriesStalled: true });
   await captureUnloadedStates(phone);
@@ -216,6 +243,7 @@ export default async function captureBoard({ openPhone, logins }) {
     phone,
     logins.find(({ role }) => role === "employee"),
   );
+  await captureReviewAll(phone);
   await phone.close();
 
   const newPhone = await openNewCompany(openPhone);

@@ -1,4 +1,5 @@
 import captureLoadStates from "../captureLoadStates.mjs";
+import openNewCompany from "../openNewCompany.mjs";
 
 const LONG_TEXT =
   "The roof hatch sticks. Lift the handle, push with your shoulder, and wedge it open: it locks from the inside. 🙂\nשלום, المفتاح عند الحارس";
@@ -54,9 +55,45 @@ async function captureAttachments(phone) {
   await captureState("attachments");
 }
 
+/** Runs in the page. Queues a copy of the last message with a null `urgent`, which the rules refuse. */
+function queueRefusedMessage() {
+  const { queue } = globalThis.crewline.services.getUserScope();
+  const { payload } = queue
+    .getItems()
+    .findLast(({ type }) => type === "sendMessage");
+  const message = {
+    ...payload.message,
+    text: "The valve is shut. Waiting for the gas company.",
+    sentAt: payload.message.sentAt + 1,
+    urgent: null,
+  };
+  return queue.enqueueWrite(
+    "sendMessage",
+    { messageId: "refused", message },
+    "refused",
+  );
+}
+
+async function captureFailedMessage(phone) {
+  await phone.setOnline(false);
+  await phone.findById("message-input").fill("I'm at the meter.");
+  await phone.pressControl("send-message");
+  await phone.findByText("Retry").waitFor();
+  await phone.page.evaluate(queueRefusedMessage);
+  await phone.setOnline(true);
+  await phone.findByText("Not sent").waitFor();
+  await phone.captureState("message-failed");
+}
+
+async function captureEmptyInbox(phone) {
+  await phone.resetToRoute("Inbox", { isTopLevel: true });
+  await phone.findByText("No conversations yet").waitFor();
+  await phone.captureState("dispatcher-inbox-empty");
+}
+
 async function captureDispatcher(phone) {
   const { captureState, findById, findByText, pressControl } = phone;
-  await findByText(/roof hatch sticks/).waitFor();
+  await findByText(/at the meter/).waitFor();
   await captureState("dispatcher-inbox");
 
   await findByText(/tag by the chiller/).click();
@@ -86,6 +123,7 @@ export default async function captureChat({ openPhone }) {
   });
   await captureOfflineThread(phone);
   await captureAttachments(phone);
+  await captureFailedMessage(phone);
   await phone.close();
 
   const dispatcher = await openPhone("dispatcher", { areQueriesStalled: true });
@@ -93,4 +131,7 @@ export default async function captureChat({ openPhone }) {
     "dispatcher-inbox": ["Inbox", { isTopLevel: true }],
   });
   await captureDispatcher(dispatcher);
+  await dispatcher.close();
+
+  await captureEmptyInbox(await openNewCompany(openPhone));
 }

@@ -1,5 +1,15 @@
 import captureLoadStates from "../captureLoadStates.mjs";
-import { findTaskId, updateDocument } from "../editDocuments.mjs";
+import {
+  findTaskId,
+  getDatabase,
+  LONG_TITLE,
+  updateDocument,
+} from "../editDocuments.mjs";
+
+const LONG_OPTIONS = [
+  "Running, but with a rattle or a vibration that the tenants have noticed",
+  "Switched off at the isolator and tagged out by the building's engineer",
+];
 
 async function captureAnswers(phone) {
   const { page, captureState, findByText, pressButton } = phone;
@@ -67,6 +77,17 @@ async function captureAttachments(phone) {
   await pressButton("Cancel");
 }
 
+async function captureVideo({ captureState, findById, page, pressButton }) {
+  await findById("form-field-video")
+    .getByRole("button", { name: /^Open/ })
+    .click();
+  await page.waitForFunction(
+    () => document.querySelector("video")?.currentTime > 0,
+  );
+  await captureState("video");
+  await pressButton("Close");
+}
+
 async function captureSubmission(phone, taskId) {
   const { page, callAdapter, captureState, findByText, pressButton } = phone;
   await phone.setOnline(false);
@@ -94,8 +115,25 @@ async function captureSubmission(phone, taskId) {
   await phone.setOnline(true);
 }
 
-async function captureUnavailableForm(phone) {
-  const taskId = await findTaskId(phone.login, "Recalibrate thermostats");
+async function captureLongLabels(phone, taskId) {
+  const task = await getDatabase().doc(`tasks/${taskId}`).get();
+  await updateDocument(`formTemplates/${task.get("formTemplateId")}`, {
+    name: LONG_TITLE,
+    fields: ["choice", "number", "bool", "photo"].map((type) => ({
+      key: type,
+      type,
+      label: LONG_TITLE,
+      required: true,
+      options: type === "choice" ? LONG_OPTIONS : [],
+    })),
+  });
+  await phone.resetToRoute("FormFill", { taskId });
+  await phone.findByText(LONG_OPTIONS[0]).waitFor();
+  await phone.captureState("long-labels");
+  await phone.resetToRoute("Tasks");
+}
+
+async function captureUnavailableForm(phone, taskId) {
   await updateDocument(`tasks/${taskId}`, { status: "cancelled" });
   await phone.resetToRoute("FormFill", { taskId });
   await phone.findByText(/^The task is closed/).waitFor();
@@ -108,7 +146,11 @@ export default async function captureForms({ openPhone }) {
   await captureLoadStates(phone, { form: ["FormFill", { taskId }] });
 
   await captureAnswers(phone);
+  await captureVideo(phone);
   await captureAttachments(phone);
   await captureSubmission(phone, taskId);
-  await captureUnavailableForm(phone);
+
+  const otherTaskId = await findTaskId(phone.login, "Recalibrate thermostats");
+  await captureLongLabels(phone, otherTaskId);
+  await captureUnavailableForm(phone, otherTaskId);
 }

@@ -74,6 +74,14 @@ async function captureProfileLoading(phone, { email, password }) {
   await phone.setOnline(false);
   await phone.findByText("Sign out").waitFor();
   await captureState("profile-offline");
+
+  await phone.page.evaluate(() =>
+    globalThis.crewline.services.session
+      .getState()
+      .syncStatus.setState({ phase: "error" }),
+  );
+  await phone.findByText("Your account couldn't be loaded").waitFor();
+  await captureState("profile-load-error");
 }
 
 export default async function captureSignIn({ openPhone, logins }) {

@@ -31,6 +31,30 @@ async function captureList(phone) {
   await pressButton("Cancel");
 }
 
+async function captureScanFailures(phone) {
+  const { callAdapter, captureState, findByText, page } = phone;
+  await findByText("Scan again").click();
+  await page.waitForFunction(() =>
+    globalThis.crewline.adapters.nfc.isScanning(),
+  );
+  await callAdapter("nfc", "failScan");
+  await findByText("Couldn't read the tag").waitFor();
+  await captureState("scan-unreadable");
+
+  await callAdapter("nfc", "setStatus", "disabled");
+  await findByText("Scan again").click();
+  await findByText("NFC is off").waitFor();
+  await captureState("scan-off");
+
+  // The sheet scans again when the app returns from the system settings.
+  await callAdapter("appState", "setActive", false);
+  await callAdapter("nfc", "setStatus", "unsupported");
+  await callAdapter("appState", "setActive", true);
+  await findByText("NFC is not supported").waitFor();
+  await captureState("scan-unsupported");
+  await callAdapter("nfc", "setStatus", "ready");
+}
+
 async function captureScan(phone) {
   const { callAdapter, captureState, findById, findByText, pressControl } =
     phone;
@@ -42,11 +66,7 @@ async function captureScan(phone) {
   await callAdapter("nfc", "presentTag", WRONG_TAG_UID);
   await findByText(/^Wrong tag$/).waitFor();
   await captureState("scan-mismatch");
-  await callAdapter("nfc", "setStatus", "disabled");
-  await findByText("Scan again").click();
-  await findByText("NFC is off").waitFor();
-  await captureState("scan-off");
-  await callAdapter("nfc", "setStatus", "ready");
+  await captureScanFailures(phone);
   await pressControl("nfc-ask-dispatcher");
   await findById("problem-send").waitFor();
   await captureState("problem");

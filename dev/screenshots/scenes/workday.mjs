@@ -30,6 +30,10 @@ async function captureStartOfDay(phone) {
   await findById("permission-prompt-background").waitFor();
   await captureState("background-prompt");
   await acceptPrompt(phone, "background");
+  await findById("permission-prompt-battery").waitFor();
+  await captureState("battery-prompt");
+  await phone.callAdapter("location", "setBatteryOptimized", false);
+  await acceptPrompt(phone, "battery");
   await findById("live-card").waitFor();
   await pressControl("go-back");
 }
@@ -72,6 +76,14 @@ async function captureEndOfDay({ captureState, findById, pressControl }) {
   await pressControl("confirm-dialog-confirm");
 }
 
+async function captureEmptyPointList(phone) {
+  await phone.pressControl("open-menu");
+  await phone.pressControl("menu-map");
+  await phone.pressControl("map-point-list");
+  await phone.findByText("No marked points yet").waitFor();
+  await phone.captureState("no-marked-points");
+}
+
 /** A new phone's first day, by taps alone. */
 export default async function captureWorkday({ openPhone, logins }) {
   const login = logins.find(({ name }) => name === "Lena Costa");
@@ -79,9 +91,11 @@ export default async function captureWorkday({ openPhone, logins }) {
   for (const name of PERMISSION_NAMES) {
     await phone.callAdapter("permissions", "setStatus", name, "undetermined");
   }
+  await phone.callAdapter("location", "setBatteryOptimized", true);
   await phone.signIn(login);
 
   await captureStartOfDay(phone);
   await captureTasks(phone);
   await captureEndOfDay(phone);
+  await captureEmptyPointList(phone);
 }

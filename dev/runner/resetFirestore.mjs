@@ -1,8 +1,8 @@
-import { LOOPBACK_HOST, PORTS } from "../../ports.mjs";
+import { LOOPBACK_HOST, PORTS } from "../ports.mjs";
 
 /**
- * Removes the emulator's documents and listeners, and keeps its rules. Both slow later
- * requests: it has no indexes, and on each write it still runs the queries of closed streams.
+ * Removes the emulator's documents, listeners and triggers, and keeps its rules. The first two slow
+ * later requests: it has no indexes, and on each write it still runs the queries of closed streams.
  */
 export default async function resetFirestore() {
   const url = `http://${LOOPBACK_HOST}:${PORTS.firestore}/reset`;
