@@ -1,4 +1,4 @@
-/** Raised by the phone itself when a recording ends on its own. */
+/** Raised by the phone itself during a foreground-only recording, and when a recording ends on its own. */
 export default {
   getRoute: () => ({ name: "Tracks" }),
 };
